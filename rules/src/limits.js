@@ -1,0 +1,12 @@
+export const LIMITS = {
+	bodyBytes: 1024 * 1024,
+	nameLength: 120,
+	noteLength: 2000,
+	activeTables: 500,
+	partySize: 500,
+	phonesPerRecord: 20,
+	minDurationMin: 15,
+	maxDurationMin: 480,
+	periodYears: 5,
+	pdfRows: 20_000,
+};

@@ -1,0 +1,64 @@
+import {
+	isSupportedCountry,
+	parseDigits,
+	parsePhoneNumberFromString,
+	validatePhoneNumberLength,
+} from "libphonenumber-js/max";
+
+export const isCountry = isSupportedCountry;
+
+const REASONS = {
+	TOO_SHORT: "This number is too short.",
+	TOO_LONG: "This number is too long. Enter one number only.",
+	INVALID_COUNTRY: "No country has this dialling code.",
+};
+
+const withoutDecoration = (typed) =>
+	typed
+		.normalize("NFKC")
+		.replace(/[\p{Cf}\p{Pd}\s()[\]./'’−]/gu, "")
+		.replace(/^tel:/i, "");
+
+// Bare digits may be a national number, or a foreign one that lost its plus. The likelier wins.
+function readingsOf(digits, country) {
+	const parse = (text) => parsePhoneNumberFromString(text, { defaultCountry: country });
+	const national = parse(digits);
+	const international = parse(`+${digits.replace(/^00/, "")}`);
+	const looksNational =
+		national?.getType() === "MOBILE" || parseDigits(national?.formatNational() ?? "") === digits;
+	return looksNational ? [national, international] : [international, national];
+}
+
+/** Returns { phone } in E.164, or { problem } saying why it is no phone number. */
+export function readPhone(typed, country) {
+	const bare = withoutDecoration(typed);
+	if (!/^\+?\p{Nd}+$/u.test(bare)) {
+		return { problem: "A phone number holds digits only, with no letters or extension." };
+	}
+	const digits = parseDigits(bare);
+	const hasPlus = bare.startsWith("+");
+	const text = hasPlus ? `+${digits}` : digits;
+	const asDialled = parsePhoneNumberFromString(text, country);
+	const readings = hasPlus ? [asDialled] : readingsOf(digits, country);
+	const number =
+		readings.find((reading) => reading?.isValid()) ??
+		[asDialled, ...readings].find((reading) => reading?.isPossible());
+	if (number) return { phone: number.number };
+	const reason = REASONS[validatePhoneNumberLength(text, country)];
+	return { problem: reason ?? "This number has the wrong count of digits." };
+}
+
+export const formatPhone = (phone) => parsePhoneNumberFromString(phone)?.formatInternational() ?? phone;
+
+/** A stored phone's digits as people know them: with the country code, and as dialled at home. */
+export function phoneSpellings(phone) {
+	const international = phone.slice(1);
+	const national = parseDigits(parsePhoneNumberFromString(phone)?.formatNational() ?? "");
+	return international.includes(national) ? [international] : [international, national];
+}
+
+/** The digits of text that could be part of a phone number, else null. */
+export function phoneFragment(typed) {
+	const bare = withoutDecoration(typed);
+	return /^\+?\p{Nd}{3,}$/u.test(bare) ? parseDigits(bare) : null;
+}

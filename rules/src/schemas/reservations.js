@@ -1,0 +1,86 @@
+import { z } from "zod";
+import { SOURCES } from "../attribution.js";
+import { LIMITS } from "../limits.js";
+import { STATUSES } from "../status.js";
+import {
+	choiceField,
+	durationField,
+	flagField,
+	idField,
+	idListField,
+	instantField,
+	lineField,
+	optionalLineField,
+	optionalNoteField,
+	partySizeField,
+} from "./fields.js";
+
+export const NEEDS_NAME_OR_PHONE = "Enter a name or a phone number.";
+export const NEEDS_PARTNER = "Choose the partner.";
+
+/** A walk-in stands at the door, so nobody needs to find the booking by name. */
+export const needsNameOrPhone = ({ source, seatNow }) => source !== "walkin" && !seatNow;
+
+const tableIds = idListField(LIMITS.activeTables).min(1, "Choose a table.");
+const arrivedSize = partySizeField.nullable().optional();
+
+export const bookingFields = {
+	guestName: optionalLineField,
+	phone: optionalLineField,
+	partySize: partySizeField,
+	source: choiceField(SOURCES),
+	partnerId: idField.nullable().optional(),
+	partnerRef: optionalLineField,
+	note: optionalNoteField,
+	wishes: optionalNoteField,
+};
+
+export const bookingCreateSchema = z.object({
+	...bookingFields,
+	id: idField.optional(),
+	tableIds,
+	startAt: instantField.nullable().optional(),
+	endAt: instantField.nullable().optional(),
+	durationMin: durationField.optional(),
+	seatNow: flagField.optional(),
+});
+
+export const bookingEditSchema = z
+	.object({
+		...bookingFields,
+		tableIds,
+		startAt: instantField,
+		endAt: instantField,
+		arrivedSize,
+		version: z.int("The version is a whole number."),
+	})
+	.partial();
+
+export const statusChangeSchema = z.object({ status: choiceField(STATUSES), arrivedSize });
+
+export const reopenSchema = z.object({ status: choiceField(["confirmed", "seated"]) });
+
+export const waitEntrySchema = z.object({
+	id: idField.optional(),
+	guestName: lineField(),
+	phone: optionalLineField,
+	partySize: partySizeField,
+	wantedAt: instantField.nullable().optional(),
+	source: bookingFields.source.default("walkin"),
+	partnerId: bookingFields.partnerId,
+});
+
+export const waitSeatSchema = z.object({
+	tableIds,
+	reservationId: idField,
+	endAt: instantField.optional(),
+});
+
+export const onlineRequestSchema = z.object({
+	guestName: lineField("Enter your name."),
+	phone: lineField("Enter your phone number."),
+	partySize: partySizeField,
+	startAt: instantField,
+	note: optionalNoteField,
+	adConsent: flagField.optional(),
+});

@@ -1,0 +1,39 @@
+import { isManager } from "./rights.js";
+import { serviceDateOf } from "./serviceDay.js";
+import { MINUTE } from "./time.js";
+
+export const STATUSES = ["pending", "confirmed", "seated", "finished", "cancelled", "noshow"];
+export const ACTIVE_STATUSES = ["pending", "confirmed", "seated"];
+export const VISIT_STATUSES = ["seated", "finished"];
+export const NO_SHOW_AFTER_MIN = 15;
+
+const MOVES = {
+	pending: ["confirmed", "noshow", "cancelled"],
+	confirmed: ["seated", "noshow", "cancelled"],
+	seated: ["finished"],
+};
+
+export const isActive = ({ status }) => ACTIVE_STATUSES.includes(status);
+
+export const hasArrived = ({ status }) => VISIT_STATUSES.includes(status);
+
+export const isUnresolved = (booking, now) => isActive(booking) && booking.endAt <= now;
+
+export const coversOf = (booking) => (hasArrived(booking) ? (booking.arrivedSize ?? booking.partySize) : 0);
+
+export function allowedMoves(booking, now) {
+	const isLate = now >= booking.startAt + NO_SHOW_AFTER_MIN * MINUTE;
+	return (MOVES[booking.status] ?? []).filter((status) => status !== "noshow" || isLate);
+}
+
+/** The moves that lead to a status, since none may be skipped on the way to a table. */
+export function movesTo(booking, status) {
+	const visit = ["pending", "confirmed", "seated", "finished"];
+	if (!visit.includes(status) || !isActive(booking)) return [status];
+	return visit.slice(visit.indexOf(booking.status) + 1, visit.indexOf(status) + 1);
+}
+
+export function canReopen(booking, { role, venue, today }) {
+	if (isActive(booking) || !isManager(role)) return false;
+	return booking.serviceDate === today || serviceDateOf(booking.closedAt, venue) === today;
+}

@@ -1,0 +1,91 @@
+// Instants are epoch milliseconds, dates are "YYYY-MM-DD" and times of day are "HH:mm".
+import { DateTime, IANAZone } from "luxon";
+
+export const MINUTE = 60_000;
+export const HOUR = 60 * MINUTE;
+export const DAY = 24 * HOUR;
+export const WEEKDAYS = ["mon", "tue", "wed", "thu", "fri", "sat", "sun"];
+
+const OFFSET_BUCKET = 15 * MINUTE;
+const OFFSETS_KEPT = 20_000;
+
+// Hermes refuses some current zone names but knows their former ones.
+const FORMER_ZONE_NAMES = {
+	"America/Argentina/Buenos_Aires": "America/Buenos_Aires",
+	"America/Nuuk": "America/Godthab",
+	"Asia/Ho_Chi_Minh": "Asia/Saigon",
+	"Asia/Kathmandu": "Asia/Katmandu",
+	"Asia/Kolkata": "Asia/Calcutta",
+	"Asia/Yangon": "Asia/Rangoon",
+	"Atlantic/Faroe": "Atlantic/Faeroe",
+	"Europe/Kyiv": "Europe/Kiev",
+};
+
+// Asking Intl for an offset is slow, and clocks change only on a quarter hour.
+class RememberingZone extends IANAZone {
+	offsets = new Map();
+
+	offset(instant) {
+		const bucket = Math.floor(instant / OFFSET_BUCKET);
+		if (!this.offsets.has(bucket)) {
+			if (this.offsets.size >= OFFSETS_KEPT) this.offsets.clear();
+			this.offsets.set(bucket, super.offset(instant));
+		}
+		return this.offsets.get(bucket);
+	}
+}
+
+const zones = new Map();
+
+function zoneNamed(name) {
+	if (!zones.has(name)) {
+		const known = IANAZone.isValidZone(name) ? name : FORMER_ZONE_NAMES[name];
+		if (!known) throw new RangeError(`Unknown time zone: ${name}`);
+		zones.set(name, new RememberingZone(known));
+	}
+	return zones.get(name);
+}
+
+export const isTimeZone = (name) =>
+	/^[a-z]/i.test(name) && (name in FORMER_ZONE_NAMES || IANAZone.isValidZone(name));
+
+export const toIso = (instant) => (instant === null ? null : new Date(instant).toISOString());
+
+export function wallClock(instant, timezone) {
+	const shifted = toIso(instant + zoneNamed(timezone).offset(instant) * MINUTE);
+	return { date: shifted.slice(0, 10), time: shifted.slice(11, 16) };
+}
+
+/** A repeated time means the first. A skipped time moves forward, as the clock did. */
+export function instantNear(date, time, timezone) {
+	const readings = DateTime.fromISO(`${date}T${time}`, { zone: zoneNamed(timezone) });
+	return Math.min(...readings.getPossibleOffsets().map((reading) => reading.toMillis()));
+}
+
+/** Null when a clock change skips that time. */
+export function instantAt(date, time, timezone) {
+	const instant = instantNear(date, time, timezone);
+	return wallClock(instant, timezone).time === time ? instant : null;
+}
+
+export const addDays = (date, days) => toIso(Date.parse(date) + days * DAY).slice(0, 10);
+
+export const weekdayOf = (date) => WEEKDAYS[(new Date(date).getUTCDay() + 6) % 7];
+
+export const calendarDay = (date) => DateTime.fromISO(date, { zone: "utc", locale: "en-GB" });
+
+export function monthOf(date, monthsLater = 0) {
+	const month = calendarDay(date).startOf("month").plus({ months: monthsLater });
+	return { from: month.toISODate(), to: month.endOf("month").toISODate() };
+}
+
+/** Reads "19:30", "19.30", "1930", "19h", "7:30 pm" and the like. Null if it is no time. */
+export function readTimeOfDay(typed) {
+	const parts = /^(\d{1,2})[:.,h ]?(\d{2})? ?(?:([ap])\.?m?\.?)?$/i.exec(typed.trim());
+	if (!parts) return null;
+	const [, hourText, minutes = "00", half] = parts;
+	const typedHour = Number(hourText);
+	if (Number(minutes) > 59 || typedHour > (half ? 12 : 24)) return null;
+	const hour = half ? (typedHour % 12) + (half.toLowerCase() === "p" ? 12 : 0) : typedHour % 24;
+	return `${String(hour).padStart(2, "0")}:${minutes}`;
+}
