@@ -1,0 +1,58 @@
+import { isDeepStrictEqual } from "node:util";
+import { toIso } from "@reservation-book/rules";
+import { v7 as newId } from "uuid";
+
+// Only these fields keep their values in the log. The rest could say something about a guest.
+const VALUES_KEPT = {
+	reservation: [
+		...["partySize", "arrivedSize", "startAt", "endAt", "serviceDate", "tableIds", "status"],
+		...["source", "partnerId", "partnerRef"],
+	],
+	waitEntry: ["partySize", "wantedAt", "source", "partnerId", "state", "reservationId"],
+	venue: [
+		...["name", "timezone", "country", "hours", "defaultDurationMin", "slotStepMin"],
+		...["onlineEnabled", "onlineMaxParty", "onlineDaysAhead"],
+	],
+	staff: ["name", "role", "active"],
+	invite: ["name", "role"],
+	hall: ["name", "sortOrder"],
+	table: ["label", "hallId", "minSeats", "maxSeats", "shape", "combinable", "active"],
+	tag: ["name", "color"],
+	partner: ["name", "archived"],
+	report: ["type", "format", "from", "to", "partnerId", "rows"],
+	call: ["direction", "durationSec"],
+};
+
+const INSTANTS = ["startAt", "endAt", "wantedAt"];
+
+/** The fields of `wanted` that were given and differ from `current`. */
+export const differences = (current, wanted) =>
+	Object.fromEntries(
+		Object.entries(wanted).filter(
+			([field, value]) => value !== undefined && !isDeepStrictEqual(value, current[field] ?? null),
+		),
+	);
+
+export const isEmpty = (changes) => Object.keys(changes).length === 0;
+
+function describeChanges(entity, before, after) {
+	const changes = {};
+	for (const field in differences(before, after)) {
+		const shown = (value = null) => (INSTANTS.includes(field) ? toIso(value) : value);
+		const isKept = VALUES_KEPT[entity]?.includes(field);
+		changes[field] = isKept ? { from: shown(before[field]), to: shown(after[field]) } : {};
+	}
+	return changes;
+}
+
+export const activityRow = (ctx, { action, entity, id, before = {}, after = {} }) => ({
+	id: newId(),
+	venueId: ctx.venue.id,
+	staffId: ctx.staff?.id ?? null,
+	action,
+	entity,
+	entityId: id,
+	at: ctx.now,
+	serviceDate: ctx.today,
+	changes: describeChanges(entity, before, after),
+});

@@ -1,0 +1,16 @@
+import { asPeriod, dateField, idField } from "@reservation-book/rules";
+import { z } from "zod";
+import { cursorParam } from "../http/queries.js";
+import { listActivity } from "./log.js";
+
+export default [
+	{
+		route: "GET /activity",
+		summary: "The activity log, newest first",
+		access: "manager",
+		query: asPeriod(
+			z.object({ from: dateField, to: dateField, staffId: idField, cursor: cursorParam }).partial(),
+		),
+		run: (ctx, { query }) => listActivity(ctx, query),
+	},
+];

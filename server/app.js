@@ -1,0 +1,89 @@
+// Builds the server without listening, so that tests can inject requests.
+import compress from "@fastify/compress";
+import cors from "@fastify/cors";
+import formbody from "@fastify/formbody";
+import swagger from "@fastify/swagger";
+import { LIMITS } from "@reservation-book/rules";
+import Fastify from "fastify";
+import { jsonSchemaTransform } from "fastify-type-provider-zod";
+import { createMailer } from "./auth/mailer.js";
+import { bookingPage } from "./booking-page/page.js";
+import { assertAnswers } from "./db/connect.js";
+import { sendError } from "./http/errors.js";
+import { notFound } from "./http/refusals.js";
+import { registerRoute, validatorCompiler } from "./http/router.js";
+import { webApp } from "./http/webApp.js";
+import { createReportRunner } from "./reports/runner.js";
+import { ROUTES } from "./routes.js";
+
+const REQUEST_TIMEOUT_MS = 30_000;
+
+// Many clients send a JSON content type with no body on DELETE.
+function acceptEmptyJson(app) {
+	const parse = app.getDefaultJsonParser("error", "error");
+	app.addContentTypeParser("application/json", { parseAs: "buffer" }, (request, bytes, done) =>
+		bytes.length === 0 ? done(null, undefined) : parse(request, bytes.toString(), done),
+	);
+}
+
+export async function buildApp({
+	db,
+	settings,
+	clock = Date.now,
+	mailer = createMailer(settings),
+	logger = false,
+}) {
+	const app = Fastify({
+		logger,
+		bodyLimit: LIMITS.bodyBytes,
+		trustProxy: settings.trustProxy,
+		requestTimeout: REQUEST_TIMEOUT_MS,
+		// A report's GET is logged as an export, which a HEAD must not be.
+		exposeHeadRoutes: false,
+		frameworkErrors: sendError,
+	});
+	const reports = createReportRunner(db, settings.database);
+	app.addHook("onClose", () => reports.close());
+
+	app.decorateRequest("ctx", null);
+	app.addHook("onRequest", (request, reply, done) => {
+		const now = clock();
+		const caller = { account: null, staff: null, venue: null, today: null };
+		request.ctx = { db, settings, mailer, reports, now, ip: request.ip, ...caller };
+		// The app sets its clock by the Date header.
+		reply.headers({
+			date: new Date(now).toUTCString(),
+			"cache-control": "no-store",
+			"x-content-type-options": "nosniff",
+		});
+		done();
+	});
+	app.setValidatorCompiler(validatorCompiler);
+	app.setErrorHandler(sendError);
+	app.setNotFoundHandler((request, reply) => sendError(notFound("address"), request, reply));
+	acceptEmptyJson(app);
+
+	await app.register(formbody);
+	await app.register(cors, {
+		methods: ["GET", "POST", "PUT", "PATCH", "DELETE"],
+		exposedHeaders: ["etag", "date", "content-disposition"],
+	});
+	await app.register(compress, { encodings: ["gzip"], globalDecompression: false });
+	await app.register(swagger, {
+		openapi: {
+			info: { title: "Reservation Book", version: "1" },
+			components: { securitySchemes: { bearer: { type: "http", scheme: "bearer" } } },
+		},
+		transform: jsonSchemaTransform,
+	});
+
+	app.get("/health", { exposeHeadRoute: true }, async () => {
+		await assertAnswers(db);
+		return { status: "ok" };
+	});
+	app.get("/openapi.json", { schema: { hide: true } }, () => app.swagger());
+	for (const route of ROUTES) registerRoute(app, route);
+	await app.register(bookingPage);
+	await app.register(webApp);
+	return app;
+}

@@ -1,0 +1,38 @@
+// Who may call a route. Each gate fills in the caller's part of `ctx`, or refuses.
+import { isManager, serviceDateOf } from "@reservation-book/rules";
+import { forbidden, Refusal } from "../http/refusals.js";
+import { hashOf } from "../text.js";
+import { venueWhere } from "../venue/venues.js";
+import { resumeSession } from "./sessions.js";
+
+const bearerOf = (authorization = "") => /^Bearer +(\S+)$/i.exec(authorization)?.[1] ?? "";
+
+export const atVenue = (venue, now) => ({ venue, today: serviceDateOf(now, venue) });
+
+async function signedIn(ctx, authorization) {
+	const session = await resumeSession(ctx, bearerOf(authorization));
+	if (!session) throw new Refusal(401, "unauthorized", "Sign in again.");
+	Object.assign(ctx, session, session.venue && atVenue(session.venue, ctx.now));
+}
+
+async function staff(ctx, authorization) {
+	await signedIn(ctx, authorization);
+	if (!ctx.staff) throw forbidden("Set up a venue or accept an invite first.");
+}
+
+export function requireManager(ctx, what = "do this") {
+	if (!isManager(ctx.staff.role)) throw forbidden(`Only a manager can ${what}.`);
+}
+
+async function manager(ctx, authorization) {
+	await staff(ctx, authorization);
+	requireManager(ctx);
+}
+
+async function line(ctx, authorization) {
+	const venue = await venueWhere(ctx.db, "lineSecretHash", hashOf(bearerOf(authorization)));
+	if (!venue) throw new Refusal(401, "unauthorized", "This is not the secret of any phone line.");
+	Object.assign(ctx, atVenue(venue, ctx.now));
+}
+
+export const GATES = { public: () => {}, signedIn, staff, manager, line };

@@ -1,0 +1,36 @@
+import { codeCheckSchema, codeRequestSchema } from "@reservation-book/rules";
+import { invitesFor } from "../staff/invites.js";
+import { presentVenue } from "../venue/venues.js";
+import { sendCode, signIn } from "./codes.js";
+import { signOut } from "./sessions.js";
+
+const describeCaller = async (ctx) => ({
+	email: ctx.account.email,
+	staff: ctx.staff,
+	venue: ctx.venue && presentVenue(ctx.venue, ctx.settings),
+	invites: await invitesFor(ctx),
+});
+
+export default [
+	{
+		route: "POST /auth/code",
+		summary: "Send a sign-in code",
+		access: "public",
+		body: codeRequestSchema,
+		run: (ctx, { body }) => sendCode(ctx, body),
+	},
+	{
+		route: "POST /auth/verify",
+		summary: "Exchange a code for a token",
+		access: "public",
+		body: codeCheckSchema,
+		run: (ctx, { body }) => signIn(ctx, body),
+	},
+	{ route: "POST /auth/logout", summary: "End this token", access: "signedIn", run: signOut },
+	{
+		route: "GET /me",
+		summary: "The caller, their venue and their invites",
+		access: "signedIn",
+		run: describeCaller,
+	},
+];

@@ -1,0 +1,48 @@
+import { asPeriod, dateField, idField } from "@reservation-book/rules";
+import { z } from "zod";
+import { cursorParam } from "../http/queries.js";
+import { getCall, incomingCalls, listCalls } from "./archive.js";
+import { connectLine, disconnectLine, receiveCallEvent, takeCall } from "./events.js";
+import { callEventSchema } from "./eventSchema.js";
+
+export default [
+	{
+		route: "PUT /telephony/line",
+		summary: "Make a new line secret, shown once",
+		access: "manager",
+		run: connectLine,
+	},
+	{ route: "DELETE /telephony/line", summary: "Disconnect the line", access: "manager", run: disconnectLine },
+	{
+		route: "POST /telephony/events",
+		summary: "Report a call, with the line's secret as the bearer token",
+		access: "line",
+		body: callEventSchema,
+		run: (ctx, { body }) => receiveCallEvent(ctx, body),
+	},
+	{
+		route: "GET /calls/incoming",
+		summary: "The calls to show right now",
+		access: "staff",
+		run: incomingCalls,
+	},
+	{
+		route: "POST /calls/:id/take",
+		summary: "Record who handled a call",
+		access: "staff",
+		async run(ctx, { id }) {
+			await takeCall(ctx, id);
+			return getCall(ctx, id);
+		},
+	},
+	{
+		route: "GET /calls",
+		summary: "The call archive, newest first",
+		access: "manager",
+		polled: true,
+		query: asPeriod(
+			z.object({ from: dateField, to: dateField, guestId: idField, cursor: cursorParam }).partial(),
+		),
+		run: (ctx, { query }) => listCalls(ctx, query),
+	},
+];

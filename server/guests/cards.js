@@ -1,0 +1,89 @@
+// Reading guest cards. Counters are derived from the bookings, so they cannot drift.
+import { searchKey, toIso, VISIT_STATUSES } from "@reservation-book/rules";
+import { sql } from "kysely";
+import { requireOwn } from "../db/ownership.js";
+import { pageOf } from "../db/paging.js";
+import { first, inVenue, preparedFirst } from "../db/rows.js";
+import { searchIn } from "../db/search.js";
+import { found, phoneOrRefuse } from "../http/refusals.js";
+
+// The key also orders the list, where nameless cards go last.
+export const cardSearchKey = (name, phones) => searchKey([name ?? "~"], phones);
+
+const bookingsThatAre = (statuses) => sql`(select count(*) from reservations
+	where "guestId" = guests.id and status in (${sql.join(statuses.map((status) => sql.lit(status)))}))`;
+
+export const CARD_COLUMNS = [
+	...["id", "venueId", "name", "birthday", "listStatus", "listReason", "adConsent", "createdAt"],
+	sql`(select string_agg(phone, ',' order by position) from "guestPhones" where "guestId" = guests.id)`.as(
+		"phones",
+	),
+	sql`(select string_agg("tagId", ',' order by "tagId") from "guestTags" where "guestId" = guests.id)`.as(
+		"tags",
+	),
+	bookingsThatAre(VISIT_STATUSES).as("visits"),
+	bookingsThatAre(["noshow"]).as("noShows"),
+	bookingsThatAre(["cancelled"]).as("cancels"),
+];
+
+export function presentCard({ tags, ...row }) {
+	const phones = row.phones.split(",");
+	return {
+		...row,
+		phone: phones[0],
+		phones,
+		tagIds: tags?.split(",") ?? [],
+		createdAt: toIso(row.createdAt),
+	};
+}
+
+const cardById = preparedFirst((db, { id, venueId }) =>
+	db.selectFrom("guests").select(CARD_COLUMNS).where("id", "=", id).where("venueId", "=", venueId),
+);
+
+export async function findCard({ db, venue }, id) {
+	const row = await cardById(db, { id, venueId: venue.id });
+	return row && presentCard(row);
+}
+
+export const getCard = async (ctx, id) => found(await findCard(ctx, id), "guest");
+
+export async function filteredGuests(ctx, { q, tagId, listStatus }) {
+	let query = q ? searchIn(ctx, "guests", q) : inVenue(ctx, "guests");
+	if (listStatus) query = query.where("listStatus", "=", listStatus);
+	if (tagId) {
+		await requireOwn(ctx, "tags", tagId, "tagId");
+		query = query.where(
+			"guests.id",
+			"in",
+			ctx.db.selectFrom("guestTags").select("guestId").where("tagId", "=", tagId),
+		);
+	}
+	return query;
+}
+
+export async function listGuests(ctx, { phone, limit, cursor, ...filters }) {
+	let query = await filteredGuests(ctx, filters);
+	if (phone) {
+		const owner = inVenue(ctx, "guestPhones")
+			.select("guestId")
+			.where("phone", "=", phoneOrRefuse(phone, ctx.venue));
+		query = query.where("id", "=", owner);
+	}
+	const by = ["searchKey", "id"];
+	const { items, next } = await pageOf(query.select(by), { by, size: limit, cursor });
+	const cards = await Promise.all(items.map(({ id }) => findCard(ctx, id)));
+	return { items: cards.filter(Boolean), next };
+}
+
+export const MAY_BE_ADVERTISED_TO = sql`"adConsent" = 1 and "listStatus" <> 'black'`;
+
+export async function countGuests(ctx, filters) {
+	const query = await filteredGuests(ctx, filters);
+	return first(
+		query.select([
+			sql`count(*)`.as("guests"),
+			sql`count(*) filter (where ${MAY_BE_ADVERTISED_TO})`.as("consenting"),
+		]),
+	);
+}

@@ -1,0 +1,57 @@
+import { all, inVenue, update } from "../db/rows.js";
+import { write } from "../db/write.js";
+import { bookingSearchKey } from "../reservations/store.js";
+import { getCard } from "./cards.js";
+import { cardWithPhone } from "./link.js";
+
+const BLANKED_BOOKING = {
+	guestId: null,
+	guestName: null,
+	phone: null,
+	note: null,
+	wishes: null,
+	adConsent: false,
+	requestHash: null,
+	guestDeleted: true,
+};
+
+// A number that the guest booked with is theirs too, unless it is on someone else's card by now.
+async function phonesEverUsed(ctx, card, bookings) {
+	const phones = new Set(card.phones);
+	for (const { phone } of bookings) {
+		if (phone && !phones.has(phone) && !(await cardWithPhone(ctx, phone))) phones.add(phone);
+	}
+	return [...phones];
+}
+
+/** Removes everything personal. Dates, tables, sizes, statuses and partners stay, so no count changes. */
+export const eraseGuest = (ctx, id) =>
+	write(ctx, async (ctx) => {
+		const { db, venue, now } = ctx;
+		const card = await getCard(ctx, id);
+		const theirBookings = db.selectFrom("reservations").where("guestId", "=", id);
+		const bookings = await all(theirBookings.selectAll());
+		const phones = await phonesEverUsed(ctx, card, bookings);
+
+		const theirEntries = inVenue(ctx, "waitEntries")
+			.select("id")
+			.where((eb) => eb("phone", "in", phones).or("reservationId", "in", theirBookings.select("id")));
+		await db
+			.updateTable("waitEntries")
+			.set({ guestName: null, phone: null })
+			.where("id", "in", theirEntries)
+			.execute();
+		await db
+			.updateTable("calls")
+			.set({ phone: null, fromNumber: null, toNumber: null, recordingUrl: null, guestDeleted: 1 })
+			.where("venueId", "=", venue.id)
+			.where("phone", "in", phones)
+			.execute();
+		for (const booking of bookings) {
+			const searchKey = bookingSearchKey({ ...booking, ...BLANKED_BOOKING });
+			const stamp = { updatedAt: now, version: booking.version + 1 };
+			await update(db, "reservations", booking.id, { ...BLANKED_BOOKING, searchKey, ...stamp });
+		}
+		await db.deleteFrom("guests").where("id", "=", id).execute();
+		ctx.log({ action: "delete", entity: "guest", id });
+	});

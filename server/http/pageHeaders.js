@@ -1,0 +1,25 @@
+import helmet from "@fastify/helmet";
+
+/** The token lives in localStorage, so no page may run a script from anywhere else. */
+export const registerPageHeaders = (scope) =>
+	scope.register(helmet, {
+		contentSecurityPolicy: {
+			useDefaults: false,
+			directives: {
+				defaultSrc: ["'self'"],
+				scriptSrc: ["'self'"],
+				styleSrc: ["'self'", "'unsafe-inline'"],
+				imgSrc: ["'self'", "data:"],
+				// Call recordings play from the phone line's own address.
+				mediaSrc: ["https:", "http:"],
+				objectSrc: ["'none'"],
+				baseUri: ["'none'"],
+				formAction: ["'self'"],
+				frameAncestors: ["'self'"],
+			},
+		},
+		// These belong to HTTPS, and the app must work over plain HTTP on a restaurant's network.
+		strictTransportSecurity: false,
+		crossOriginOpenerPolicy: false,
+		originAgentCluster: false,
+	});

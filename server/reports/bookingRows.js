@@ -1,0 +1,89 @@
+// The rows that the partner report and the venue report share.
+import { coversOf, isUnresolved, LIMITS, toIso, wallClock } from "@reservation-book/rules";
+import { sql } from "kysely";
+import { all, first, inVenue } from "../db/rows.js";
+import { invalid } from "../http/refusals.js";
+import { guestLabel } from "../reservations/present.js";
+
+export const ONLINE_TAKER = "Online";
+
+export const PARTNER_COLUMNS = [
+	...["date", "time", "guestName", "partySize", "covers", "status", "partnerRef", "partner"],
+	...["takenBy", "createdAt", "id", "source", "partnerId", "startAt"],
+];
+
+// Phones, notes and wishes are never read, so no file can hold them.
+const READ = [
+	...[
+		"id",
+		"serviceDate",
+		"startAt",
+		"endAt",
+		"guestName",
+		"guestDeleted",
+		"partySize",
+		"arrivedSize",
+		"status",
+	],
+	...["source", "partnerId", "partnerRef", "createdBy", "createdAt", "tableIds"],
+];
+
+export function bookingsIn(ctx, { from, to, partnerId }) {
+	const bookings = partnerId
+		? ctx.db.selectFrom("reservations").where("partnerId", "=", partnerId)
+		: inVenue(ctx, "reservations");
+	return bookings.where("serviceDate", ">=", from).where("serviceDate", "<=", to);
+}
+
+export const readBookings = (ctx, period) =>
+	all(bookingsIn(ctx, period).select(READ).orderBy("startAt").orderBy("id"));
+
+/** Groups of bookings that count alike, ready for `totalsOf`. */
+export const groupedBookings = (ctx, period, columns) =>
+	all(
+		bookingsIn(ctx, period)
+			.select([...columns, "status", "partySize", "arrivedSize"])
+			.select([
+				sql`count(*)`.as("count"),
+				sql`min("endAt")`.as("endAt"),
+				sql`"endAt" <= ${ctx.now}`.as("isPast"),
+			])
+			.groupBy([...columns, "status", "partySize", "arrivedSize", "isPast"]),
+	);
+
+export async function namesIn(ctx, table, column = "name") {
+	const records = await all(inVenue(ctx, table).select(["id", column]));
+	return new Map(records.map((record) => [record.id, record[column]]));
+}
+
+export async function rowMaker(ctx) {
+	const [partners, staff] = [await namesIn(ctx, "partners"), await namesIn(ctx, "staff")];
+	return (booking) => ({
+		date: booking.serviceDate,
+		time: wallClock(booking.startAt, ctx.venue.timezone).time,
+		guestName: guestLabel(booking),
+		partySize: booking.partySize,
+		covers: coversOf(booking),
+		status: booking.status,
+		partnerRef: booking.partnerRef,
+		partner: partners.get(booking.partnerId) ?? null,
+		takenBy: staff.get(booking.createdBy) ?? ONLINE_TAKER,
+		createdAt: toIso(booking.createdAt),
+		id: booking.id,
+		source: booking.source,
+		partnerId: booking.partnerId,
+		startAt: toIso(booking.startAt),
+		unresolved: isUnresolved(booking, ctx.now),
+	});
+}
+
+export async function assertFitsFormat(ctx, request) {
+	if (request.format !== "pdf") return;
+	const { count } = await first(bookingsIn(ctx, request).select(sql`count(*)`.as("count")));
+	if (count <= LIMITS.pdfRows) return;
+	const [most, has] = [LIMITS.pdfRows, count].map((number) => number.toLocaleString("en"));
+	throw invalid(
+		"format",
+		`A PDF holds at most ${most} rows, and this period has ${has}. Use CSV or a shorter period.`,
+	);
+}

@@ -1,0 +1,41 @@
+// Hands a report out, and logs each file that leaves.
+import { v7 as newId } from "uuid";
+import { requireOwn } from "../db/ownership.js";
+import { insert } from "../db/rows.js";
+import { write } from "../db/write.js";
+import { invalid } from "../http/refusals.js";
+import { download, jsonText } from "../http/router.js";
+import { slugOf } from "../text.js";
+
+const logExport = (ctx, details, { rowCount, snapshot }) =>
+	write(ctx, async (ctx) => {
+		const { partnerId, from: fromDate, to: toDate, format } = details;
+		if (snapshot) {
+			const file = { partnerId, fromDate, toDate, format, at: ctx.now, staffId: ctx.staff.id, snapshot };
+			await insert(ctx.db, "partnerFiles", file);
+		}
+		ctx.log({ action: "export", entity: "report", id: newId(), after: { ...details, rows: rowCount } });
+	});
+
+// A Buffer comes back from the report thread as a plain Uint8Array.
+const asBuffer = ({ buffer, byteOffset, byteLength }) => Buffer.from(buffer, byteOffset, byteLength);
+
+export async function exportReport(ctx, { type, partnerId, from, to, format, separator }) {
+	if (type === "partner" && !partnerId) throw invalid("partnerId", "Choose the partner for this report.");
+	const named = partnerId && (await requireOwn(ctx, "partners", partnerId, "partnerId"));
+	const partner = type === "partner" ? named : null;
+
+	const details = { type, format, from, to, partnerId: partner?.id };
+	const report = await ctx.reports.run(type, ctx, { ...details, separator, partnerName: partner?.name });
+	if (format === "json") return jsonText(report.json);
+
+	await logExport(ctx, details, report);
+	const subject = type === "partners" ? "partners" : slugOf((partner ?? ctx.venue).name, type);
+	return download(`${subject}_${from}_${to}`, format, asBuffer(report.bytes));
+}
+
+export async function exportCampaign(ctx, filters) {
+	const report = await ctx.reports.run("campaign", ctx, filters);
+	await logExport(ctx, { type: "campaign", format: "csv" }, report);
+	return download(`guests_${ctx.today}`, "csv", asBuffer(report.bytes));
+}

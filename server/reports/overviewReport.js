@@ -1,0 +1,32 @@
+import { outcomesOf, totalsOf } from "@reservation-book/rules";
+import { all, inVenue } from "../db/rows.js";
+import { byName } from "../text.js";
+import { groupedBookings } from "./bookingRows.js";
+import { toCsv } from "./csv.js";
+
+const COLUMNS = [
+	...["partner", "bookings", "came", "noShows", "cancelled", "open", "unresolved", "covers"],
+	...["archived", "partnerId"],
+];
+
+const withOutcomes = (totals) => ({ ...totals, ...outcomesOf(totals) });
+
+/** Every partner in use, and the archived ones that have bookings in the period. */
+export async function overviewReport(ctx, request) {
+	const partners = await all(inVenue(ctx, "partners").select(["id", "name", "archived"]));
+	const rows = [];
+	const everyGroup = [];
+	for (const { id, name, archived } of partners.sort(byName)) {
+		const groups = await groupedBookings(ctx, { ...request, partnerId: id }, []);
+		if (archived && groups.length === 0) continue;
+		rows.push({ partnerId: id, partner: name, archived, ...withOutcomes(totalsOf(groups, ctx.now)) });
+		everyGroup.push(...groups);
+	}
+	const report = { rows, totals: withOutcomes(totalsOf(everyGroup, ctx.now)) };
+	if (request.format === "json") return { json: JSON.stringify(report) };
+	const bytes =
+		request.format === "csv"
+			? toCsv(rows, COLUMNS, request.separator)
+			: await (await import("./pdf/layouts.js")).overviewPdf(ctx, request, report);
+	return { bytes, rowCount: rows.length };
+}

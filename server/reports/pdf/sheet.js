@@ -1,0 +1,133 @@
+// A paged A4 document with the few kinds of block that reports need.
+import { buffer } from "node:stream/consumers";
+import PDFDocument from "pdfkit";
+import { FONTS, legible } from "./fonts.js";
+
+const MARGIN = 40;
+const FOOTER_SPACE = 20;
+const CELL_PADDING = 4;
+const INK = { text: "#0F172A", muted: "#475569", accent: "#B45309", rule: "#CBD5E1", band: "#F1F5F9" };
+
+export class Sheet {
+	constructor({ title, landscape = false }) {
+		this.title = legible(title);
+		this.doc = new PDFDocument({
+			size: "A4",
+			layout: landscape ? "landscape" : "portrait",
+			margin: MARGIN,
+			bufferPages: true,
+			font: null,
+			info: { Title: title },
+		});
+		for (const [name, font] of Object.entries(FONTS)) this.doc.registerFont(name, font);
+		this.width = this.doc.page.width - 2 * MARGIN;
+		this.bottom = this.doc.page.height - MARGIN - FOOTER_SPACE;
+	}
+
+	#style({ size = 9, bold = false, ink = "text" }) {
+		return this.doc
+			.font(bold ? "bold" : "regular")
+			.fontSize(size)
+			.fillColor(INK[ink]);
+	}
+
+	paragraph(text, { gap = 4, ...style } = {}) {
+		this.#style(style).text(legible(text), MARGIN, this.doc.y, { width: this.width });
+		this.doc.y += gap;
+	}
+
+	/** A band of large figures, each over its caption. */
+	figures(entries) {
+		const [top, height, width] = [this.doc.y + 4, 48, this.width / entries.length];
+		this.doc.roundedRect(MARGIN, top, this.width, height, 6).fill(INK.band);
+		entries.forEach(([caption, value], at) => {
+			const [left, box] = [MARGIN + at * width, { width, align: "center" }];
+			this.#style({ size: 15, bold: true }).text(String(value), left, top + 6, box);
+			this.#style({ size: 8, ink: "muted" }).text(caption, left, top + 29, box);
+		});
+		this.doc.y = top + height + 10;
+	}
+
+	#measure(columns, texts, style) {
+		const doc = this.#style(style);
+		const cells = texts.map((value, at) => {
+			const text = legible(String(value ?? ""));
+			const room = columns[at].width - 2 * CELL_PADDING;
+			const length = doc.widthOfString(text);
+			const height = length > room ? doc.heightOfString(text, { width: room }) : doc.currentLineHeight();
+			return { text, room, length, height };
+		});
+		return { cells, style, height: Math.max(...cells.map(({ height }) => height)) + 2 * CELL_PADDING };
+	}
+
+	#drawRow(columns, { cells, style, height }) {
+		const top = this.doc.y;
+		if (style.bold) this.doc.rect(MARGIN, top, this.width, height).fill(INK.band);
+		const doc = this.#style(style);
+		let left = MARGIN + CELL_PADDING;
+		cells.forEach(({ text, room, length }, at) => {
+			// Wrapping is slow, so only text that needs it gets it.
+			if (length > room) doc.text(text, left, top + CELL_PADDING, { width: room });
+			else
+				doc.text(text, columns[at].isNumber ? left + room - length : left, top + CELL_PADDING, {
+					lineBreak: false,
+				});
+			left += columns[at].width;
+		});
+		doc
+			.moveTo(MARGIN, top + height)
+			.lineTo(MARGIN + this.width, top + height)
+			.lineWidth(0.5)
+			.stroke(INK.rule);
+		doc.y = top + height;
+	}
+
+	/** Columns are { title, share, value(row), isNumber?, total? }. The header repeats on every page. */
+	table(shares, rows) {
+		const wholeShare = shares.reduce((sum, { share }) => sum + share, 0);
+		const columns = shares.map((column) => ({ ...column, width: (this.width * column.share) / wholeShare }));
+		const band = (key) =>
+			this.#measure(
+				columns,
+				columns.map((column) => column[key]),
+				{ size: 8, bold: true },
+			);
+		const header = band("title");
+		let hasHeader = false;
+
+		const place = (line) => {
+			if (this.doc.y + (hasHeader ? 0 : header.height) + line.height > this.bottom) {
+				this.doc.addPage();
+				hasHeader = false;
+			}
+			if (!hasHeader) this.#drawRow(columns, header);
+			hasHeader = true;
+			this.#drawRow(columns, line);
+		};
+		rows.forEach((row, at) =>
+			place(
+				this.#measure(
+					columns,
+					columns.map(({ value }) => value(row, at)),
+					{ size: 8 },
+				),
+			),
+		);
+		if (columns.some(({ total }) => total !== undefined)) place(band("total"));
+		this.doc.y += 12;
+	}
+
+	finish() {
+		const { doc } = this;
+		const { count } = doc.bufferedPageRange();
+		for (let page = 0; page < count; page++) {
+			doc.switchToPage(page);
+			const [top, number] = [this.bottom + 6, `Page ${page + 1} of ${count}`];
+			this.#style({ size: 8, ink: "muted" });
+			doc.text(this.title, MARGIN, top, { width: this.width - 80, height: 12, ellipsis: true });
+			doc.text(number, MARGIN + this.width - doc.widthOfString(number), top, { lineBreak: false });
+		}
+		doc.end();
+		return buffer(doc);
+	}
+}

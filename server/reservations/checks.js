@@ -1,0 +1,88 @@
+// Fetches what the shared rules need, and turns their verdicts into refusals.
+import {
+	clashesWith,
+	durationProblem,
+	NEEDS_PARTNER,
+	occupantsOf,
+	occupies,
+	placementWarnings,
+	seatingProblem,
+} from "@reservation-book/rules";
+import { sql } from "kysely";
+import { requireOwn } from "../db/ownership.js";
+import { first } from "../db/rows.js";
+import { tablesByIds } from "../halls/tables.js";
+import { conflict, invalid, refuseIf } from "../http/refusals.js";
+import { bookingsOnTables, occupyingBookings } from "./holds.js";
+import { nameBookings, presentBooking } from "./present.js";
+
+/** Tables that the party occupied already, as `before`, are not asked about again. */
+export async function assertTablesVacant(ctx, booking, before) {
+	if (!occupies(booking, ctx)) return;
+	const kept = before && occupies(before, ctx) ? before.tableIds : [];
+	const tableIds = booking.tableIds.filter((id) => !kept.includes(id));
+	const occupants = occupantsOf({ id: booking.id, tableIds }, await occupyingBookings(ctx), ctx);
+	if (occupants.length === 0) return;
+	const names = nameBookings(occupants, ctx.venue, await tablesByIds(ctx, tableIds));
+	throw conflict("occupied", `Still seated: ${names}. Finish them or choose another table.`, {
+		reservations: occupants.map(presentBooking),
+	});
+}
+
+/** Returns the booking's tables. */
+export async function assertPlaceable(ctx, booking, before) {
+	refuseIf(durationProblem(booking));
+	const tables = await tablesByIds(ctx, booking.tableIds);
+	refuseIf(seatingProblem(booking.partySize, tables));
+	const clashes = clashesWith(booking, await bookingsOnTables(ctx, booking));
+	if (clashes.length > 0) {
+		throw conflict("overlap", `This overlaps ${nameBookings(clashes, ctx.venue, tables)}.`, {
+			reservations: clashes.map(presentBooking),
+		});
+	}
+	await assertTablesVacant(ctx, booking, before);
+	return tables;
+}
+
+export async function assertPartnerFits(
+	ctx,
+	{ source, partnerId, partnerRef },
+	{ mayBeArchived = false } = {},
+) {
+	if (source !== "partner") {
+		if (partnerId) throw invalid("partnerId", "Only a booking whose source is partner has a partner.");
+		if (partnerRef) throw invalid("partnerRef", "Only a booking whose source is partner has a reference.");
+		return;
+	}
+	if (!partnerId) throw invalid("partnerId", NEEDS_PARTNER);
+	const partner = await requireOwn(ctx, "partners", partnerId, "partnerId");
+	if (partner.archived && !mayBeArchived) {
+		throw invalid("partnerId", `${partner.name} is archived. A manager can restore it in Settings.`);
+	}
+}
+
+// The second condition lets the database use the partial index on references.
+export const hasReference = (partnerRef) =>
+	sql`lower("partnerRef") = lower(${partnerRef}) and "partnerRef" is not null`;
+
+const isReferenceRepeated = async ({ db }, { id, partnerId, partnerRef }) =>
+	Boolean(partnerRef) &&
+	(await first(
+		db
+			.selectFrom("reservations")
+			.select("id")
+			.where("partnerId", "=", partnerId)
+			.where(hasReference(partnerRef))
+			.where("id", "<>", id)
+			.limit(1),
+	)) !== null;
+
+/** The booking as a save answers it. `tables` is given when its place was checked. */
+export const withWarnings = async (ctx, booking, { tables, card }) => ({
+	...presentBooking(booking),
+	warnings: [
+		...(tables ? placementWarnings(booking, tables, ctx) : []),
+		...(card?.listStatus === "black" ? ["blacklisted"] : []),
+		...((await isReferenceRepeated(ctx, booking)) ? ["duplicate_partner_ref"] : []),
+	],
+});

@@ -1,0 +1,93 @@
+import {
+	ATTRIBUTION_FIELDS,
+	canCorrectAttribution,
+	isActive,
+	isManager,
+	NEEDS_NAME_OR_PHONE,
+	needsNameOrPhone,
+	serviceDateOf,
+} from "@reservation-book/rules";
+import { differences, isEmpty } from "../activity/record.js";
+import { getOwn } from "../db/ownership.js";
+import { write } from "../db/write.js";
+import { cardWithPhone, linkCard, sortOutPhone } from "../guests/link.js";
+import { conflict, forbidden, invalid, phoneOrRefuse } from "../http/refusals.js";
+import { assertPartnerFits, assertPlaceable, withWarnings } from "./checks.js";
+import { presentBooking } from "./present.js";
+import { updateBooking } from "./store.js";
+
+const isSameSet = (a, b) => a.length === b.length && a.every((item) => b.includes(item));
+
+/** A head count is kept only when it differs from the party size. */
+export const headCount = (arrivedSize, partySize) => (arrivedSize === partySize ? null : arrivedSize);
+
+export function assertMayCorrectAttribution({ staff, today }, booking) {
+	if (canCorrectAttribution(booking, { role: staff.role, today })) return;
+	throw forbidden("This day is over. Only a manager can correct its source, partner or head count.");
+}
+
+// What the edit asks for, with what follows from it.
+async function wantedValues(ctx, current, fields) {
+	const wanted = { ...fields, phone: phoneOrRefuse(fields.phone, ctx.venue) };
+	if (wanted.phone && wanted.phone !== current.phone)
+		Object.assign(wanted, await sortOutPhone(ctx, wanted.phone));
+	if (fields.tableIds && isSameSet(fields.tableIds, current.tableIds)) delete wanted.tableIds;
+	if (fields.startAt !== undefined) wanted.endAt ??= fields.startAt + current.endAt - current.startAt;
+	if (current.source === "partner" && fields.source && fields.source !== "partner") {
+		for (const field of ["partnerId", "partnerRef"]) {
+			if (!wanted[field] || wanted[field] === current[field]) wanted[field] = null;
+		}
+	}
+	const { arrivedSize = current.arrivedSize, partySize = current.partySize } = fields;
+	return { ...wanted, arrivedSize: headCount(arrivedSize, partySize) };
+}
+
+async function relinkGuest(ctx, current, next) {
+	const hadContact = current.guestName || current.phone;
+	if (hadContact && !next.guestName && !next.phone && !next.contactPhone && needsNameOrPhone(next)) {
+		throw invalid("guestName", NEEDS_NAME_OR_PHONE);
+	}
+	// The phone may have left its card since, and the booking then stays with that card.
+	const isOnItsCard = async () =>
+		next.phone && (await cardWithPhone(ctx, next.phone))?.id === current.guestId;
+	const guestDeleted = current.guestDeleted && !next.guestName && !next.phone;
+	if (next.phone === current.phone && !(await isOnItsCard())) return { guestDeleted };
+	const card = await linkCard(ctx, next);
+	return { guestDeleted, guestId: card?.id ?? null, guestName: next.guestName ?? card?.name ?? null };
+}
+
+export const editBooking = (ctx, id, { version, ...fields }) =>
+	write(ctx, async (ctx) => {
+		const current = await getOwn(ctx, "reservations", id);
+		const changes = differences(current, await wantedValues(ctx, current, fields));
+		if (isEmpty(changes)) return withWarnings(ctx, current, {});
+		if (version !== undefined && version !== current.version) {
+			throw conflict("stale", "Someone else has changed this booking. Check it, then save again.", {
+				reservation: presentBooking(current),
+			});
+		}
+
+		const changed = Object.keys(changes);
+		const isAttributionOnly = changed.every((field) => ATTRIBUTION_FIELDS.includes(field));
+		if (!isAttributionOnly && !isActive(current)) {
+			throw conflict(
+				"bad_transition",
+				"This booking is closed. Only its source, partner and head count can change.",
+			);
+		}
+		if (changed.some((field) => ATTRIBUTION_FIELDS.includes(field))) {
+			assertMayCorrectAttribution(ctx, current);
+			const mayBeArchived = !changes.partnerId || isManager(ctx.staff.role);
+			await assertPartnerFits(ctx, { ...current, ...changes }, { mayBeArchived });
+		}
+
+		if ("startAt" in changes) changes.serviceDate = serviceDateOf(changes.startAt, ctx.venue);
+		const next = { ...current, ...changes };
+		const tables = isAttributionOnly ? null : await assertPlaceable(ctx, next, current);
+		if ("phone" in changes || "guestName" in changes)
+			Object.assign(changes, await relinkGuest(ctx, current, next));
+
+		const booking = await updateBooking(ctx, current, changes, "edit");
+		const card = booking.phone && (await cardWithPhone(ctx, booking.phone));
+		return withWarnings(ctx, booking, { tables, card });
+	});

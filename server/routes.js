@@ -1,0 +1,29 @@
+import activity from "./activity/routes.js";
+import auth from "./auth/routes.js";
+import bookingPage from "./booking-page/routes.js";
+import calls from "./calls/routes.js";
+import guests from "./guests/routes.js";
+import halls from "./halls/routes.js";
+import partners from "./partners/routes.js";
+import reports from "./reports/routes.js";
+import reservations from "./reservations/routes.js";
+import staff from "./staff/routes.js";
+import stats from "./stats/routes.js";
+import venue from "./venue/routes.js";
+import waitlist from "./waitlist/routes.js";
+
+export const ROUTES = [
+	auth,
+	venue,
+	staff,
+	halls,
+	reservations,
+	guests,
+	partners,
+	reports,
+	waitlist,
+	bookingPage,
+	calls,
+	stats,
+	activity,
+].flat();

@@ -1,0 +1,47 @@
+import { isManager, MANAGER_ROLES } from "@reservation-book/rules";
+import { getOwn } from "../db/ownership.js";
+import { editRecord } from "../db/records.js";
+import { all, first, inVenue } from "../db/rows.js";
+import { write } from "../db/write.js";
+import { conflict } from "../http/refusals.js";
+
+export const staffQuery = (ctx) =>
+	inVenue(ctx, "staff")
+		.innerJoin("accounts", "accounts.id", "staff.accountId")
+		.select(["staff.id", "venueId", "accountId as authUserId", "email", "name", "role", "active"]);
+
+export const listStaff = (ctx) => all(staffQuery(ctx).orderBy("staff.id"));
+
+export const getStaffMember = (ctx, id) => first(staffQuery(ctx).where("staff.id", "=", id));
+
+const manages = ({ active, role }) => active && isManager(role);
+
+async function assertAnotherManager(ctx, leaving) {
+	const managers = staffQuery(ctx).where("active", "=", 1).where("role", "in", MANAGER_ROLES);
+	if (await first(managers.where("staff.id", "<>", leaving.id))) return;
+	throw conflict("in_use", `${leaving.name} is the last manager. Make someone else a manager first.`);
+}
+
+export async function assertNotActiveAnywhere({ db }, accountId, message) {
+	const places = db.selectFrom("staff").select("id").where("accountId", "=", accountId);
+	if (await first(places.where("active", "=", 1))) throw conflict("in_use", message);
+}
+
+export const editStaffMember = (ctx, id, wanted) =>
+	write(ctx, async (ctx) => {
+		const current = await getOwn(ctx, "staff", id);
+		const next = { ...current, ...wanted };
+		if (manages(current) && !manages(next)) {
+			await assertAnotherManager(ctx, current);
+			// An invite must not outlive the rights of whoever sent it.
+			await ctx.db.deleteFrom("invites").where("invitedBy", "=", id).execute();
+		}
+		if (!current.active && next.active) {
+			await assertNotActiveAnywhere(ctx, current.accountId, `${current.name} now works at another venue.`);
+		}
+		if (current.active && !next.active) {
+			await ctx.db.deleteFrom("sessions").where("accountId", "=", current.accountId).execute();
+		}
+		await editRecord(ctx, "staff", current, wanted);
+		return getStaffMember(ctx, id);
+	});

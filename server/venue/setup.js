@@ -1,0 +1,44 @@
+import { randomBytes } from "node:crypto";
+import { v7 as newId } from "uuid";
+import { atVenue } from "../auth/gates.js";
+import { createRecord, editRecord } from "../db/records.js";
+import { insert } from "../db/rows.js";
+import { write } from "../db/write.js";
+import { conflict, forbidden } from "../http/refusals.js";
+import { slugOf } from "../text.js";
+import { presentVenue, venueWhere } from "./venues.js";
+
+const ONLINE_DEFAULTS = { onlineEnabled: false, onlineMaxParty: 8, onlineDaysAhead: 60 };
+
+async function freeSlug(db, name) {
+	const slug = slugOf(name, "venue");
+	return (await venueWhere(db, "slug", slug)) ? `${slug}-${randomBytes(3).toString("hex")}` : slug;
+}
+
+export async function createVenue(ctx, { managerName, ...fields }) {
+	if (ctx.staff) throw conflict("duplicate", `You already work at ${ctx.venue.name}.`);
+	if (!ctx.settings.venueSignup)
+		throw forbidden("This server takes no new venues. Ask a manager for an invite.");
+
+	const venue = { id: newId(), slug: await freeSlug(ctx.db, fields.name), ...fields, ...ONLINE_DEFAULTS };
+	const manager = {
+		id: newId(),
+		accountId: ctx.account.id,
+		name: managerName ?? ctx.account.email.split("@")[0],
+		role: "manager",
+		active: true,
+	};
+	await write({ ...ctx, ...atVenue(venue, ctx.now), staff: manager }, async (ctx) => {
+		await insert(ctx.db, "venues", venue);
+		ctx.log({ action: "create", entity: "venue", id: venue.id, after: fields });
+		await createRecord(ctx, "staff", manager);
+	});
+	return presentVenue(venue, ctx.settings);
+}
+
+export const editVenue = (ctx, { managerName, ...fields }) =>
+	write(ctx, async (ctx) => {
+		if (managerName) await editRecord(ctx, "staff", ctx.staff, { name: managerName });
+		const current = await venueWhere(ctx.db, "id", ctx.venue.id);
+		return presentVenue(await editRecord(ctx, "venues", current, fields), ctx.settings);
+	});

@@ -1,0 +1,37 @@
+import { waitEntrySchema, waitSeatSchema } from "@reservation-book/rules";
+import { wholeList } from "../db/paging.js";
+import { created } from "../http/router.js";
+import { addToWaitlist, listWaiting, removeFromWaitlist, seatFromWaitlist } from "./entries.js";
+
+export default [
+	{
+		route: "GET /waitlist",
+		summary: "The parties waiting today",
+		access: "staff",
+		polled: true,
+		run: async (ctx) => wholeList(await listWaiting(ctx)),
+	},
+	{
+		route: "POST /waitlist",
+		summary: "Add a party to the waiting list",
+		access: "staff",
+		body: waitEntrySchema,
+		async run(ctx, { body }) {
+			const { entry, isNew } = await addToWaitlist(ctx, body);
+			return created(entry, isNew);
+		},
+	},
+	{
+		route: "DELETE /waitlist/:id",
+		summary: "Take a party off the list",
+		access: "staff",
+		run: (ctx, { id }) => removeFromWaitlist(ctx, id),
+	},
+	{
+		route: "POST /waitlist/:id/seat",
+		summary: "Seat a waiting party and close its entry",
+		access: "staff",
+		body: waitSeatSchema,
+		run: (ctx, { id, body }) => seatFromWaitlist(ctx, id, body),
+	},
+];
