@@ -1,0 +1,38 @@
+// The root: fonts, the stored session, and the providers that everything needs.
+import "../src/config/i18n";
+import { PlayfairDisplay_700Bold } from "@expo-google-fonts/playfair-display/700Bold";
+import { QueryClientProvider } from "@tanstack/react-query";
+import { useFonts } from "expo-font";
+import { StatusBar } from "expo-status-bar";
+import { useEffect } from "react";
+import { StyleSheet } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { SafeAreaProvider } from "react-native-safe-area-context";
+import { ErrorBoundary } from "../components/ui";
+import { DISPLAY_FONT } from "../constants/tokens";
+import { useDeviceWatch } from "../hooks/useDeviceWatch";
+import { useTheme } from "../hooks/useTheme";
+import { queryClient } from "../src/config/queryClient";
+import { restoreSession, useSessionStore } from "../src/stores/useSessionStore";
+import SessionGate from "./SessionGate";
+
+export default function App() {
+	const theme = useTheme();
+	const isRestored = useSessionStore((session) => session.isRestored);
+	const [isFontLoaded, fontError] = useFonts({ [DISPLAY_FONT]: PlayfairDisplay_700Bold });
+	useDeviceWatch();
+	useEffect(() => void restoreSession(), []);
+
+	return (
+		<GestureHandlerRootView style={[styles.root, { backgroundColor: theme.page }]}>
+			<SafeAreaProvider>
+				<QueryClientProvider client={queryClient}>
+					<StatusBar style={theme.isDark ? "light" : "dark"} />
+					<ErrorBoundary>{isRestored && (isFontLoaded || fontError) && <SessionGate />}</ErrorBoundary>
+				</QueryClientProvider>
+			</SafeAreaProvider>
+		</GestureHandlerRootView>
+	);
+}
+
+const styles = StyleSheet.create({ root: { flex: 1 } });

@@ -1,0 +1,38 @@
+// A stack of screens in the app's theme, with what floats above them.
+import { DarkTheme, DefaultTheme, NavigationContainer, useIsFocused } from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { useTranslation } from "react-i18next";
+import { ErrorBoundary, FloatingLayer } from "../components/ui";
+import { InViewContext } from "../hooks/useIsInView";
+import { useTheme } from "../hooks/useTheme";
+
+export const Stack = createNativeStackNavigator();
+
+function ScreenScope({ navigation, children }) {
+	return (
+		<InViewContext value={useIsFocused()}>
+			<ErrorBoundary onLeave={navigation.canGoBack() ? navigation.goBack : null}>{children}</ErrorBoundary>
+		</InViewContext>
+	);
+}
+
+export const screenLayout = ({ navigation, children }) => (
+	<ScreenScope navigation={navigation}>{children}</ScreenScope>
+);
+
+export default function Navigation({ linking, alongside, children }) {
+	const { t } = useTranslation();
+	const theme = useTheme();
+	const base = theme.isDark ? DarkTheme : DefaultTheme;
+	const colors = { ...base.colors, background: theme.page, card: theme.card, primary: theme.accent };
+	const documentTitle = { formatter: () => t("app.name") };
+	return (
+		<NavigationContainer theme={{ ...base, colors }} linking={linking} documentTitle={documentTitle}>
+			<Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={screenLayout}>
+				{children}
+			</Stack.Navigator>
+			{alongside}
+			<FloatingLayer />
+		</NavigationContainer>
+	);
+}

@@ -1,0 +1,22 @@
+// Each screen's address in the browser.
+export const linking = {
+	prefixes: [],
+	config: {
+		path: "app",
+		initialRouteName: "Home",
+		screens: {
+			Home: {
+				screens: { DayBook: "", FloorPlan: "floor", WaitingList: "waiting", Guests: "guests", Menu: "menu" },
+			},
+			ReservationForm: "booking",
+			GuestCard: "guests/:id",
+			Settings: "settings/:section?",
+			Calls: "calls",
+			Statistics: "statistics",
+			Reports: "reports",
+			PartnerReport: "reports/:partnerId",
+			Partner: "partners/:id",
+			HallEditor: "halls",
+		},
+	},
+};

@@ -1,0 +1,69 @@
+// What else can be done with the booking, by this role, today.
+import { StackActions, useNavigation } from "@react-navigation/native";
+import { canCorrectAttribution, hasArrived, isActive } from "@reservation-book/rules";
+import { useTranslation } from "react-i18next";
+import { useMoment } from "../../hooks/useMoment";
+import { useVenue } from "../../hooks/useVenue";
+import { closeBooking, showBookingStep } from "../../src/stores/useOpenBookingStore";
+import { Button, Stack } from "../ui";
+
+export default function BookingActions({ booking }) {
+	const { t } = useTranslation();
+	const [{ staff, isManager }, { today }, navigation] = [useVenue(), useMoment(), useNavigation()];
+	const mayCorrect = canCorrectAttribution(booking, { role: staff.role, today });
+
+	const opening = (screen, params) => () => {
+		closeBooking();
+		navigation.dispatch(StackActions.push(screen, params));
+	};
+	const showing = (step) => () => showBookingStep(step);
+
+	const actions = [
+		isActive(booking) && {
+			writes: true,
+			icon: "pencil",
+			label: t("common.edit"),
+			onPress: opening("ReservationForm", { id: booking.id }),
+		},
+		isActive(booking) && {
+			writes: true,
+			icon: "swap-horizontal",
+			label: t("booking.move"),
+			onPress: showing("move"),
+		},
+		!isActive(booking) &&
+			!hasArrived(booking) && {
+				writes: true,
+				kind: "primary",
+				icon: "repeat",
+				label: t("booking.again"),
+				onPress: opening("ReservationForm", { againId: booking.id }),
+			},
+		mayCorrect &&
+			hasArrived(booking) && {
+				writes: true,
+				icon: "people",
+				label: t("booking.headCount"),
+				onPress: showing("headCount"),
+			},
+		mayCorrect && {
+			writes: true,
+			icon: "business",
+			label: t("booking.correctSource"),
+			onPress: showing("source"),
+		},
+		booking.guestId && {
+			icon: "person",
+			label: t("screens.GuestCard"),
+			onPress: opening("GuestCard", { id: booking.guestId }),
+		},
+		isManager && { icon: "time", label: t("booking.history"), onPress: showing("history") },
+	];
+	return (
+		<Stack wraps gap={8}>
+			{actions.filter(Boolean).map((action) => (
+				<Button key={action.label} fills kind="secondary" {...action} />
+			))}
+		</Stack>
+	);
+}

@@ -1,0 +1,64 @@
+// The open booking, over whichever screen opened it.
+import { useEffect } from "react";
+import { useTranslation } from "react-i18next";
+import { refreshAll } from "../../hooks/useAction";
+import { useLiveQuery } from "../../hooks/useLiveQuery";
+import { useVenue } from "../../hooks/useVenue";
+import { bookingQuery, markSeen } from "../../services/reservations";
+import { useIsOffline } from "../../src/stores/useConnectionStore";
+import { closeBooking, showBookingStep, useOpenBookingStore } from "../../src/stores/useOpenBookingStore";
+import { formatDay, formatSpan, joinFacts, partyName } from "../../utils/format";
+import { Dialog, NotLoaded } from "../ui";
+import BookingActions from "./BookingActions";
+import BookingFacts from "./BookingFacts";
+import BookingHistory from "./BookingHistory";
+import HeadCountDialog from "./HeadCountDialog";
+import MoveTableDialog from "./MoveTableDialog";
+import SourceDialog from "./SourceDialog";
+import StatusButtons from "./StatusButtons";
+
+const STEPS = {
+	move: MoveTableDialog,
+	source: SourceDialog,
+	headCount: HeadCountDialog,
+	history: BookingHistory,
+};
+
+function OpenBooking({ id, known, step }) {
+	const { t } = useTranslation();
+	const [{ venue }, isOffline, query] = [useVenue(), useIsOffline(), useLiveQuery(bookingQuery(id))];
+	// A copy loaded earlier can be older than what the list shows.
+	const booking = !query.data || known?.version > query.data.version ? known : query.data;
+	const isUnseen = booking?.createdBy === null && booking.seenAt === null;
+
+	// If this fails the request stays counted, and opening it again retries.
+	useEffect(() => {
+		if (isUnseen && !isOffline) markSeen(id).then(refreshAll, () => {});
+	}, [id, isUnseen, isOffline]);
+
+	if (!booking) {
+		return (
+			<Dialog title={t("booking.title")} onClose={closeBooking}>
+				<NotLoaded query={query} />
+			</Dialog>
+		);
+	}
+	const Step = STEPS[step];
+	return (
+		<Dialog
+			title={partyName(booking)}
+			subtitle={joinFacts(formatDay(booking.serviceDate, "ccc d LLL yyyy"), formatSpan(booking, venue))}
+			onClose={closeBooking}
+		>
+			<BookingFacts booking={booking} />
+			<StatusButtons booking={booking} />
+			<BookingActions booking={booking} />
+			{Step && <Step booking={booking} onClose={() => showBookingStep(null)} />}
+		</Dialog>
+	);
+}
+
+export default function BookingDetail() {
+	const open = useOpenBookingStore();
+	return open.id && <OpenBooking key={open.id} {...open} />;
+}

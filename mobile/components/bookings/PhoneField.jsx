@@ -1,0 +1,31 @@
+// A form's `phone`, with what is known about its owner beneath it.
+import { useTranslation } from "react-i18next";
+import { useCallerFill } from "../../hooks/useCallerFill";
+import { KnownGuest } from "../guests";
+import { Banner, Bound, TextField } from "../ui";
+
+export default function PhoneField({ form, bookingId, label, autoFocus }) {
+	const { t } = useTranslation();
+	const { guest, partner } = useCallerFill(form);
+	return (
+		<>
+			<Bound
+				control={form.control}
+				name="phone"
+				as={TextField}
+				kind="phone"
+				autoFocus={autoFocus}
+				label={label ?? t("common.phone")}
+			/>
+			{guest && <KnownGuest guest={guest} bookingId={bookingId} />}
+			{partner && (
+				<Banner
+					tone={partner.archived ? "accent" : "info"}
+					icon="business"
+					title={partner.archived ? t("partner.archivedName", partner) : partner.name}
+					message={t("booking.partnerPhone")}
+				/>
+			)}
+		</>
+	);
+}

@@ -1,0 +1,41 @@
+// Asks for a party's tables, then calls `save(seating)`.
+import { useWatch } from "react-hook-form";
+import { z } from "zod";
+import { useSavingForm } from "../../hooks/useSavingForm";
+import { useSeating } from "../../hooks/useSeating";
+import { useVenue } from "../../hooks/useVenue";
+import { makingRoom } from "../../utils/makingRoom";
+import { assertSeatable, tableJustTaken } from "../../utils/seatingMessages";
+import { Bound, Dialog, SaveBar } from "../ui";
+import TableChooser from "./TableChooser";
+
+const anyChoice = z.looseObject({});
+
+/** `party` is what `useSeating` takes, and `explain(seating)` may add a line above the tables. */
+export default function TableDialog({ party, saveLabel, explain, save, onClose, ...dialog }) {
+	const venueData = useVenue();
+	const saving = useSavingForm({
+		schema: anyChoice,
+		defaultValues: { tableIds: party.chosenIds ?? null },
+		save: () => trySeating(),
+	});
+	const seating = useSeating({
+		...party,
+		chosenIds: useWatch({ control: saving.control, name: "tableIds" }),
+	});
+
+	async function trySeating() {
+		assertSeatable(seating, venueData);
+		const result = await makingRoom(() => save(seating)).catch((error) => {
+			throw error.code === "overlap" ? tableJustTaken() : error;
+		});
+		if (result?.id) onClose();
+	}
+
+	return (
+		<Dialog footer={<SaveBar saving={saving} label={saveLabel} />} onClose={onClose} {...dialog}>
+			{explain?.(seating)}
+			<Bound control={saving.control} name="tableIds" as={TableChooser} seating={seating} />
+		</Dialog>
+	);
+}

@@ -1,0 +1,91 @@
+// The card that drops in when the line rings. Over a form or dialog it is one line until tapped.
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Platform, StyleSheet } from "react-native";
+import Modal from "react-native-modal";
+import { RADIUS } from "../../constants/tokens";
+import { useIncomingCall } from "../../hooks/useIncomingCall";
+import { useStyles } from "../../hooks/useStyles";
+import { useVenue } from "../../hooks/useVenue";
+import { askForOverlay, useCallOverlayStore } from "../../src/stores/useCallOverlayStore";
+import { useLayerStore } from "../../src/stores/useLayerStore";
+import { callerName } from "../../utils/callerName";
+import { joinFacts } from "../../utils/format";
+import { Icon, IconButton, Stack, Text } from "../ui";
+import CallerDetails from "./CallerDetails";
+import LinePrompt from "./LinePrompt";
+
+const TONES = { ringing: "success", ended: "secondary", missed: "error" };
+
+export default function IncomingCall() {
+	const { t } = useTranslation();
+	const [styles, { venue }, { call, dismiss, take }] = [useStyles(stylesFor), useVenue(), useIncomingCall()];
+	const isAskedFor = useCallOverlayStore((overlay) => overlay.isAskedFor);
+	const isOverWork = useLayerStore(({ dialogIds, isFormShown }) => isFormShown || dialogIds.length > 0);
+	const [openedId, setOpenedId] = useState(null);
+	if (!call && !isAskedFor) return null;
+
+	const { title, number } = call ? callerName(call) : { title: t("call.none") };
+	const isFolded = call && isOverWork && openedId !== call.id;
+	const after = (action) => () => {
+		askForOverlay(false);
+		if (call) action();
+	};
+
+	return (
+		<Modal
+			isVisible
+			coverScreen={false}
+			hasBackdrop={false}
+			animationIn="slideInDown"
+			useNativeDriver={Platform.OS !== "web"}
+			style={styles.place}
+			onBackButtonPress={after(dismiss)}
+		>
+			<Stack role="region" aria-label={t("call.title")} style={[styles.card, isFolded && styles.folded]}>
+				<Stack isRow gap={isFolded ? 6 : 12}>
+					<Icon name="call" size={22} tone={TONES[call?.state]} />
+					<Stack fills gap={0} role="alert">
+						<Text variant={isFolded ? "strong" : "heading"} numberOfLines={1}>
+							{title}
+						</Text>
+						{call && (
+							<Text variant="label" tone="accent" numberOfLines={1}>
+								{joinFacts(t(`callState.${call.state}`), number)}
+							</Text>
+						)}
+					</Stack>
+					{isFolded && (
+						<IconButton
+							isBare
+							icon="chevron-down"
+							label={t("call.unfold")}
+							onPress={() => setOpenedId(call.id)}
+						/>
+					)}
+					<IconButton isBare icon="close" label={t("call.dismiss")} onPress={after(dismiss)} />
+				</Stack>
+				{call && !isFolded && <CallerDetails call={call} onTake={after(take)} />}
+				{!call && !venue.lineConfigured && <LinePrompt />}
+			</Stack>
+		</Modal>
+	);
+}
+
+const stylesFor = (theme) =>
+	StyleSheet.create({
+		place: { margin: 0, padding: 6, justifyContent: "flex-start" },
+		card: {
+			width: "100%",
+			maxWidth: 440,
+			alignSelf: "center",
+			padding: 14,
+			borderRadius: RADIUS.lg,
+			borderWidth: 1,
+			borderColor: theme.toneOf(theme.success).border,
+			backgroundColor: theme.card,
+			boxShadow: `0 8px 28px ${theme.scrim}`,
+		},
+		// Leaves the form's back button and its first field uncovered.
+		folded: { width: "82%", maxWidth: 320, alignSelf: "flex-end", paddingVertical: 3, paddingRight: 2 },
+	});

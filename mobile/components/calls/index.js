@@ -1,0 +1,3 @@
+export { default as CallRow } from "./CallRow";
+export { default as IncomingCall } from "./IncomingCall";
+export { default as LinePrompt } from "./LinePrompt";

@@ -1,0 +1,125 @@
+// Tables as rows and time as columns, with the names and hours pinned.
+import { HOUR } from "@reservation-book/rules";
+import { useCallback, useEffect, useEffectEvent, useMemo, useRef } from "react";
+import { Animated, ScrollView, StyleSheet, View } from "react-native";
+import { useIsInView } from "../../hooks/useIsInView";
+import { useMoment } from "../../hooks/useMoment";
+import { useStyles } from "../../hooks/useStyles";
+import { useTimelineScroll } from "../../hooks/useTimelineScroll";
+import { useVenue } from "../../hooks/useVenue";
+import { GRID, isOnTimeline, slotAt, timelineRows, timelineSpan, widthOf } from "../../utils/timelineLayout";
+import { FAB_CLEARANCE } from "../ui/Fab";
+import { HourLabels, HourRules, TableName } from "./TimelineAxes";
+import TimelineRow from "./TimelineRow";
+
+const LEAD_IN = HOUR / 2;
+
+/** `focusAt` is an instant to bring into view: that of a booking just saved. */
+export default function Timeline({ date, bookings, focusAt, onPressSlot }) {
+	const [styles, { venue, activeTables, tables }, { now, today }] = [
+		useStyles(stylesFor),
+		useVenue(),
+		useMoment(),
+	];
+	const { firstRow, lastRow, scrolledTo, headerShift, handleSideScroll, handleDownScroll } =
+		useTimelineScroll();
+	const [sideways, isInView, shownFor] = [useRef(null), useIsInView(), useRef(null)];
+
+	const drawn = useMemo(() => bookings.filter(isOnTimeline), [bookings]);
+	const rows = useMemo(() => timelineRows(activeTables, tables, drawn), [activeTables, tables, drawn]);
+	const { startAt, hours } = useMemo(() => timelineSpan(date, drawn, venue), [date, drawn, venue]);
+	const size = { width: widthOf(hours * HOUR), height: rows.length * GRID.rowHeight };
+	const [nearRows, nowLeft] = [rows.slice(firstRow, lastRow), widthOf(now - startAt)];
+
+	const scrollToFocus = useEffectEvent(() => {
+		const instant = focusAt ?? (date === today ? now : (drawn[0]?.startAt ?? startAt));
+		sideways.current?.scrollTo({ x: Math.max(0, widthOf(instant - LEAD_IN - startAt)), animated: false });
+	});
+	// A hidden or unmeasured grid cannot scroll, so this waits for a frame in view.
+	useEffect(() => {
+		const wanted = `${date} ${focusAt}`;
+		if (!isInView || shownFor.current === wanted) return;
+		const frame = requestAnimationFrame(() => {
+			shownFor.current = wanted;
+			scrollToFocus();
+		});
+		return () => cancelAnimationFrame(frame);
+	}, [date, focusAt, isInView, shownFor]);
+
+	const handlePressEmpty = useCallback(
+		(table, x) => onPressSlot(table, slotAt(x, startAt, venue)),
+		[onPressSlot, startAt, venue],
+	);
+
+	return (
+		<View style={styles.timeline}>
+			<View style={styles.header}>
+				<View style={styles.headerWindow}>
+					<Animated.View
+						style={[styles.hours, { width: size.width, transform: [{ translateX: headerShift }] }]}
+					>
+						<HourLabels startAt={startAt} hours={hours} />
+					</Animated.View>
+				</View>
+			</View>
+			<ScrollView onScroll={handleDownScroll} scrollEventThrottle={32} contentContainerStyle={styles.body}>
+				<View style={[styles.names, { height: size.height }]}>
+					{nearRows.map(({ table }, at) => (
+						<TableName key={table.id} table={table} index={firstRow + at} />
+					))}
+				</View>
+				<Animated.ScrollView
+					ref={sideways}
+					horizontal
+					tabIndex={0}
+					onScroll={handleSideScroll}
+					scrollEventThrottle={16}
+				>
+					<View style={size}>
+						<HourRules hours={hours} />
+						{nearRows.map((row, at) => (
+							<TimelineRow
+								key={row.table.id}
+								{...row}
+								index={firstRow + at}
+								startAt={startAt}
+								scrolledTo={scrolledTo}
+								onPressEmpty={handlePressEmpty}
+							/>
+						))}
+						{nowLeft >= 0 && nowLeft <= size.width && (
+							<View testID="now-line" style={[styles.nowLine, { left: nowLeft }]}>
+								<View style={styles.nowDot} />
+							</View>
+						)}
+					</View>
+				</Animated.ScrollView>
+			</ScrollView>
+		</View>
+	);
+}
+
+const stylesFor = (theme) =>
+	StyleSheet.create({
+		timeline: { flex: 1 },
+		header: {
+			height: GRID.headerHeight,
+			paddingLeft: GRID.nameWidth,
+			borderBottomWidth: 1,
+			borderColor: theme.border,
+			backgroundColor: theme.raised,
+		},
+		headerWindow: { flex: 1, overflow: "hidden" },
+		hours: { flex: 1, flexDirection: "row", alignItems: "center" },
+		body: { flexDirection: "row", paddingBottom: FAB_CLEARANCE },
+		names: { width: GRID.nameWidth, backgroundColor: theme.raised },
+		nowLine: {
+			position: "absolute",
+			top: 0,
+			bottom: 0,
+			width: 2,
+			backgroundColor: theme.nowLine,
+			pointerEvents: "none",
+		},
+		nowDot: { width: 12, height: 12, marginLeft: -5, borderRadius: 6, backgroundColor: theme.nowLine },
+	});

@@ -1,0 +1,30 @@
+// Says how long a `roomForWalkIn` lasts.
+import { useTranslation } from "react-i18next";
+import { useMoment } from "../../hooks/useMoment";
+import { useVenue } from "../../hooks/useVenue";
+import { formatElapsed, formatTime, partyName } from "../../utils/format";
+import { Banner, Fact } from "../ui";
+
+export default function FreeUntil({ room: { next, endAt, isPossible }, children }) {
+	const { t } = useTranslation();
+	const [{ venue }, { now }] = [useVenue(), useMoment()];
+	if (!next) return <Fact icon="time-outline">{t("walkIn.freeAllDay")}</Fact>;
+	const [time, name] = [formatTime(next.startAt, venue), partyName(next)];
+	const title = t("walkIn.freeUntil", { time });
+	if (!endAt) return <Fact icon="time-outline">{title}</Fact>;
+	if (!isPossible)
+		return (
+			<Banner tone="error" message={t("walkIn.noTime", { name, time })}>
+				{children}
+			</Banner>
+		);
+	return (
+		<Banner
+			icon="time"
+			title={title}
+			message={t("walkIn.cutShort", { name, wait: formatElapsed(next.startAt - now) })}
+		>
+			{children}
+		</Banner>
+	);
+}

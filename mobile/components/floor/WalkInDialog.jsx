@@ -1,0 +1,133 @@
+// Seats a party at once: tapping its size is the save.
+import { bookingFields, phoneFieldFor, toIso } from "@reservation-book/rules";
+import { useState } from "react";
+import { useWatch } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { z } from "zod";
+import { mayDiscard } from "../../hooks/useLeaveGuard";
+import { useMoment } from "../../hooks/useMoment";
+import { useSavingForm } from "../../hooks/useSavingForm";
+import { useVenue } from "../../hooks/useVenue";
+import { ApiError } from "../../services/http";
+import { createBooking, readBooking } from "../../services/reservations";
+import { showToast } from "../../src/stores/useNoticeStore";
+import { openBooking } from "../../src/stores/useOpenBookingStore";
+import { attributionOf, withPartnerRule } from "../../utils/bookingForm";
+import { formatPeople } from "../../utils/format";
+import { makingRoom } from "../../utils/makingRoom";
+import { newId } from "../../utils/newId";
+import { roomForWalkIn } from "../../utils/walkIn";
+import { PhoneField } from "../bookings";
+import { SourceFields } from "../partners";
+import { Banner, Bound, Button, Dialog, Field, Stack, Stepper } from "../ui";
+import FreeUntil from "./FreeUntil";
+
+const MOST_SIZE_BUTTONS = 12;
+
+export default function WalkInDialog({ table, bookings, onClose }) {
+	const { t } = useTranslation();
+	const [{ venue, partners }, { now }] = [useVenue(), useMoment()];
+	const [id] = useState(newId);
+	const room = roomForWalkIn(
+		[table.id],
+		bookings.filter((booking) => booking.id !== id),
+		{ now, venue },
+	);
+
+	function showBooking(booking) {
+		onClose();
+		openBooking(booking);
+	}
+
+	async function seat({ phone, partySize, ...values }) {
+		const party = {
+			id,
+			phone,
+			partySize,
+			...attributionOf(values),
+			tableIds: [table.id],
+			seatNow: true,
+			endAt: toIso(room.endAt ?? null),
+		};
+		try {
+			const saved = await makingRoom(() => createBooking(party));
+			onClose();
+			if (saved?.warnings?.includes("blacklisted")) showToast("warning", t("warning.blacklisted"));
+		} catch (error) {
+			if (error.code === "duplicate" && error.reservation) return showBooking(readBooking(error.reservation));
+			if (error.code !== "overlap") throw error;
+			throw new ApiError({ message: t("walkIn.justTaken", { reason: error.message }) });
+		}
+	}
+
+	const saving = useSavingForm({
+		schema: withPartnerRule(z.object({ ...bookingFields, phone: phoneFieldFor(venue.country) })),
+		defaultValues: {
+			phone: "",
+			partySize: Math.min(table.maxSeats, MOST_SIZE_BUTTONS + 1),
+			source: "walkin",
+			partnerId: null,
+			partnerRef: "",
+		},
+		save: seat,
+	});
+	const { form, control } = saving;
+	const phone = useWatch({ control, name: "phone" });
+	const sizes = Array.from({ length: Math.min(table.maxSeats, MOST_SIZE_BUTTONS) }, (_, at) => at + 1);
+
+	function handleSize(size) {
+		form.setValue("partySize", size);
+		saving.submit();
+	}
+
+	const footer = (
+		<Field label={t("walkIn.size")}>
+			{Boolean(saving.problem) && <Banner tone="error" message={saving.problem} />}
+			<Stack wraps gap={8}>
+				{sizes.map((size) => (
+					<Stack key={size} style={styles.size}>
+						<Button
+							writes
+							isLarge
+							label={String(size)}
+							aria-label={t("walkIn.seat", { people: formatPeople(size) })}
+							disabled={saving.isSaving}
+							onPress={() => handleSize(size)}
+						/>
+					</Stack>
+				))}
+			</Stack>
+		</Field>
+	);
+	return (
+		<Dialog
+			title={t("walkIn.title", table)}
+			subtitle={t("table.seats", table)}
+			footer={footer}
+			onClose={async () => (!phone || (await mayDiscard())) && onClose()}
+		>
+			<FreeUntil room={room}>
+				<Button kind="secondary" label={t("walkIn.openNext")} onPress={() => showBooking(room.next)} />
+			</FreeUntil>
+			<PhoneField form={form} label={t("walkIn.phone")} />
+			{partners.some(({ archived }) => !archived) && (
+				<SourceFields control={control} sources={["walkin", "partner"]} bookingId={id} />
+			)}
+			{table.maxSeats > MOST_SIZE_BUTTONS && (
+				<>
+					<Bound
+						control={control}
+						name="partySize"
+						as={Stepper}
+						max={table.maxSeats}
+						label={t("booking.larger")}
+					/>
+					<Button writes label={t("moves.seated")} isBusy={saving.isSaving} onPress={saving.submit} />
+				</>
+			)}
+		</Dialog>
+	);
+}
+
+const styles = StyleSheet.create({ size: { flexGrow: 1, flexBasis: 52 } });

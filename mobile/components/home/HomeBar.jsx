@@ -1,0 +1,47 @@
+// The tab bar: at the bottom on phones, and at the top beside the venue's name on tablets.
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { MENU } from "../../constants/menu";
+import { useScreenSize } from "../../hooks/useScreenSize";
+import { useStyles } from "../../hooks/useStyles";
+import { useVenue } from "../../hooks/useVenue";
+import { Logo, Segmented, Stack, Text } from "../ui";
+
+const TABS = [...MENU.filter(({ isTab }) => isTab), { screen: "Menu", icon: "menu-outline" }];
+
+export default function HomeBar({ state, navigation, insets }) {
+	const { t } = useTranslation();
+	const [styles, { venue }, { isPhone, isWide }] = [useStyles(stylesFor), useVenue(), useScreenSize()];
+	const safeArea = isPhone
+		? { paddingBottom: insets.bottom + 6 }
+		: { paddingTop: insets.top + 10, paddingLeft: insets.left + 16, paddingRight: insets.right + 16 };
+	return (
+		<Stack isRow style={[styles.bar, isPhone ? styles.bottom : styles.top, safeArea]}>
+			{!isPhone && (
+				<Stack isRow fills>
+					<Logo />
+					<Text variant="display" numberOfLines={1} style={[styles.name, isWide && styles.wideName]}>
+						{venue.name}
+					</Text>
+				</Stack>
+			)}
+			<Segmented
+				items={TABS.map(({ screen, icon }) => ({ value: screen, icon, label: t(`screens.${screen}`) }))}
+				value={state.routes[state.index].name}
+				onChange={(screen) => navigation.navigate(screen)}
+				labels={isWide ? "beside" : "below"}
+				style={isPhone ? styles.whole : { width: isWide ? 640 : 420 }}
+			/>
+		</Stack>
+	);
+}
+
+const stylesFor = (theme) =>
+	StyleSheet.create({
+		bar: { borderColor: theme.border, backgroundColor: theme.card },
+		bottom: { paddingHorizontal: 6, paddingTop: 6, borderTopWidth: 1 },
+		top: { paddingBottom: 10, borderBottomWidth: 1 },
+		whole: { flex: 1 },
+		name: { flex: 1 },
+		wideName: { fontSize: 32 },
+	});

@@ -1,0 +1,88 @@
+// One service day's bookings. `date` and `focusAt` are route parameters, so a form can lead here.
+import { dateField, serviceDateOf } from "@reservation-book/rules";
+import { useCallback } from "react";
+import { useTranslation } from "react-i18next";
+import { isKeptDay } from "../../hooks/useKeptDays";
+import { useLiveQuery } from "../../hooks/useLiveQuery";
+import { useMoment } from "../../hooks/useMoment";
+import { useScreenSize } from "../../hooks/useScreenSize";
+import { useVenue } from "../../hooks/useVenue";
+import { dayQuery } from "../../services/reservations";
+import { isOffline, useConnectionStore } from "../../src/stores/useConnectionStore";
+import { usePreferencesStore } from "../../src/stores/usePreferencesStore";
+import { formatPeople, formatTime, joinFacts } from "../../utils/format";
+import { isOnTimeline } from "../../utils/timelineLayout";
+import { Arrivals, DayToolbar, DayTools, EmptyDay, Timeline } from "../day-book";
+import { NoTables } from "../floor";
+import { Fab, NotLoaded, Screen, Text } from "../ui";
+
+export default function DayBook({ navigation, route }) {
+	const { t } = useTranslation();
+	const [{ venue, activeTables }, { today }, { isPhone }] = [useVenue(), useMoment(), useScreenSize()];
+	const view = usePreferencesStore(({ bookView }) => bookView);
+	const date = dateField.safeParse(route.params?.date).data ?? today;
+	const query = dayQuery(date, isKeptDay(date, today));
+	const day = useLiveQuery(query);
+	const expected = day.data?.filter(isOnTimeline);
+
+	// Today is stored as no date, so that the book turns over by itself.
+	const handleChangeDate = (chosen) =>
+		navigation.setParams({ date: chosen === today ? undefined : chosen, focusAt: undefined });
+	const handleAdd = () => navigation.navigate("ReservationForm", { date });
+	const handlePressSlot = useCallback(
+		(table, startAt) => {
+			if (isOffline(useConnectionStore.getState())) return;
+			navigation.navigate("ReservationForm", {
+				date: serviceDateOf(startAt, venue),
+				time: formatTime(startAt, venue),
+				tableId: table.id,
+			});
+		},
+		[navigation, venue],
+	);
+
+	function renderDay() {
+		if (!day.data) return <NotLoaded query={day} offlineTitle={t("dayBook.notLoaded")} />;
+		if (day.data.length === 0 && activeTables.length === 0) return <NoTables />;
+		return (
+			<>
+				{day.data.length === 0 && <EmptyDay isCompact={view === "timeline"} onAdd={handleAdd} />}
+				{view === "timeline" && (
+					<Timeline
+						date={date}
+						bookings={day.data}
+						focusAt={Number(route.params?.focusAt) || null}
+						onPressSlot={handlePressSlot}
+					/>
+				)}
+				{view === "list" && day.data.length > 0 && <Arrivals bookings={day.data} />}
+			</>
+		);
+	}
+
+	const heading = isPhone ? (
+		<Text variant="display" role="heading" numberOfLines={1}>
+			{venue.name}
+		</Text>
+	) : undefined;
+	const load =
+		expected &&
+		joinFacts(
+			t("common.bookings", { count: expected.length }),
+			formatPeople(expected.reduce((sum, { partySize }) => sum + partySize, 0)),
+		);
+	return (
+		<Screen
+			isTab
+			title={t("screens.DayBook")}
+			heading={heading}
+			subtitle={load ?? " "}
+			dataKey={query.queryKey}
+			actions={<DayTools />}
+		>
+			<DayToolbar date={date} view={view} onChangeDate={handleChangeDate} />
+			{renderDay()}
+			{activeTables.length > 0 && <Fab label={t("dayBook.add")} onPress={handleAdd} />}
+		</Screen>
+	);
+}

@@ -1,0 +1,71 @@
+// A new booking, an edit of `id`, or a copy of `againId`. Other parameters fill a new form.
+import { useQuery } from "@tanstack/react-query";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { useMoment } from "../../hooks/useMoment";
+import { useVenue } from "../../hooks/useVenue";
+import { bookingQuery } from "../../services/reservations";
+import { showToast } from "../../src/stores/useNoticeStore";
+import { openBooking } from "../../src/stores/useOpenBookingStore";
+import { newValues, valuesOf, valuesToBookAgain } from "../../utils/bookingForm";
+import { formatDay, formatTime, joinFacts, partyName } from "../../utils/format";
+import { BookingEditor } from "../booking-form";
+import { NotLoaded, Screen } from "../ui";
+
+// The form shows the others before saving, but cannot always know these in time.
+const LATE_WARNINGS = ["blacklisted", "duplicate_partner_ref"];
+
+function LoadedForm({ navigation, params, original }) {
+	const { t } = useTranslation();
+	const [{ venue, tableLabels }, moment] = [useVenue(), useMoment()];
+	const [defaultValues] = useState(() => {
+		if (params.id) return valuesOf(original, venue);
+		return params.againId ? valuesToBookAgain(original, venue, moment) : newValues(params, venue, moment);
+	});
+
+	function handleSaved(saved) {
+		const warnings = saved.warnings
+			.filter((code) => LATE_WARNINGS.includes(code))
+			.map((code) => t(`warning.${code}`));
+		const facts = joinFacts(
+			formatDay(saved.serviceDate),
+			formatTime(saved.startAt, venue),
+			tableLabels(saved.tableIds),
+		);
+		showToast(
+			warnings.length > 0 ? "warning" : "success",
+			t("booking.saved", { name: partyName(saved) }),
+			[facts, ...warnings].join("\n"),
+		);
+
+		const below = navigation.getState().routes.at(-2);
+		const tab = below.name === "Home" && (below.state?.routes[below.state.index ?? 0].name ?? "DayBook");
+		const date = saved.serviceDate === moment.today ? undefined : saved.serviceDate;
+		if (tab === "DayBook")
+			navigation.popTo("Home", { screen: "DayBook", params: { date, focusAt: saved.startAt } });
+		else navigation.goBack();
+		// A past booking made again still needs its outcome recorded.
+		if (params.againId && saved.endAt <= moment.now) openBooking(saved);
+	}
+
+	return (
+		<BookingEditor
+			booking={params.id ? original : null}
+			defaultValues={defaultValues}
+			onSaved={handleSaved}
+		/>
+	);
+}
+
+export default function ReservationForm({ navigation, route: { params = {} } }) {
+	const { t } = useTranslation();
+	const originalId = params.id ?? params.againId;
+	const original = useQuery({ ...bookingQuery(originalId), enabled: Boolean(originalId) });
+	if (!originalId || original.data)
+		return <LoadedForm navigation={navigation} params={params} original={original.data} />;
+	return (
+		<Screen title={t("booking.edit")}>
+			<NotLoaded query={original} />
+		</Screen>
+	);
+}

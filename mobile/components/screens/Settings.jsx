@@ -1,0 +1,78 @@
+// A sidebar and a pane on tablets. On phones, a list that opens each pane.
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { mayDiscard, useLeaveGuard } from "../../hooks/useLeaveGuard";
+import { useScreenSize } from "../../hooks/useScreenSize";
+import { useVenue } from "../../hooks/useVenue";
+import {
+	AccountPane,
+	ActivityPane,
+	LinePane,
+	OnlinePane,
+	PartnersPane,
+	SettingsSidebar,
+	StaffPane,
+	TagsPane,
+	VenuePane,
+} from "../settings";
+import { ListRow, Page, Screen, Stack } from "../ui";
+
+const FOR_MANAGERS = [
+	{ name: "venue", icon: "restaurant-outline", Pane: VenuePane },
+	{ name: "partners", icon: "business-outline", Pane: PartnersPane },
+	{ name: "tags", icon: "pricetags-outline", Pane: TagsPane },
+	{ name: "staff", icon: "people-outline", Pane: StaffPane },
+	{ name: "online", icon: "globe-outline", Pane: OnlinePane },
+	{ name: "line", icon: "call-outline", Pane: LinePane },
+	{ name: "activity", icon: "time-outline", Pane: ActivityPane },
+];
+const ACCOUNT = { name: "account", icon: "person-outline", Pane: AccountPane };
+
+export default function Settings({ navigation, route }) {
+	const { t } = useTranslation();
+	const [{ isManager }, { isPhone }] = [useVenue(), useScreenSize()];
+	const [isDirty, setIsDirty] = useState(false);
+	useLeaveGuard(isDirty);
+
+	const sections = isManager ? [...FOR_MANAGERS, ACCOUNT] : [ACCOUNT];
+	const hasList = isPhone && sections.length > 1;
+	const open = sections.find(({ name }) => name === route.params?.section) ?? (hasList ? null : sections[0]);
+
+	async function handleOpen(section) {
+		if (hasList) navigation.push("Settings", { section });
+		else if (section !== open.name && (!isDirty || (await mayDiscard()))) navigation.setParams({ section });
+	}
+
+	if (!open) {
+		return (
+			<Screen title={t("screens.Settings")}>
+				<Page>
+					<Stack gap={8}>
+						{sections.map(({ name, icon }) => (
+							<ListRow
+								key={name}
+								icon={icon}
+								title={t(`settings.${name}.title`)}
+								subtitle={t(`settings.${name}.hint`)}
+								onPress={() => handleOpen(name)}
+							/>
+						))}
+					</Stack>
+				</Page>
+			</Screen>
+		);
+	}
+	return (
+		<Screen title={hasList ? t(`settings.${open.name}.title`) : t("screens.Settings")}>
+			<View style={styles.panes}>
+				{!isPhone && <SettingsSidebar sections={sections} value={open.name} onChange={handleOpen} />}
+				<Stack fills gap={0}>
+					<open.Pane onDirty={setIsDirty} />
+				</Stack>
+			</View>
+		</Screen>
+	);
+}
+
+const styles = StyleSheet.create({ panes: { flex: 1, flexDirection: "row" } });

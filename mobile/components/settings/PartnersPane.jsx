@@ -1,0 +1,35 @@
+import { useNavigation } from "@react-navigation/native";
+import { formatPhone } from "@reservation-book/rules";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { useVenue } from "../../hooks/useVenue";
+import { joinFacts } from "../../utils/format";
+import { PartnerDialog } from "../partners";
+import { Avatar, EmptyState, Fab, List, ListRow } from "../ui";
+
+export default function PartnersPane() {
+	const { t } = useTranslation();
+	const [{ partners }, navigation] = [useVenue(), useNavigation()];
+	const [isAdding, setIsAdding] = useState(false);
+	const renderRow = ({ id, name, contact, phones, archived }) => (
+		<ListRow
+			leading={<Avatar name={name} />}
+			title={archived ? t("partner.archivedName", { name }) : name}
+			subtitle={joinFacts(contact, ...phones.map(formatPhone))}
+			onPress={() => navigation.navigate("Partner", { id })}
+		/>
+	);
+	return (
+		<>
+			<List
+				items={[...partners].sort((a, b) => a.archived - b.archived)}
+				renderRow={renderRow}
+				empty={
+					<EmptyState icon="business-outline" title={t("partners.empty")} hint={t("partners.emptyHint")} />
+				}
+			/>
+			<Fab label={t("partner.new")} onPress={() => setIsAdding(true)} />
+			{isAdding && <PartnerDialog onClose={() => setIsAdding(false)} />}
+		</>
+	);
+}

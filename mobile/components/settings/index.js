@@ -1,0 +1,9 @@
+export { default as AccountPane } from "./AccountPane";
+export { default as ActivityPane } from "./ActivityPane";
+export { default as LinePane } from "./LinePane";
+export { default as OnlinePane } from "./OnlinePane";
+export { default as PartnersPane } from "./PartnersPane";
+export { default as SettingsSidebar } from "./SettingsSidebar";
+export { default as StaffPane } from "./StaffPane";
+export { default as TagsPane } from "./TagsPane";
+export { default as VenuePane } from "./VenuePane";

@@ -1,0 +1,36 @@
+// A small tinted pill. Its words carry the meaning, and the colour only helps.
+import { StyleSheet, View } from "react-native";
+import { useTheme } from "../../hooks/useTheme";
+import Icon from "./Icon";
+import Text from "./Text";
+
+export default function Badge({ label, color, icon }) {
+	const theme = useTheme();
+	const tone = theme.toneOf(color ?? theme.secondary);
+	return (
+		<View style={[styles.badge, { backgroundColor: tone.fill }]}>
+			{icon ? (
+				<Icon name={icon} size={12} color={tone.text} />
+			) : (
+				<View style={[styles.dot, { backgroundColor: tone.solid }]} />
+			)}
+			<Text variant="caption" color={tone.text} numberOfLines={1} style={styles.label}>
+				{label}
+			</Text>
+		</View>
+	);
+}
+
+const styles = StyleSheet.create({
+	badge: {
+		flexDirection: "row",
+		alignItems: "center",
+		gap: 5,
+		maxWidth: "100%",
+		paddingVertical: 4,
+		paddingHorizontal: 10,
+		borderRadius: 12,
+	},
+	dot: { width: 6, height: 6, borderRadius: 3 },
+	label: { flexShrink: 1, fontWeight: "700" },
+});

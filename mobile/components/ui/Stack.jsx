@@ -1,0 +1,17 @@
+// Lays children out in a column, or a row, with a gap between them.
+import { StyleSheet, View } from "react-native";
+
+export default function Stack({ isRow, wraps, fills, gap = 12, style, ...props }) {
+	return (
+		<View
+			style={[{ gap }, (isRow || wraps) && styles.row, wraps && styles.wraps, fills && styles.fills, style]}
+			{...props}
+		/>
+	);
+}
+
+const styles = StyleSheet.create({
+	row: { flexDirection: "row", alignItems: "center" },
+	wraps: { flexWrap: "wrap" },
+	fills: { flex: 1, minWidth: 0 },
+});

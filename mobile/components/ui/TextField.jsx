@@ -1,0 +1,50 @@
+// `kind` picks the keypad. `spokenLabel` is for a field whose meaning is plain from its place.
+import { TextInput } from "react-native";
+import { useStyles } from "../../hooks/useStyles";
+import { useTheme } from "../../hooks/useTheme";
+import Field from "./Field";
+import { inputStylesFor } from "./inputStyles";
+
+const VERBATIM = { autoCapitalize: "none", autoCorrect: false };
+const KINDS = {
+	name: { autoCapitalize: "words", autoCorrect: false },
+	phone: { inputMode: "tel" },
+	email: { inputMode: "email", autoComplete: "email", ...VERBATIM },
+	url: { inputMode: "url", ...VERBATIM },
+	code: { inputMode: "numeric", autoComplete: "one-time-code" },
+	number: { inputMode: "numeric", selectTextOnFocus: true },
+	// A number pad has no colon, so 1930 is read as 19:30.
+	time: { inputMode: "numeric", selectTextOnFocus: true },
+	verbatim: VERBATIM,
+	lines: { multiline: true },
+};
+
+export default function TextField({
+	kind,
+	label,
+	spokenLabel = label,
+	value,
+	onChange,
+	error,
+	hint,
+	fills,
+	...props
+}) {
+	const [theme, styles] = [useTheme(), useStyles(inputStylesFor)];
+	return (
+		<Field label={label} error={error} hint={hint} fills={fills}>
+			<TextInput
+				aria-label={spokenLabel}
+				aria-invalid={Boolean(error)}
+				autoComplete="off"
+				value={String(value ?? "")}
+				onChangeText={onChange}
+				placeholderTextColor={theme.muted}
+				keyboardAppearance={theme.isDark ? "dark" : "light"}
+				style={[styles.box, styles.text, kind === "lines" && styles.lines, error && styles.invalid]}
+				{...KINDS[kind]}
+				{...props}
+			/>
+		</Field>
+	);
+}

@@ -1,0 +1,60 @@
+import { formatPhone } from "@reservation-book/rules";
+import { useTranslation } from "react-i18next";
+import { useAction } from "../../hooks/useAction";
+import { useMoment } from "../../hooks/useMoment";
+import { useTheme } from "../../hooks/useTheme";
+import { useVenue } from "../../hooks/useVenue";
+import { removeFromWaitlist } from "../../services/waitlist";
+import { askFirst } from "../../src/stores/useNoticeStore";
+import { formatElapsed, formatPeople, formatTime, joinFacts, partyName } from "../../utils/format";
+import { Badge, Button, IconButton, ListRow, Stack } from "../ui";
+
+export default function WaitRow({ entry, onSeat }) {
+	const { t } = useTranslation();
+	const [theme, { venue, partnerName }, { now }] = [useTheme(), useVenue(), useMoment()];
+	const { partySize, phone, wantedAt, addedAt, partnerId } = entry;
+	const name = entry.guestName ?? t("booking.deletedGuest");
+
+	const remove = useAction(async () => {
+		if (await askFirst({ title: t("common.askRemove", { name }), label: t("common.remove") }))
+			await removeFromWaitlist(entry.id);
+	});
+	const actions = (
+		<>
+			<Button
+				writes
+				kind="seated"
+				label={t("moves.seated")}
+				aria-label={t("waiting.seat", { name: partyName(entry) })}
+				onPress={onSeat}
+			/>
+			<IconButton
+				writes
+				icon="trash-outline"
+				label={t("waiting.remove", { name })}
+				disabled={remove.isRunning}
+				onPress={remove.run}
+			/>
+		</>
+	);
+	return (
+		<ListRow
+			title={name}
+			subtitle={joinFacts(
+				formatPeople(partySize),
+				wantedAt && t("waiting.wants", { time: formatTime(wantedAt, venue) }),
+				phone && formatPhone(phone),
+			)}
+			actions={actions}
+		>
+			<Stack wraps gap={6}>
+				<Badge
+					icon="hourglass"
+					color={theme.status.pending}
+					label={t("waiting.waited", { time: formatElapsed(now - addedAt) })}
+				/>
+				{partnerId && <Badge icon="business-outline" color={theme.accent} label={partnerName(partnerId)} />}
+			</Stack>
+		</ListRow>
+	);
+}

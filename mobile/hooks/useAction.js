@@ -1,0 +1,16 @@
+import { useMutation } from "@tanstack/react-query";
+import { t } from "../src/config/i18n";
+import { queryClient } from "../src/config/queryClient";
+import { showToast } from "../src/stores/useNoticeStore";
+
+export const refreshAll = () => void queryClient.invalidateQueries();
+
+/** A write started by a tap. A failure is shown, and either way the screens are refreshed. */
+export function useAction(work, failureTitle = t("errors.notDone")) {
+	const { mutate, isPending, variables } = useMutation({
+		mutationFn: work,
+		onError: (error) => showToast("error", failureTitle, error.message),
+		onSettled: refreshAll,
+	});
+	return { run: mutate, isRunning: isPending, input: variables };
+}

@@ -1,0 +1,81 @@
+import { partySizeField } from "@reservation-book/rules";
+import { useState } from "react";
+import { useWatch } from "react-hook-form";
+import { ApiError } from "../services/http";
+import { createBooking, editBooking, readBooking } from "../services/reservations";
+import { t } from "../src/config/i18n";
+import {
+	bookingFormSchema,
+	createRequest,
+	editRequest,
+	isSeatingNow,
+	rebased,
+	valuesOf,
+	visitOf,
+} from "../utils/bookingForm";
+import { makingRoom } from "../utils/makingRoom";
+import { newId } from "../utils/newId";
+import { assertSeatable, tableJustTaken } from "../utils/seatingMessages";
+import { useMoment } from "./useMoment";
+import { useSavingForm } from "./useSavingForm";
+import { useSeating } from "./useSeating";
+import { useVenue } from "./useVenue";
+
+/** The reservation form's state. `booking` is the one being edited, if any. */
+export function useBookingForm({ booking, defaultValues, onSaved }) {
+	const [venueData, { now, today }] = [useVenue(), useMoment()];
+	const { venue } = venueData;
+	// One id for the form's whole life, so that a retried save cannot make a second booking.
+	const [id] = useState(() => booking?.id ?? newId());
+	const [saved, setSaved] = useState(booking ?? null);
+
+	const saving = useSavingForm({
+		schema: bookingFormSchema(venue, saved),
+		defaultValues,
+		save: (checked) => save(checked),
+	});
+	const { form } = saving;
+	const values = useWatch({ control: form.control });
+	const isNow = isSeatingNow(values, saved);
+	const visit = visitOf(values, { saved, venue, now });
+	const seating = useSeating({
+		id,
+		date: isNow ? today : values.date,
+		visit,
+		partySize: partySizeField.safeParse(values.partySize).data ?? 1,
+		chosenIds: values.tableIds,
+	});
+
+	// The form becomes an edit of what the server has, and keeps what was typed.
+	function continueFrom(current) {
+		const [typed, theirs] = [{ ...form.getValues(), tableIds: seating.tableIds }, valuesOf(current, venue)];
+		const next = saved
+			? rebased(typed, valuesOf(saved, venue), theirs)
+			: { ...typed, ...(isNow && { date: theirs.date, time: theirs.time }) };
+		for (const [field, value] of Object.entries(next)) form.setValue(field, value, { shouldDirty: true });
+		setSaved(current);
+	}
+
+	async function save(checked) {
+		if (visit.problem) throw new ApiError({ fields: { time: t(`booking.time.${visit.problem}`) } });
+		assertSeatable(seating, venueData);
+		try {
+			const result = await makingRoom(() =>
+				saved
+					? editBooking(id, editRequest(checked, seating, saved))
+					: createBooking({ id, ...createRequest(checked, seating) }),
+			);
+			if (result?.id) onSaved(result);
+		} catch (error) {
+			if (error.code === "overlap") {
+				form.setValue("tableIds", seating.tableIds);
+				throw tableJustTaken();
+			}
+			if (!["stale", "duplicate"].includes(error.code) || !error.reservation) throw error;
+			continueFrom(readBooking(error.reservation));
+			throw new ApiError({ message: t(`booking.conflict.${error.code}`) });
+		}
+	}
+
+	return { saving, values, saved, isNow, seating, id };
+}

@@ -1,0 +1,10 @@
+import { t } from "../src/config/i18n";
+import { usePreferencesStore } from "../src/stores/usePreferencesStore";
+import { saveFile } from "../utils/saveFile";
+import { useAction } from "./useAction";
+
+/** `run(format)` fetches a file with `fetchFile({ format, separator })` and hands it to the user. */
+export function useFileExport(fetchFile) {
+	const separator = usePreferencesStore((preferences) => preferences.separator);
+	return useAction(async (format) => saveFile(await fetchFile({ format, separator })), t("export.failed"));
+}

@@ -1,0 +1,38 @@
+import { addDays, MINUTE } from "@reservation-book/rules";
+import { useEffect } from "react";
+import { aroundQuery, dayQuery } from "../services/reservations";
+import { forgetDaysBefore } from "../src/config/keptData";
+import { queryClient } from "../src/config/queryClient";
+import { useIsOffline } from "../src/stores/useConnectionStore";
+import { useMoment } from "./useMoment";
+
+const DAYS_AHEAD = 7;
+
+export const isKeptDay = (date, today) => date >= today && date <= addDays(today, DAYS_AHEAD);
+
+/** Loads today and the next 7 days every minute, so that they are at hand offline. */
+export function useKeptDays() {
+	const { today } = useMoment();
+	const isOffline = useIsOffline();
+
+	useEffect(() => {
+		if (isOffline) return;
+		const days = Array.from({ length: DAYS_AHEAD + 1 }, (_, ahead) => addDays(today, ahead));
+		const queries = [
+			...days.slice(0, 2).map((date) => aroundQuery(date, true)),
+			...days.map((date) => dayQuery(date, true)),
+		];
+		let isStopped = false;
+		// One at a time, to leave the connection free for what is on screen.
+		async function load() {
+			for (const query of queries) if (!isStopped) await queryClient.prefetchQuery(query);
+		}
+		load();
+		forgetDaysBefore(addDays(today, -1));
+		const timer = setInterval(load, MINUTE);
+		return () => {
+			isStopped = true;
+			clearInterval(timer);
+		};
+	}, [today, isOffline]);
+}

@@ -1,0 +1,60 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { useRef, useState } from "react";
+import { useForm } from "react-hook-form";
+import { refreshAll } from "./useAction";
+
+const firstMessage = (errors) =>
+	typeof errors?.message === "string"
+		? errors.message
+		: Object.values(errors ?? {})
+				.filter(Boolean)
+				.map(firstMessage)
+				.find(Boolean);
+
+/**
+ * A form that checks with `schema` and then calls `save(values)`. What was typed stays on any failure.
+ * A server's message lands on its field, and `problem` repeats the first one beside the Save button.
+ */
+export function useSavingForm({ schema, defaultValues, save }) {
+	const form = useForm({ resolver: zodResolver(schema), defaultValues });
+	const [refusal, setRefusal] = useState(null);
+	const isInFlight = useRef(false);
+	const { errors, isSubmitting, isDirty, dirtyFields } = form.formState;
+
+	async function trySave(values) {
+		try {
+			await save(values);
+		} catch (error) {
+			const fields = Object.entries(error.fields ?? {}).filter(
+				([name]) => name.split(".")[0] in defaultValues,
+			);
+			for (const [name, message] of fields) form.setError(name, { message });
+			if (fields.length === 0) setRefusal(error.message);
+		}
+		refreshAll();
+	}
+
+	async function submit() {
+		if (isInFlight.current) return;
+		isInFlight.current = true;
+		setRefusal(null);
+		await form
+			.handleSubmit(trySave)()
+			.finally(() => (isInFlight.current = false));
+	}
+
+	/** Sending only these keeps a colleague's changes to the other fields. */
+	const changedOf = (values) =>
+		Object.fromEntries(Object.entries(values).filter(([name]) => dirtyFields[name]));
+
+	return {
+		form,
+		control: form.control,
+		submit,
+		changedOf,
+		isSaving: isSubmitting,
+		isDirty,
+		refusal,
+		problem: firstMessage(errors) ?? refusal,
+	};
+}

@@ -1,0 +1,26 @@
+import { get, getFile, getItems, send } from "./http";
+import { pagedQuery } from "./pagedQuery";
+
+export const tagsQuery = { queryKey: ["tags"], queryFn: () => getItems("/tags"), meta: { isKept: true } };
+export const guestsQuery = (filters) => pagedQuery(["guests", filters], "/guests", filters);
+export const guestCountQuery = (filters) => ({
+	queryKey: ["guestCount", filters],
+	queryFn: () => get("/guests/count", filters),
+});
+export const guestQuery = (id) => ({ queryKey: ["guest", id], queryFn: () => get(`/guests/${id}`) });
+export const notesQuery = (id) => ({
+	queryKey: ["notes", id],
+	queryFn: () => getItems(`/guests/${id}/notes`),
+});
+export const guestByPhoneQuery = (phone) => ({
+	queryKey: ["guestByPhone", phone],
+	queryFn: async () => (await getItems("/guests", { phone }))[0] ?? null,
+});
+
+export const editGuest = (id, changes) => send("PATCH", `/guests/${id}`, changes);
+export const deleteGuest = (id) => send("DELETE", `/guests/${id}`);
+export const addNote = (id, note) => send("POST", `/guests/${id}/notes`, note);
+export const campaignFile = (filters) => getFile("/guests/export", filters);
+
+export const saveTag = (id, tag) => (id ? send("PATCH", `/tags/${id}`, tag) : send("POST", "/tags", tag));
+export const deleteTag = (id) => send("DELETE", `/tags/${id}`);

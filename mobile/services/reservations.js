@@ -1,0 +1,56 @@
+import { queryClient } from "../src/config/queryClient";
+import { get, getItems, send } from "./http";
+import { pagedQuery } from "./pagedQuery";
+
+/** The rules count in milliseconds. */
+export const readBooking = (booking) => ({
+	...booking,
+	startAt: Date.parse(booking.startAt),
+	endAt: Date.parse(booking.endAt),
+	closedAt: booking.closedAt && Date.parse(booking.closedAt),
+});
+
+const listQuery = (key, path, query, isKept = false) => ({
+	queryKey: ["bookings", ...key],
+	queryFn: () => getItems(path, query, readBooking),
+	meta: { isKept },
+});
+
+export const dayQuery = (date, isKept) =>
+	listQuery(["day", date], "/reservations", { from: date, to: date }, isKept);
+export const aroundQuery = (date, isKept) =>
+	listQuery(["around", date], "/reservations/around", { date }, isKept);
+export const unseenQuery = listQuery(["unseen"], "/reservations", { unseen: true });
+export const referenceQuery = (partnerId, partnerRef) =>
+	listQuery(["reference", partnerId, partnerRef], "/reservations", { partnerId, partnerRef });
+
+export const bookingPagesQuery = (filters) =>
+	pagedQuery(["bookingPages", filters], "/reservations", filters, readBooking);
+
+export const countsQuery = (period) => ({
+	queryKey: ["counts", period],
+	queryFn: () => getItems("/reservations/counts", period),
+});
+
+export const bookingQuery = (id) => ({
+	queryKey: ["booking", id],
+	queryFn: () => get(`/reservations/${id}`, {}, { read: readBooking }),
+});
+
+// Shows a change at once, ahead of the refetch that follows every write.
+async function saving(method, path, body) {
+	const saved = readBooking(await send(method, path, body));
+	const replaceIn = (list) => list?.map((booking) => (booking.id === saved.id ? saved : booking));
+	for (const query of queryClient.getQueryCache().findAll({ queryKey: ["bookings"] })) {
+		if (query.state.data?.some(({ id }) => id === saved.id))
+			queryClient.setQueryData(query.queryKey, replaceIn);
+	}
+	queryClient.setQueryData(["booking", saved.id], (known) => ({ ...known, ...saved }));
+	return saved;
+}
+
+export const createBooking = (booking) => saving("POST", "/reservations", booking);
+export const editBooking = (id, changes) => saving("PATCH", `/reservations/${id}`, changes);
+export const setStatus = (id, status) => saving("POST", `/reservations/${id}/status`, { status });
+export const reopenBooking = (id, status) => saving("POST", `/reservations/${id}/reopen`, { status });
+export const markSeen = (id) => saving("POST", `/reservations/${id}/seen`);

@@ -1,0 +1,18 @@
+// Hermes has no Intl.PluralRules.
+import "intl-pluralrules";
+import { createInstance } from "i18next";
+import { initReactI18next } from "react-i18next";
+import en from "../locales/en.json";
+
+const i18n = createInstance();
+
+i18n.use(initReactI18next).init({
+	lng: "en",
+	resources: { en: { translation: en } },
+	initAsync: false,
+	// React never reads text as markup.
+	interpolation: { escapeValue: false },
+});
+
+/** For code outside components. */
+export const t = (...args) => i18n.t(...args);

@@ -1,0 +1,10 @@
+import { DAY } from "@reservation-book/rules";
+import { QueryClient } from "@tanstack/react-query";
+
+// "always": by default a write made offline would be queued and replayed, which could overbook.
+export const queryClient = new QueryClient({
+	defaultOptions: {
+		queries: { networkMode: "always", retry: false, gcTime: DAY },
+		mutations: { networkMode: "always", retry: false, gcTime: 0 },
+	},
+});

@@ -1,0 +1,37 @@
+import { create } from "zustand";
+import { forgetSavedFiles } from "../../utils/saveFile";
+import { tokenStorage } from "../../utils/tokenStorage";
+import { restoreKeptData, wipeKeptData } from "../config/keptData";
+import { closeBooking } from "./useOpenBookingStore";
+import { serverAddress, setPreferences, usePreferencesStore } from "./usePreferencesStore";
+
+export const useSessionStore = create(() => ({ isRestored: false, token: null, hasJustCreatedVenue: false }));
+
+export async function restoreSession() {
+	try {
+		await usePreferencesStore.persist.rehydrate();
+		const token = await tokenStorage.read();
+		useSessionStore.setState({ token });
+		await (token ? restoreKeptData() : wipeKeptData());
+	} finally {
+		useSessionStore.setState({ isRestored: true });
+	}
+}
+
+export async function beginSession(token) {
+	await tokenStorage.write(token);
+	useSessionStore.setState({ token });
+}
+
+export async function endSession() {
+	useSessionStore.setState({ token: null });
+	closeBooking();
+	await Promise.all([tokenStorage.clear(), wipeKeptData()]);
+	forgetSavedFiles();
+}
+
+export async function chooseServer(address) {
+	if (address === serverAddress()) return;
+	await endSession();
+	setPreferences({ chosenServer: address });
+}

@@ -1,0 +1,144 @@
+// Between a booking and the form that makes or edits it.
+import {
+	bookingFields,
+	dateField,
+	durationField,
+	instantOnServiceDate,
+	LIMITS,
+	MINUTE,
+	NEEDS_NAME_OR_PHONE,
+	NEEDS_PARTNER,
+	needsNameOrPhone,
+	phoneFieldFor,
+	readTimeOfDay,
+	slotsOn,
+	toIso,
+} from "@reservation-book/rules";
+import { z } from "zod";
+import { formatTime } from "./format";
+
+const USUAL_TIME = "19:00";
+const TEXT_FIELDS = ["guestName", "phone", "partnerRef", "note", "wishes"];
+const PLAIN_FIELDS = [...TEXT_FIELDS, "partySize", "source", "partnerId"];
+
+/** Staff may book right up to closing time. */
+export const startsOn = (date, venue) => slotsOn(date, venue, LIMITS.minDurationMin);
+
+export const withPartnerRule = (schema) =>
+	schema.refine(({ source, partnerId }) => source !== "partner" || partnerId, {
+		path: ["partnerId"],
+		error: NEEDS_PARTNER,
+	});
+
+export const bookingFormSchema = (venue, saved) =>
+	withPartnerRule(
+		z.looseObject({
+			...bookingFields,
+			phone: phoneFieldFor(venue.country),
+			date: dateField,
+			durationMin: durationField,
+		}),
+	).refine(
+		(values) =>
+			values.guestName ||
+			values.phone ||
+			!needsNameOrPhone(values) ||
+			(saved && !saved.guestName && !saved.phone),
+		{ path: ["guestName"], error: NEEDS_NAME_OR_PHONE },
+	);
+
+export const valuesOf = (booking, venue) => ({
+	...Object.fromEntries(
+		PLAIN_FIELDS.map((field) => [field, booking[field] ?? (TEXT_FIELDS.includes(field) ? "" : null)]),
+	),
+	date: booking.serviceDate,
+	time: formatTime(booking.startAt, venue),
+	durationMin: Math.round((booking.endAt - booking.startAt) / MINUTE),
+	tableIds: booking.tableIds,
+	seatNow: false,
+});
+
+function suggestedTime(date, venue, { now, today }) {
+	const starts = startsOn(date, venue).filter((startAt) => date !== today || startAt >= now);
+	const times = starts.map((startAt) => formatTime(startAt, venue));
+	if (date === today) return times[0] ?? formatTime(now + 15 * MINUTE, venue);
+	return times.includes(USUAL_TIME) ? USUAL_TIME : (times[0] ?? USUAL_TIME);
+}
+
+/** `tableIds` is null while the form chooses the table. */
+export function newValues({ date: given, time, tableId, phone = "", partnerId = null }, venue, moment) {
+	const date = dateField.safeParse(given).data ?? moment.today;
+	return {
+		...Object.fromEntries(TEXT_FIELDS.map((field) => [field, ""])),
+		phone,
+		partySize: 2,
+		date,
+		time: time ?? suggestedTime(date, venue, moment),
+		durationMin: venue.defaultDurationMin,
+		tableIds: tableId ? [tableId] : null,
+		source: partnerId ? "partner" : "phone",
+		partnerId,
+		seatNow: false,
+	};
+}
+
+/** A no-show who turns up today is seated now. Any other day keeps its time, to put the record right. */
+export const valuesToBookAgain = (booking, venue, { now, today }) => ({
+	...valuesOf(booking, venue),
+	phone: booking.phone ?? booking.contactPhone ?? "",
+	tableIds: null,
+	seatNow: booking.serviceDate === today && booking.startAt <= now,
+});
+
+export const isSeatingNow = (values, saved) => !saved && (values.seatNow || values.source === "walkin");
+
+/** When the visit would be: { startAt, endAt }, or { problem }. An untouched time keeps its instant. */
+export function visitOf(values, { saved, venue, now }) {
+	const before = saved && valuesOf(saved, venue);
+	const time = readTimeOfDay(values.time);
+	let startAt = now;
+	if (before?.date === values.date && before.time === time) startAt = saved.startAt;
+	else if (!isSeatingNow(values, saved)) startAt = time && instantOnServiceDate(values.date, time, venue);
+	if (startAt === null) return { problem: time ? "skipped" : "unreadable" };
+
+	const isAsLong = before?.durationMin === values.durationMin;
+	const minutes = durationField.safeParse(values.durationMin).data ?? venue.defaultDurationMin;
+	return { startAt, endAt: startAt + (isAsLong ? saved.endAt - saved.startAt : minutes * MINUTE) };
+}
+
+/** A form remembers its partner while another source is tried, but must not send it. */
+export const attributionOf = ({ source, partnerId, partnerRef }) =>
+	source === "partner" ? { source, partnerId, partnerRef } : { source, partnerId: null, partnerRef: null };
+
+const plainFieldsOf = (values) => ({
+	...Object.fromEntries(PLAIN_FIELDS.map((field) => [field, values[field]])),
+	...attributionOf(values),
+});
+
+export const createRequest = (values, { visit, tableIds }) => ({
+	...plainFieldsOf(values),
+	tableIds,
+	durationMin: values.durationMin,
+	...(isSeatingNow(values) ? { seatNow: true } : { startAt: toIso(visit.startAt) }),
+});
+
+/** Only what differs, so that a colleague's other changes stand. */
+export function editRequest(values, { visit, tableIds }, saved) {
+	const changed = Object.entries(plainFieldsOf(values)).filter(([field, value]) => value !== saved[field]);
+	const isMoved = visit.startAt !== saved.startAt || visit.endAt !== saved.endAt;
+	return {
+		...Object.fromEntries(changed),
+		...(isMoved && { startAt: toIso(visit.startAt), endAt: toIso(visit.endAt) }),
+		...(String(tableIds) !== String(saved.tableIds) && { tableIds }),
+		version: saved.version,
+	};
+}
+
+/** After a colleague's edit: their values for every field that was not touched here. */
+export const rebased = (typed, before, after) =>
+	Object.fromEntries(
+		Object.keys(typed).map((field) => [
+			field,
+			String(typed[field]) === String(before[field]) ? after[field] : typed[field],
+		]),
+	);

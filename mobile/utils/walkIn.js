@@ -1,0 +1,18 @@
+// A party that sits down now, on tables that may be booked later.
+import { LIMITS, MINUTE, nextBookingOn } from "@reservation-book/rules";
+
+export const shortestVisitFrom = (now) => ({ startAt: now, endAt: now + LIMITS.minDurationMin * MINUTE });
+
+/**
+ * `next` is the booking due on these tables. `endAt` is its start when that cuts the usual visit short.
+ * `now` is up to a minute old, so the visit is reckoned a minute longer.
+ */
+export function roomForWalkIn(tableIds, bookings, { now, venue }) {
+	const next = nextBookingOn(tableIds, bookings, now);
+	const isCutShort = next !== null && next.startAt < now + (venue.defaultDurationMin + 1) * MINUTE;
+	return {
+		next,
+		endAt: isCutShort ? next.startAt : undefined,
+		isPossible: !isCutShort || next.startAt >= shortestVisitFrom(now).endAt,
+	};
+}
