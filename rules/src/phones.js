@@ -13,9 +13,17 @@ const REASONS = {
 	INVALID_COUNTRY: "No country has this dialling code.",
 };
 
+// Unicode keeps each script's digits in a row, from zero to nine.
+function latinDigit(digit) {
+	let before = 0;
+	while (/\p{Nd}/u.test(String.fromCodePoint(digit.codePointAt(0) - before - 1))) before++;
+	return String(before % 10);
+}
+
 const withoutDecoration = (typed) =>
 	typed
 		.normalize("NFKC")
+		.replace(/(?![0-9])\p{Nd}/gu, latinDigit)
 		.replace(/[\p{Cf}\p{Pd}\s()[\]./'’−]/gu, "")
 		.replace(/^tel:/i, "");
 
@@ -32,7 +40,7 @@ function readingsOf(digits, country) {
 /** Returns { phone } in E.164, or { problem } saying why it is no phone number. */
 export function readPhone(typed, country) {
 	const bare = withoutDecoration(typed);
-	if (!/^\+?\p{Nd}+$/u.test(bare)) {
+	if (!/^\+?\d+$/.test(bare)) {
 		return { problem: "A phone number holds digits only, with no letters or extension." };
 	}
 	const digits = parseDigits(bare);
@@ -60,5 +68,5 @@ export function phoneSpellings(phone) {
 /** The digits of text that could be part of a phone number, else null. */
 export function phoneFragment(typed) {
 	const bare = withoutDecoration(typed);
-	return /^\+?\p{Nd}{3,}$/u.test(bare) ? parseDigits(bare) : null;
+	return /^\+?\d{3,}$/.test(bare) ? parseDigits(bare) : null;
 }

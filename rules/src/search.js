@@ -5,7 +5,7 @@ import { phoneFragment, phoneSpellings, readPhone } from "./phones.js";
 export const foldText = (text) =>
 	deburr(
 		text
-			.replace(/['’‘ʼʻ`´′]/g, "")
+			.replace(/['’‘‛ʼʻʹʾʿ`´′＇]/g, "")
 			.normalize("NFKD")
 			.toLowerCase()
 			.replace(/[\p{M}\p{Cf}]/gu, ""),

@@ -74,7 +74,7 @@ export const dateField = z.iso
 
 export const instantField = z
 	.string("Give a date and time.")
-	.regex(/^\d{4}-\d\d-\d\dT\d\d:\d\d(:\d\d(\.\d+)?)?(Z|[+-]\d\d(:?\d\d)?)$/i, {
+	.regex(/^\d{4}-\d\d-\d\dT\d\d:\d\d(:\d\d(\.\d+)?)?(Z|[+-]([01]\d|2[0-3])(:?[0-5]\d)?)$/i, {
 		error: "Give the time in ISO 8601 with an offset, like 2027-03-04T19:00:00+01:00.",
 		abort: true,
 	})
