@@ -8,7 +8,7 @@ import {
 	serviceDateOf,
 } from "@reservation-book/rules";
 import { differences, isEmpty } from "../activity/record.js";
-import { getOwn } from "../db/ownership.js";
+import { getOwn, requireOwn } from "../db/ownership.js";
 import { write } from "../db/write.js";
 import { cardWithPhone, linkCard, sortOutPhone } from "../guests/link.js";
 import { conflict, forbidden, invalid, phoneOrRefuse } from "../http/refusals.js";
@@ -33,11 +33,14 @@ async function wantedValues(ctx, current, fields) {
 		Object.assign(wanted, await sortOutPhone(ctx, wanted.phone));
 	if (fields.tableIds && isSameSet(fields.tableIds, current.tableIds)) delete wanted.tableIds;
 	if (fields.startAt !== undefined) wanted.endAt ??= fields.startAt + current.endAt - current.startAt;
-	if (current.source === "partner" && fields.source && fields.source !== "partner") {
-		for (const field of ["partnerId", "partnerRef"]) {
-			if (!wanted[field] || wanted[field] === current[field]) wanted[field] = null;
-		}
+	if (fields.source && fields.source !== "partner") {
+		if (fields.partnerId) await requireOwn(ctx, "partners", fields.partnerId, "partnerId");
+		Object.assign(wanted, { partnerId: null, partnerRef: null });
 	}
+	const { guestName = current.guestName, phone = current.phone } = wanted;
+	// A name left empty is the card's. Knowing that here lets a repeat of the edit change nothing.
+	if (!guestName && current.guestName && phone)
+		wanted.guestName = (await cardWithPhone(ctx, phone))?.name ?? null;
 	const { arrivedSize = current.arrivedSize, partySize = current.partySize } = fields;
 	return { ...wanted, arrivedSize: headCount(arrivedSize, partySize) };
 }
