@@ -8,10 +8,12 @@ import { invalid } from "../http/refusals.js";
 import { hashOf, newSecret } from "../text.js";
 import { readCallTime } from "./eventSchema.js";
 
+const SIP_USER = /\bsips?:([^@;>]+)/i;
+
 const either = (pick, a, b) => (a === null || b === null ? (a ?? b) : pick(a, b));
 
 function readEvent({ country, timezone }, event) {
-	const numberOf = (text) => (text && readPhone(text, country).phone) || null;
+	const numberOf = (text) => (text && readPhone(SIP_USER.exec(text)?.[1] ?? text, country).phone) || null;
 	const reportedStartAt = event.startedAt ? readCallTime(event.startedAt, timezone) : null;
 	if (event.startedAt && reportedStartAt === null) {
 		throw invalid("startedAt", "Give the time in ISO 8601, like 2027-03-04T19:00:00+01:00.");
@@ -37,7 +39,8 @@ function merge(stored, event, venue) {
 		direction,
 		fromNumber,
 		toNumber,
-		phone: direction === "out" ? toNumber : fromNumber,
+		// Some lines give only the other party's number, whichever way the call went.
+		phone: direction === "out" ? (toNumber ?? fromNumber) : fromNumber,
 		recordingUrl: kept("recordingUrl"),
 		durationSec: either(Math.max, stored.durationSec, event.durationSec),
 		reportedStartAt,

@@ -45,7 +45,7 @@ export const eraseGuest = (ctx, id) =>
 			.updateTable("calls")
 			.set({ phone: null, fromNumber: null, toNumber: null, recordingUrl: null, guestDeleted: 1 })
 			.where("venueId", "=", venue.id)
-			.where("phone", "in", phones)
+			.where((eb) => eb("fromNumber", "in", phones).or("toNumber", "in", phones))
 			.execute();
 		for (const booking of bookings) {
 			const searchKey = bookingSearchKey({ ...booking, ...BLANKED_BOOKING });
