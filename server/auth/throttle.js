@@ -30,15 +30,12 @@ export async function spend({ db, now }, throttle, who) {
 		.returning("hits")
 		.executeTakeFirst();
 	if (counted) return;
+	const spent = await db.selectFrom("throttles").select("resetAt").where("key", "=", key).executeTakeFirst();
 	const span = minutes === 1 ? "a minute" : `${minutes} minutes`;
-	throw new Refusal(
-		429,
-		"too_many",
-		`At most ${most} ${what} are allowed in ${span}. Wait, then try again.`,
-		{
-			retryAfterSec: minutes * 60,
-		},
-	);
+	const message = `At most ${most} ${what} are allowed in ${span}. Wait, then try again.`;
+	throw new Refusal(429, "too_many", message, {
+		retryAfterSec: Math.ceil(((spent?.resetAt ?? now) - now) / 1000),
+	});
 }
 
 export async function refund({ db }, throttle, who) {

@@ -3,7 +3,7 @@ import { v7 as newId } from "uuid";
 import { getOwn } from "../db/ownership.js";
 import { all, first, insert } from "../db/rows.js";
 import { write } from "../db/write.js";
-import { duplicate } from "../http/refusals.js";
+import { duplicate, invalid } from "../http/refusals.js";
 
 const present = (note) => ({ reservationId: null, ...note, createdAt: toIso(note.createdAt) });
 
@@ -31,8 +31,10 @@ export const addNote = (ctx, guestId, { id = newId(), kind, text }) =>
 		if (saved?.guestId === guestId && saved.kind === kind && saved.text === text) {
 			return { note: present(saved), isNew: false };
 		}
-		if (saved)
+		if (saved?.guestId === guestId) {
 			throw duplicate("text", "This note was saved already, with other words. Add the rest as a new note.");
+		}
+		if (saved) throw invalid("id", "This id cannot be used. Make a new one.");
 
 		const note = { id, guestId, kind, text, staffId: ctx.staff.id, createdAt: ctx.now };
 		await insert(ctx.db, "guestNotes", note);
