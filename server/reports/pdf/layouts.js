@@ -1,4 +1,5 @@
 import { calendarDay, outcomesOf, wallClock } from "@reservation-book/rules";
+import { needsSpelling } from "./fonts.js";
 import { Sheet } from "./sheet.js";
 
 const STATUS_WORDS = {
@@ -16,6 +17,8 @@ const COUNTING_RULE =
 	"midnight belongs to the evening before. Covers are the people who came, and count only for seated and finished " +
 	"bookings. Open bookings are pending or confirmed.";
 
+const SPELLING_NOTE = "Names in some scripts are spelled here in Latin letters. The CSV has them as written.";
+
 const longDate = (date) => calendarDay(date).toFormat("d MMMM yyyy");
 
 const decimal = (ratio, digits = 1) => (ratio === null ? "–" : ratio.toFixed(digits));
@@ -26,7 +29,7 @@ const numberColumn = (title, share, value, total) => ({ title, share, value, tot
 function startSheet({ venue, now }, { from, to }, { heading, landscape }) {
 	const period = `${longDate(from)} to ${longDate(to)}`;
 	const made = wallClock(now, venue.timezone);
-	const sheet = new Sheet({ title: `${heading}, ${period}`, landscape });
+	const sheet = new Sheet({ heading, period, landscape });
 	sheet.paragraph(venue.name, { size: 12, bold: true, ink: "accent", gap: 2 });
 	sheet.paragraph(heading, { size: 18, bold: true, gap: 2 });
 	sheet.paragraph(period, { size: 11, gap: 2 });
@@ -55,17 +58,20 @@ function addTotals(sheet, totals) {
 
 function addBookings(sheet, { rows, totals }, moreColumns) {
 	if (rows.length === 0) return sheet.paragraph("There were no bookings in this period.");
+	if (rows.some((row) => needsSpelling(`${row.guestName} ${row.partner}`))) {
+		sheet.paragraph(SPELLING_NOTE, { size: 8, ink: "muted", gap: 10 });
+	}
 	const columns = [
-		numberColumn("No.", 34, (row, at) => at + 1),
-		textColumn("Date", 56, (row) => row.date),
-		textColumn("Time", 34, (row) => row.time),
-		{ ...textColumn("Guest", 125, (row) => row.guestName ?? "–"), total: "Total" },
-		numberColumn("Party", 34, (row) => row.partySize),
-		numberColumn("Covers", 40, (row) => row.covers, totals.covers),
-		textColumn("Status", 56, (row) => STATUS_WORDS[row.status] + (row.unresolved ? " (unresolved)" : "")),
+		numberColumn("No.", 32, (row, at) => at + 1),
+		textColumn("Date", 58, (row) => row.date),
+		textColumn("Time", 33, (row) => row.time),
+		{ ...textColumn("Guest", 118, (row) => row.guestName ?? "–"), total: "Total" },
+		numberColumn("Party", 32, (row) => row.partySize),
+		numberColumn("Covers", 38, (row) => row.covers, totals.covers),
+		textColumn("Status", 61, (row) => STATUS_WORDS[row.status] + (row.unresolved ? " (unresolved)" : "")),
 		...moreColumns,
-		textColumn("Reference", 72, (row) => row.partnerRef),
-		textColumn("Taken by", 64, (row) => row.takenBy),
+		textColumn("Reference", 76, (row) => row.partnerRef),
+		textColumn("Taken by", 67, (row) => row.takenBy),
 	];
 	sheet.table(columns, rows);
 }
@@ -116,7 +122,7 @@ export function venuePdf(ctx, request, report) {
 	addBookings(sheet, report, [
 		textColumn("Tables", 60, (row) => row.tables),
 		textColumn("Source", 46, (row) => SOURCE_WORDS[row.source]),
-		textColumn("Partner", 100, (row) => row.partner),
+		textColumn("Partner", 130, (row) => row.partner),
 	]);
 	return sheet.finish();
 }

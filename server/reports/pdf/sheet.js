@@ -6,18 +6,21 @@ import { FONTS, legible } from "./fonts.js";
 const MARGIN = 40;
 const FOOTER_SPACE = 20;
 const CELL_PADDING = 4;
+// No name comes near this, but a party on a hundred tables would run off the page.
+const TALLEST_CELL = 300;
 const INK = { text: "#0F172A", muted: "#475569", accent: "#B45309", rule: "#CBD5E1", band: "#F1F5F9" };
 
 export class Sheet {
-	constructor({ title, landscape = false }) {
-		this.title = legible(title);
+	constructor({ heading, period, landscape = false }) {
+		// The period goes first, because a long footer is cut short.
+		this.footer = legible(`${period} · ${heading}`);
 		this.doc = new PDFDocument({
 			size: "A4",
 			layout: landscape ? "landscape" : "portrait",
 			margin: MARGIN,
 			bufferPages: true,
 			font: null,
-			info: { Title: title },
+			info: { Title: `${heading}, ${period}` },
 		});
 		for (const [name, font] of Object.entries(FONTS)) this.doc.registerFont(name, font);
 		this.width = this.doc.page.width - 2 * MARGIN;
@@ -52,10 +55,10 @@ export class Sheet {
 		const doc = this.#style(style);
 		const cells = texts.map((value, at) => {
 			const text = legible(String(value ?? ""));
-			const room = columns[at].width - 2 * CELL_PADDING;
+			const room = columns[at].width - columns[at].indent - 2 * CELL_PADDING;
 			const length = doc.widthOfString(text);
 			const height = length > room ? doc.heightOfString(text, { width: room }) : doc.currentLineHeight();
-			return { text, room, length, height };
+			return { text, room, length, height: Math.min(height, TALLEST_CELL) };
 		});
 		return { cells, style, height: Math.max(...cells.map(({ height }) => height)) + 2 * CELL_PADDING };
 	}
@@ -66,12 +69,11 @@ export class Sheet {
 		const doc = this.#style(style);
 		let left = MARGIN + CELL_PADDING;
 		cells.forEach(({ text, room, length }, at) => {
+			const { indent, isNumber } = columns[at];
 			// Wrapping is slow, so only text that needs it gets it.
-			if (length > room) doc.text(text, left, top + CELL_PADDING, { width: room });
-			else
-				doc.text(text, columns[at].isNumber ? left + room - length : left, top + CELL_PADDING, {
-					lineBreak: false,
-				});
+			const box =
+				length > room ? { width: room, height: TALLEST_CELL, ellipsis: true } : { lineBreak: false };
+			doc.text(text, left + indent + (isNumber ? Math.max(0, room - length) : 0), top + CELL_PADDING, box);
 			left += columns[at].width;
 		});
 		doc
@@ -85,7 +87,12 @@ export class Sheet {
 	/** Columns are { title, share, value(row), isNumber?, total? }. The header repeats on every page. */
 	table(shares, rows) {
 		const wholeShare = shares.reduce((sum, { share }) => sum + share, 0);
-		const columns = shares.map((column) => ({ ...column, width: (this.width * column.share) / wholeShare }));
+		const columns = shares.map((column, at) => ({
+			...column,
+			width: (this.width * column.share) / wholeShare,
+			// Text would otherwise touch the right-aligned number before it.
+			indent: shares[at - 1]?.isNumber && !column.isNumber ? CELL_PADDING : 0,
+		}));
 		const band = (key) =>
 			this.#measure(
 				columns,
@@ -124,7 +131,7 @@ export class Sheet {
 			doc.switchToPage(page);
 			const [top, number] = [this.bottom + 6, `Page ${page + 1} of ${count}`];
 			this.#style({ size: 8, ink: "muted" });
-			doc.text(this.title, MARGIN, top, { width: this.width - 80, height: 12, ellipsis: true });
+			doc.text(this.footer, MARGIN, top, { width: this.width - 80, height: 12, ellipsis: true });
 			doc.text(number, MARGIN + this.width - doc.widthOfString(number), top, { lineBreak: false });
 		}
 		doc.end();
