@@ -1,0 +1,193 @@
+// A working request for every route, so that a test can walk them all.
+import { v7 as newId } from "uuid";
+import { ROUTES } from "../../routes.js";
+import { ok, signIn, TEST_VENUE } from "./client.js";
+import { ADA, BEN, openRestaurant } from "./restaurant.js";
+import { berlin, TODAY } from "./testApp.js";
+
+/** A venue with one of everything. `mark` goes into each name, so that a leak is easy to find. */
+export async function furnish(server, mark = "Own") {
+	const place = await openRestaurant(server, {
+		venue: { name: `${mark} Venue` },
+		tables: { T1: {}, T2: {}, [mark]: {} },
+	});
+	const { manager, hostess, book, emailOf } = place;
+	const make = async (url, body) => (await ok(manager.post(url, body))).id;
+	const named = { guestName: `${mark} Guest` };
+	const partner = (await place.addPartner(`${mark} Partner`)).id;
+	const booking = await book({ ...ADA, ...named, partnerId: partner, partnerRef: "V-1" });
+	const line = (await place.connectLine()).client;
+	await ok(line.post("/telephony/events", { externalId: mark, fromNumber: ADA.phone }));
+	await place.goOnline();
+	const emptyHall = newId();
+	await ok(manager.put("/halls", { items: [{ id: emptyHall, name: `${mark} Hall` }] }));
+	await ok(manager.patch(`/guests/${booking.guestId}`, { adConsent: true }));
+
+	const ids = {
+		partner,
+		emptyHall,
+		hall: place.hallId,
+		table: place.tables.T2,
+		booking: booking.id,
+		guest: booking.guestId,
+		cancelled: (await place.pass(await book({ ...named, at: "15:00" }), "cancelled")).id,
+		note: await make(`/guests/${booking.guestId}/notes`, { kind: "other", text: `${mark} Note` }),
+		tag: await make("/tags", { name: `${mark} Tag`, color: "#000" }),
+		entry: await make("/waitlist", { ...named, partySize: 2 }),
+		invite: await make("/invites", { email: emailOf("newcomer"), name: `${mark} Invite`, role: "hostess" }),
+		staff: (await ok(hostess.get("/me"))).staff.id,
+		call: (await place.list("/calls"))[0].id,
+	};
+	const newcomer = await signIn(server, emailOf("newcomer"));
+	await ok(server.anonymous.post("/auth/code", { email: emailOf("guest") }));
+	return {
+		...place,
+		callers: { manager, staff: manager, line, signedIn: newcomer, public: server.anonymous },
+		values: {
+			...ids,
+			...Object.fromEntries(["newBooking", "newNote", "newEntry"].map((name) => [name, newId()])),
+			slug: place.venue.slug,
+			email: emailOf("guest"),
+			code: server.codeFor(emailOf("guest")),
+		},
+		// Where a client makes the id, a stranger can try one that exists.
+		exposedIds: { ...ids, newBooking: ids.booking, newNote: ids.note, newEntry: ids.entry },
+	};
+}
+
+const period = { from: TODAY, to: TODAY };
+const plain = () => ({});
+const guestFilters = (v) => ({ q: "guest", tagId: v.tag, listStatus: "none" });
+const partyOf = (v) => ({ ...BEN, partySize: 2, source: "partner", partnerId: v.partner });
+const visitOf = (v) => ({
+	tableIds: [v.table],
+	startAt: berlin("19:00"),
+	endAt: berlin("20:00"),
+	note: "N",
+	wishes: "W",
+});
+const partnerFields = {
+	name: "Tours",
+	contact: "Desk",
+	commissionNote: "2",
+	phones: ["040 66969001"],
+	archived: false,
+};
+
+/** Each takes `values` and gives { id, query, body }. */
+const SAMPLES = {
+	"POST /auth/code": (v) => ({ body: { email: v.email } }),
+	"POST /auth/verify": (v) => ({ body: { email: v.email, code: v.code } }),
+	"POST /auth/logout": plain,
+	"GET /me": plain,
+	"POST /venue": () => ({ body: { ...TEST_VENUE, managerName: "Founder" } }),
+	"PATCH /venue": () => ({
+		body: { ...TEST_VENUE, onlineEnabled: true, onlineMaxParty: 6, onlineDaysAhead: 9 },
+	}),
+	"GET /staff": plain,
+	"PATCH /staff/:id": (v) => ({ id: v.staff, body: { name: "Renamed", role: "hostess", active: true } }),
+	"GET /invites": plain,
+	"POST /invites": (v) => ({ body: { email: v.email, name: "New Hire", role: "hostess" } }),
+	"DELETE /invites/:id": (v) => ({ id: v.invite }),
+	"POST /invites/:id/accept": (v) => ({ id: v.invite }),
+	"GET /halls": plain,
+	"PUT /halls": (v) => ({ body: { items: [{ id: v.hall, name: "Renamed", sortOrder: 3 }] } }),
+	"DELETE /halls/:id": (v) => ({ id: v.emptyHall }),
+	"GET /tables": plain,
+	"PUT /tables": (v) => ({
+		body: {
+			items: [
+				{ id: v.table, hallId: v.hall, label: "T9", minSeats: 1, maxSeats: 5, shape: "round", x: 1, w: 9 },
+			],
+		},
+	}),
+	"GET /reservations": (v) => ({
+		query: {
+			...period,
+			q: "guest",
+			partnerId: v.partner,
+			partnerRef: "V-1",
+			guestId: v.guest,
+			unseen: "false",
+			cursor: "",
+		},
+	}),
+	"GET /reservations/counts": () => ({ query: period }),
+	"GET /reservations/around": () => ({ query: { date: TODAY } }),
+	"GET /reservations/:id": (v) => ({ id: v.booking }),
+	"POST /reservations": (v) => ({
+		body: { id: v.newBooking, ...partyOf(v), ...visitOf(v), partnerRef: "V-2", seatNow: false },
+	}),
+	"PATCH /reservations/:id": (v) => ({
+		id: v.booking,
+		body: { ...partyOf(v), ...visitOf(v), arrivedSize: 3, version: 1 },
+	}),
+	"POST /reservations/:id/status": (v) => ({ id: v.booking, body: { status: "seated", arrivedSize: 3 } }),
+	"POST /reservations/:id/reopen": (v) => ({ id: v.cancelled, body: { status: "confirmed" } }),
+	"POST /reservations/:id/seen": (v) => ({ id: v.booking }),
+	"GET /availability": () => ({ query: { date: TODAY, partySize: "2", durationMin: "60" } }),
+	"GET /guests": (v) => ({ query: { ...guestFilters(v), phone: ADA.phone, limit: "5", cursor: "" } }),
+	"GET /guests/count": (v) => ({ query: guestFilters(v) }),
+	"GET /guests/export": (v) => ({ query: { ...guestFilters(v), separator: "comma" } }),
+	"GET /guests/:id": (v) => ({ id: v.guest }),
+	"PATCH /guests/:id": (v) => ({
+		id: v.guest,
+		body: { name: "Renamed", phones: [ADA.phone], tagIds: [v.tag], birthday: "1990-01-01", listReason: "R" },
+	}),
+	"DELETE /guests/:id": (v) => ({ id: v.guest }),
+	"GET /guests/:id/notes": (v) => ({ id: v.guest }),
+	"POST /guests/:id/notes": (v) => ({ id: v.guest, body: { id: v.newNote, kind: "wish", text: "Cake" } }),
+	"GET /tags": plain,
+	"POST /tags": () => ({ body: { name: "Press", color: "#fff" } }),
+	"PATCH /tags/:id": (v) => ({ id: v.tag, body: { name: "Renamed", color: "#fff" } }),
+	"DELETE /tags/:id": (v) => ({ id: v.tag }),
+	"GET /partners": () => ({ query: { archived: "false" } }),
+	"POST /partners": () => ({ body: partnerFields }),
+	"PATCH /partners/:id": (v) => ({
+		id: v.partner,
+		body: { ...partnerFields, name: "Renamed", phones: ["040 66969002"] },
+	}),
+	"GET /reports": (v) => ({
+		query: { type: "partner", partnerId: v.partner, ...period, format: "csv", separator: "comma" },
+	}),
+	"GET /waitlist": plain,
+	"POST /waitlist": (v) => ({ body: { id: v.newEntry, ...partyOf(v), wantedAt: berlin("19:00") } }),
+	"DELETE /waitlist/:id": (v) => ({ id: v.entry }),
+	"POST /waitlist/:id/seat": (v) => ({
+		id: v.entry,
+		body: { tableIds: [v.table], reservationId: v.newBooking, endAt: berlin("13:00") },
+	}),
+	"GET /public/availability": (v) => ({ query: { venue: v.slug, date: TODAY, partySize: "2" } }),
+	"POST /public/bookings": (v) => ({
+		body: { venue: v.slug, ...BEN, partySize: 2, startAt: berlin("19:00"), note: "N", adConsent: true },
+	}),
+	"PUT /telephony/line": plain,
+	"DELETE /telephony/line": plain,
+	"POST /telephony/events": () => ({
+		body: {
+			externalId: "sample",
+			fromNumber: ADA.phone,
+			toNumber: BEN.phone,
+			direction: "in",
+			startedAt: berlin("12:00"),
+			durationSec: 5,
+			recordingUrl: "https://line.example.com/1.mp3",
+		},
+	}),
+	"GET /calls/incoming": plain,
+	"POST /calls/:id/take": (v) => ({ id: v.call }),
+	"GET /calls": (v) => ({ query: { ...period, guestId: v.guest, cursor: "" } }),
+	"GET /stats": () => ({ query: period }),
+	"GET /activity": (v) => ({ query: { ...period, staffId: v.staff, cursor: "" } }),
+};
+
+export const SAMPLED_ROUTES = ROUTES.map((declaration) => {
+	const sample = SAMPLES[declaration.route];
+	if (!sample) throw new Error(`${declaration.route} needs a sample request in routeSamples.js`);
+	const [method, path] = declaration.route.split(" ");
+	const send = (client, { id, query, body }) => {
+		const search = query ? `?${new URLSearchParams(query)}` : "";
+		return client.request(method, path.replace(":id", () => id) + search, body);
+	};
+	return { ...declaration, method, path, sample, send };
+});
