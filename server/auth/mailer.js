@@ -1,6 +1,7 @@
 import { Refusal } from "../http/refusals.js";
 
-const SMTP_TIMEOUT_MS = 7000;
+// Left to itself, a server that greets and then stalls holds a sign-in for ten minutes.
+const TIMEOUTS = { connectionTimeout: 7000, greetingTimeout: 7000, socketTimeout: 20_000 };
 
 const consoleMailer = { sendCode: (email, code) => console.log(`Sign-in code for ${email}: ${code}`) };
 
@@ -9,9 +10,8 @@ export function createMailer({ smtpUrl, mailFrom }) {
 	return {
 		async sendCode(email, code, lifetimeMin) {
 			const { createTransport } = await import("nodemailer");
-			const timeouts = { connectionTimeout: SMTP_TIMEOUT_MS, greetingTimeout: SMTP_TIMEOUT_MS };
 			try {
-				await createTransport({ url: smtpUrl, ...timeouts }).sendMail({
+				await createTransport({ url: smtpUrl, ...TIMEOUTS }).sendMail({
 					from: mailFrom,
 					to: { address: email },
 					subject: "Your Reservation Book sign-in code",
