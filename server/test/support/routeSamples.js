@@ -1,9 +1,20 @@
 // A working request for every route, so that a test can walk them all.
+import { addDays } from "@reservation-book/rules";
 import { v7 as newId } from "uuid";
 import { ROUTES } from "../../routes.js";
 import { ok, signIn, TEST_VENUE } from "./client.js";
 import { ADA, BEN, openRestaurant } from "./restaurant.js";
 import { berlin, TODAY } from "./testApp.js";
+
+/** Samples made with different serials do not collide, so each can get as far as the database. */
+export const freshValues = (serial) => ({
+	serial,
+	day: addDays(TODAY, serial % 60),
+	phone: `+49406696${9100 + serial}`,
+	newBooking: newId(),
+	newNote: newId(),
+	newEntry: newId(),
+});
 
 /** A venue with one of everything. `mark` goes into each name, so that a leak is easy to find. */
 export async function furnish(server, mark = "Own") {
@@ -45,7 +56,7 @@ export async function furnish(server, mark = "Own") {
 		callers: { manager, staff: manager, line, signedIn: newcomer, public: server.anonymous },
 		values: {
 			...ids,
-			...Object.fromEntries(["newBooking", "newNote", "newEntry"].map((name) => [name, newId()])),
+			...freshValues(0),
 			slug: place.venue.slug,
 			email: emailOf("guest"),
 			code: server.codeFor(emailOf("guest")),
@@ -61,18 +72,18 @@ const guestFilters = (v) => ({ q: "guest", tagId: v.tag, listStatus: "none" });
 const partyOf = (v) => ({ ...BEN, partySize: 2, source: "partner", partnerId: v.partner });
 const visitOf = (v) => ({
 	tableIds: [v.table],
-	startAt: berlin("19:00"),
-	endAt: berlin("20:00"),
+	startAt: berlin(`${addDays(TODAY, v.serial)} 19:00`),
+	endAt: berlin(`${addDays(TODAY, v.serial)} 20:00`),
 	note: "N",
 	wishes: "W",
 });
-const partnerFields = {
-	name: "Tours",
+const partnerOf = (v) => ({
+	name: `Tours ${v.serial}`,
 	contact: "Desk",
 	commissionNote: "2",
-	phones: ["040 66969001"],
+	phones: [v.phone],
 	archived: false,
-};
+});
 
 /** Each takes `values` and gives { id, query, body }. */
 const SAMPLES = {
@@ -120,7 +131,7 @@ const SAMPLES = {
 	}),
 	"PATCH /reservations/:id": (v) => ({
 		id: v.booking,
-		body: { ...partyOf(v), ...visitOf(v), arrivedSize: 3, version: 1 },
+		body: { ...partyOf(v), ...visitOf(v), arrivedSize: 3 },
 	}),
 	"POST /reservations/:id/status": (v) => ({ id: v.booking, body: { status: "seated", arrivedSize: 3 } }),
 	"POST /reservations/:id/reopen": (v) => ({ id: v.cancelled, body: { status: "confirmed" } }),
@@ -138,14 +149,14 @@ const SAMPLES = {
 	"GET /guests/:id/notes": (v) => ({ id: v.guest }),
 	"POST /guests/:id/notes": (v) => ({ id: v.guest, body: { id: v.newNote, kind: "wish", text: "Cake" } }),
 	"GET /tags": plain,
-	"POST /tags": () => ({ body: { name: "Press", color: "#fff" } }),
+	"POST /tags": (v) => ({ body: { name: `Press ${v.serial}`, color: "#fff" } }),
 	"PATCH /tags/:id": (v) => ({ id: v.tag, body: { name: "Renamed", color: "#fff" } }),
 	"DELETE /tags/:id": (v) => ({ id: v.tag }),
 	"GET /partners": () => ({ query: { archived: "false" } }),
-	"POST /partners": () => ({ body: partnerFields }),
+	"POST /partners": (v) => ({ body: partnerOf(v) }),
 	"PATCH /partners/:id": (v) => ({
 		id: v.partner,
-		body: { ...partnerFields, name: "Renamed", phones: ["040 66969002"] },
+		body: { ...partnerOf(v), name: "Renamed", phones: ["040 66969002"] },
 	}),
 	"GET /reports": (v) => ({
 		query: { type: "partner", partnerId: v.partner, ...period, format: "csv", separator: "comma" },
@@ -159,13 +170,21 @@ const SAMPLES = {
 	}),
 	"GET /public/availability": (v) => ({ query: { venue: v.slug, date: TODAY, partySize: "2" } }),
 	"POST /public/bookings": (v) => ({
-		body: { venue: v.slug, ...BEN, partySize: 2, startAt: berlin("19:00"), note: "N", adConsent: true },
+		body: {
+			venue: v.slug,
+			...BEN,
+			phone: v.phone,
+			partySize: 2,
+			startAt: berlin(`${v.day} 13:00`),
+			note: "N",
+			adConsent: true,
+		},
 	}),
 	"PUT /telephony/line": plain,
 	"DELETE /telephony/line": plain,
-	"POST /telephony/events": () => ({
+	"POST /telephony/events": (v) => ({
 		body: {
-			externalId: "sample",
+			externalId: `sample ${v.serial}`,
 			fromNumber: ADA.phone,
 			toNumber: BEN.phone,
 			direction: "in",
