@@ -80,6 +80,7 @@ test("a mistake is shown on its field and keeps what was typed", async () => {
 	assert.equal(status, 422);
 	assert.match(body, /id="phone-error"[^>]*>This number is too short/);
 	assert.deepEqual([valueIn(body, "guestName"), valueIn(body, "phone")], [ADA.guestName, "12"]);
+	assert.match(inputIn(body, "phone"), /autofocus/);
 	assert.match(body, />High chair<\/textarea>/);
 	assert.match(inputIn(body, "adConsent"), /checked/);
 	assert.ok(body.includes(`value="${berlin("19:00")}" checked`));
