@@ -7,7 +7,7 @@ export const DAY = 24 * HOUR;
 export const WEEKDAYS = ["mon", "tue", "wed", "thu", "fri", "sat", "sun"];
 
 const OFFSET_BUCKET = 15 * MINUTE;
-const OFFSETS_KEPT = 20_000;
+const MOST_REMEMBERED = 20_000;
 
 // Hermes refuses some current zone names but knows their former ones.
 const FORMER_ZONE_NAMES = {
@@ -28,8 +28,9 @@ class RememberingZone extends IANAZone {
 	offset(instant) {
 		const bucket = Math.floor(instant / OFFSET_BUCKET);
 		if (!this.offsets.has(bucket)) {
-			if (this.offsets.size >= OFFSETS_KEPT) this.offsets.clear();
-			this.offsets.set(bucket, super.offset(instant));
+			if (this.offsets.size >= MOST_REMEMBERED) this.offsets.clear();
+			// Some zones were once offset by odd seconds.
+			this.offsets.set(bucket, Math.round(super.offset(instant)));
 		}
 		return this.offsets.get(bucket);
 	}
@@ -47,9 +48,28 @@ function zoneNamed(name) {
 }
 
 export const isTimeZone = (name) =>
-	/^[a-z]/i.test(name) && (name in FORMER_ZONE_NAMES || IANAZone.isValidZone(name));
+	/^[a-z]/i.test(name) && (Object.hasOwn(FORMER_ZONE_NAMES, name) || IANAZone.isValidZone(name));
 
-export const toIso = (instant) => (instant === null ? null : new Date(instant).toISOString());
+const digits = (count, width) => Array.from({ length: count }, (_, n) => String(n).padStart(width, "0"));
+const TWO_DIGITS = digits(60, 2);
+const THREE_DIGITS = digits(1000, 3);
+const dayPrefixes = new Map();
+
+/** As `toISOString`, which is several times slower, and a day's list holds over a thousand instants. */
+export function toIso(instant) {
+	if (instant === null) return null;
+	if (!Number.isInteger(instant)) return new Date(instant).toISOString();
+	const day = Math.floor(instant / DAY);
+	if (!dayPrefixes.has(day)) {
+		if (dayPrefixes.size >= MOST_REMEMBERED) dayPrefixes.clear();
+		dayPrefixes.set(day, new Date(instant).toISOString().slice(0, -"00:00:00.000Z".length));
+	}
+	const time = instant - day * DAY;
+	const hours = TWO_DIGITS[Math.floor(time / HOUR)];
+	const minutes = TWO_DIGITS[Math.floor(time / MINUTE) % 60];
+	const seconds = TWO_DIGITS[Math.floor(time / 1000) % 60];
+	return `${dayPrefixes.get(day)}${hours}:${minutes}:${seconds}.${THREE_DIGITS[time % 1000]}Z`;
+}
 
 export function wallClock(instant, timezone) {
 	const shifted = toIso(instant + zoneNamed(timezone).offset(instant) * MINUTE);
