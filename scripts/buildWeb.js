@@ -4,6 +4,7 @@ import fs from "node:fs";
 import path from "node:path";
 import { fileURLToPath } from "node:url";
 import { brotliCompressSync, gzipSync } from "node:zlib";
+import { shrinkFonts } from "./shrinkFonts.js";
 
 const ROOT = fileURLToPath(new URL("..", import.meta.url));
 const APP = path.join(ROOT, "mobile");
@@ -41,8 +42,9 @@ if (sources.some((file) => modifiedAt(file) > modifiedAt(LAST_FILE))) {
 	console.error("Building the web app. This takes about a minute.");
 	const env = { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" };
 	execSync("npx expo export --platform web --output-dir dist", { cwd: APP, env, stdio: ["ignore", 2, 2] });
+	await shrinkFonts(filesIn(BUILD), sources);
 	filesIn(BUILD)
-		.filter((file) => /\.(js|css|ttf)$/.test(file))
+		.filter((file) => file.endsWith(".js"))
 		.forEach(compress);
 	compress(path.join(BUILD, "index.html"));
 }

@@ -1,12 +1,12 @@
 // The root: fonts, the stored session, and the providers that everything needs.
 import "../src/config/i18n";
 import { PlayfairDisplay_700Bold } from "@expo-google-fonts/playfair-display/700Bold";
+import Ionicons from "@expo/vector-icons/Ionicons";
 import { QueryClientProvider } from "@tanstack/react-query";
 import { useFonts } from "expo-font";
 import { StatusBar } from "expo-status-bar";
 import { useEffect } from "react";
-import { StyleSheet } from "react-native";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { StyleSheet, View } from "react-native";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { ErrorBoundary } from "../components/ui";
 import { DISPLAY_FONT } from "../constants/tokens";
@@ -19,19 +19,19 @@ import SessionGate from "./SessionGate";
 export default function App() {
 	const theme = useTheme();
 	const isRestored = useSessionStore((session) => session.isRestored);
-	const [isFontLoaded, fontError] = useFonts({ [DISPLAY_FONT]: PlayfairDisplay_700Bold });
+	const [isFontLoaded, fontError] = useFonts({ [DISPLAY_FONT]: PlayfairDisplay_700Bold, ...Ionicons.font });
 	useDeviceWatch();
 	useEffect(() => void restoreSession(), []);
 
 	return (
-		<GestureHandlerRootView style={[styles.root, { backgroundColor: theme.page }]}>
+		<View style={[styles.root, { backgroundColor: theme.page }]}>
 			<SafeAreaProvider>
 				<QueryClientProvider client={queryClient}>
 					<StatusBar style={theme.isDark ? "light" : "dark"} />
 					<ErrorBoundary>{isRestored && (isFontLoaded || fontError) && <SessionGate />}</ErrorBoundary>
 				</QueryClientProvider>
 			</SafeAreaProvider>
-		</GestureHandlerRootView>
+		</View>
 	);
 }
 

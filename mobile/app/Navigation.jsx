@@ -1,8 +1,9 @@
 // A stack of screens in the app's theme, with what floats above them.
 import { DarkTheme, DefaultTheme, NavigationContainer, useIsFocused } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { Suspense } from "react";
 import { useTranslation } from "react-i18next";
-import { ErrorBoundary, FloatingLayer } from "../components/ui";
+import { ErrorBoundary, FloatingLayer, Skeleton } from "../components/ui";
 import { InViewContext } from "../hooks/useIsInView";
 import { useTheme } from "../hooks/useTheme";
 
@@ -11,7 +12,9 @@ export const Stack = createNativeStackNavigator();
 function ScreenScope({ navigation, children }) {
 	return (
 		<InViewContext value={useIsFocused()}>
-			<ErrorBoundary onLeave={navigation.canGoBack() ? navigation.goBack : null}>{children}</ErrorBoundary>
+			<ErrorBoundary onLeave={navigation.canGoBack() ? navigation.goBack : null}>
+				<Suspense fallback={<Skeleton />}>{children}</Suspense>
+			</ErrorBoundary>
 		</InViewContext>
 	);
 }

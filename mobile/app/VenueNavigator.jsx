@@ -1,15 +1,9 @@
 // The screens of a venue's staff. A hostess has no route to a manager's.
+import { lazy } from "react";
 import { BookingDetail } from "../components/booking-detail";
 import { IncomingCall } from "../components/calls";
 import GuestCard from "../components/screens/GuestCard";
-import {
-	Calls,
-	HallEditor,
-	Partner,
-	PartnerReport,
-	Reports,
-	Statistics,
-} from "../components/screens/manager";
+import { Calls, Partner, PartnerReport, Reports, Statistics } from "../components/screens/manager";
 import ReservationForm from "../components/screens/ReservationForm";
 import Settings from "../components/screens/Settings";
 import { AlsoFloating } from "../components/ui/FloatingLayer";
@@ -18,6 +12,9 @@ import { useVenue } from "../hooks/useVenue";
 import HomeTabs from "./HomeTabs";
 import { linking } from "./linking";
 import Navigation, { Stack } from "./Navigation";
+
+// Only this screen drags, so the gesture library stays out of the first load.
+const HallEditor = lazy(() => import("../components/screens/manager/HallEditor"));
 
 const FOR_ALL = { Home: HomeTabs, ReservationForm, GuestCard, Settings };
 const FOR_MANAGERS = { Calls, Statistics, Reports, PartnerReport, Partner, HallEditor };

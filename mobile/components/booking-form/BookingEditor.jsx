@@ -10,6 +10,7 @@ import { useMoment } from "../../hooks/useMoment";
 import { useScreenSize } from "../../hooks/useScreenSize";
 import { useVenue } from "../../hooks/useVenue";
 import { useLayerStore } from "../../src/stores/useLayerStore";
+import { formatDay, formatTime, joinFacts } from "../../utils/format";
 import { PartySizeField, PhoneField, TableChooser } from "../bookings";
 import { SourceFields } from "../partners";
 import { Banner, Bound, Card, Page, SaveBar, Screen, Stack, TextField } from "../ui";
@@ -17,14 +18,14 @@ import WhenFields from "./WhenFields";
 
 export default function BookingEditor({ booking, defaultValues, onSaved }) {
 	const { t } = useTranslation();
-	const [{ venue, isManager }, { now }, { isWide }, isInView] = [
+	const [{ venue, isManager }, { now, today }, { isWide }, isInView] = [
 		useVenue(),
 		useMoment(),
 		useScreenSize(),
 		useIsInView(),
 	];
 	const state = useBookingForm({ booking, defaultValues, onSaved: (result) => handleSaved(result) });
-	const { saving, saved, isNow, seating, id } = state;
+	const { saving, values, saved, isNow, seating, id } = state;
 	const { control, form } = saving;
 	const liftGuard = useLeaveGuard(saving.isDirty);
 
@@ -77,13 +78,17 @@ export default function BookingEditor({ booking, defaultValues, onSaved }) {
 		</>
 	);
 
-	const tables = tableNames(seating.tables);
+	// On a phone the day, time and table can be below the fold, so the button repeats them.
+	const when =
+		!isNow &&
+		planned.startAt &&
+		`${values.date === today ? "" : `${formatDay(values.date)}, `}${formatTime(planned.startAt, venue)}`;
 	const verb = isNow ? t("moves.seated") : t("common.save");
 	const Column = isWide ? Card : Stack;
 	return (
 		<Screen
 			title={saved ? t("booking.edit") : t("booking.new")}
-			footer={<SaveBar saving={saving} label={tables ? `${verb} · ${tables}` : verb} />}
+			footer={<SaveBar saving={saving} label={joinFacts(verb, when, tableNames(seating.tables))} />}
 		>
 			<Page width={isWide ? 1040 : 560}>
 				<Stack isRow={isWide} gap={16} style={isWide && styles.columns}>

@@ -1,22 +1,18 @@
-// A booking in any list. It opens the booking's detail.
+// A booking in any list. It opens the booking's detail. On a guest's card the date stands for the name.
 import { useVenue } from "../../hooks/useVenue";
 import { openBooking } from "../../src/stores/useOpenBookingStore";
 import { formatDay, formatPeople, formatTime, joinFacts, partyName } from "../../utils/format";
 import { ListRow } from "../ui";
 import BookingBadges from "./BookingBadges";
 
-export default function BookingRow({ booking, showsDate, actions, onOpen = openBooking }) {
+export default function BookingRow({ booking, showsDate, isOnCard, actions, onOpen = openBooking }) {
 	const { venue, tableLabels } = useVenue();
 	const { serviceDate, partySize, tableIds, partnerRef } = booking;
+	const [day, time] = [formatDay(serviceDate, "ccc d LLL yyyy"), formatTime(booking.startAt, venue)];
 	return (
 		<ListRow
-			title={`${formatTime(booking.startAt, venue)}  ${partyName(booking)}`}
-			subtitle={joinFacts(
-				showsDate && formatDay(serviceDate, "ccc d LLL yyyy"),
-				formatPeople(partySize),
-				tableLabels(tableIds),
-				partnerRef,
-			)}
+			title={isOnCard ? `${day}, ${time}` : joinFacts(time, partyName(booking))}
+			subtitle={joinFacts(showsDate && day, formatPeople(partySize), tableLabels(tableIds), partnerRef)}
 			actions={actions}
 			onPress={() => onOpen(booking)}
 		>

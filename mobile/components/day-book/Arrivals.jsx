@@ -1,11 +1,15 @@
-// The day as a list in time order, cancelled bookings and no-shows included.
-import { SOURCES } from "@reservation-book/rules";
+// The day as a list in time order, cancelled bookings and no-shows included. Today's closed ones go last.
+import { isActive, MINUTE, SOURCES } from "@reservation-book/rules";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { SOURCE_ICONS } from "../../constants/icons";
+import { useMoment } from "../../hooks/useMoment";
 import { useVenue } from "../../hooks/useVenue";
 import { Choices, List } from "../ui";
 import ArrivalRow from "./ArrivalRow";
+
+// Long enough that a row never moves under the finger that closed it.
+const SINKS_AFTER = 15 * MINUTE;
 
 const renderRow = (booking) => <ArrivalRow booking={booking} />;
 
@@ -13,7 +17,7 @@ const isFrom = (origin) => (booking) => booking.source === origin || booking.par
 
 export default function Arrivals({ bookings }) {
 	const { t } = useTranslation();
-	const { partners } = useVenue();
+	const [{ partners }, { now, today }] = [useVenue(), useMoment()];
 	const [wanted, setWanted] = useState(null);
 
 	const origins = [
@@ -22,6 +26,12 @@ export default function Arrivals({ bookings }) {
 	].filter(({ value }) => bookings.some(isFrom(value)));
 	// A filter left on from another day must not hide this day's guests.
 	const origin = origins.some(({ value }) => value === wanted) ? wanted : null;
+
+	const isBehindUs = (booking) =>
+		booking.serviceDate === today && !isActive(booking) && booking.closedAt < now - SINKS_AFTER;
+	const shown = bookings
+		.filter((booking) => !origin || isFrom(origin)(booking))
+		.sort((a, b) => isBehindUs(a) - isBehindUs(b));
 
 	const header = (
 		<Choices
@@ -32,7 +42,5 @@ export default function Arrivals({ bookings }) {
 			onChange={setWanted}
 		/>
 	);
-	return (
-		<List items={origin ? bookings.filter(isFrom(origin)) : bookings} header={header} renderRow={renderRow} />
-	);
+	return <List items={shown} header={header} renderRow={renderRow} />;
 }

@@ -10,7 +10,7 @@ export default function DayToolbar({ date, view, onChangeDate }) {
 	const { t } = useTranslation();
 	const { isPhone, isWide } = useScreenSize();
 	const views = [
-		{ value: "timeline", icon: "reorder-three-outline", label: t("dayBook.timeline") },
+		{ value: "timeline", icon: "time-outline", label: t("dayBook.timeline") },
 		{ value: "list", icon: "list-outline", label: t("dayBook.list") },
 	];
 	return (

@@ -23,7 +23,8 @@ import { SourceFields } from "../partners";
 import { Banner, Bound, Button, Dialog, Field, Stack, Stepper } from "../ui";
 import FreeUntil from "./FreeUntil";
 
-const MOST_SIZE_BUTTONS = 12;
+const SIZES_IN_A_ROW = 6;
+const MOST_SIZE_BUTTONS = 2 * SIZES_IN_A_ROW;
 
 export default function WalkInDialog({ table, bookings, onClose }) {
 	const { t } = useTranslation();
@@ -86,7 +87,7 @@ export default function WalkInDialog({ table, bookings, onClose }) {
 			{Boolean(saving.problem) && <Banner tone="error" message={saving.problem} />}
 			<Stack wraps gap={8}>
 				{sizes.map((size) => (
-					<Stack key={size} style={styles.size}>
+					<Stack key={size} style={[styles.size, sizes.length <= SIZES_IN_A_ROW && styles.filling]}>
 						<Button
 							writes
 							isLarge
@@ -130,4 +131,4 @@ export default function WalkInDialog({ table, bookings, onClose }) {
 	);
 }
 
-const styles = StyleSheet.create({ size: { flexGrow: 1, flexBasis: 52 } });
+const styles = StyleSheet.create({ size: { flexBasis: 52 }, filling: { flexGrow: 1 } });

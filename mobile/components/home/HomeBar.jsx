@@ -15,6 +15,11 @@ export default function HomeBar({ state, navigation, insets }) {
 	const safeArea = isPhone
 		? { paddingBottom: insets.bottom + 6 }
 		: { paddingTop: insets.top + 10, paddingLeft: insets.left + 16, paddingRight: insets.right + 16 };
+	const current = state.routes[state.index].name;
+
+	// A tab keeps its place, such as the Day Book's date, until it is tapped a second time.
+	const handleChange = (screen) => navigation.navigate(screen, undefined, { merge: screen !== current });
+
 	return (
 		<Stack isRow style={[styles.bar, isPhone ? styles.bottom : styles.top, safeArea]}>
 			{!isPhone && (
@@ -27,8 +32,8 @@ export default function HomeBar({ state, navigation, insets }) {
 			)}
 			<Segmented
 				items={TABS.map(({ screen, icon }) => ({ value: screen, icon, label: t(`screens.${screen}`) }))}
-				value={state.routes[state.index].name}
-				onChange={(screen) => navigation.navigate(screen)}
+				value={current}
+				onChange={handleChange}
 				labels={isWide ? "beside" : "below"}
 				style={isPhone ? styles.whole : { width: isWide ? 640 : 420 }}
 			/>

@@ -32,7 +32,7 @@ function Sections({ guest, onDeleted }) {
 				title={t("guest.history")}
 				query={bookings}
 				emptyText={t("guest.noBookings")}
-				renderRow={(booking) => <BookingRow key={booking.id} showsDate booking={booking} />}
+				renderRow={(booking) => <BookingRow key={booking.id} isOnCard booking={booking} />}
 			/>
 			{isManager && (
 				<PagedCard

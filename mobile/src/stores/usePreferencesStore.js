@@ -11,6 +11,7 @@ export const usePreferencesStore = create(
 			bookView: "timeline",
 			separator: "comma",
 			chosenServer: null,
+			clockOffset: 0,
 			dismissedCallIds: [],
 		}),
 		{ name: "preferences", storage: createJSONStorage(() => AsyncStorage), skipHydration: true },

@@ -2,6 +2,7 @@ import { create } from "zustand";
 import { forgetSavedFiles } from "../../utils/saveFile";
 import { tokenStorage } from "../../utils/tokenStorage";
 import { restoreKeptData, wipeKeptData } from "../config/keptData";
+import { tick } from "./useClockStore";
 import { closeBooking } from "./useOpenBookingStore";
 import { serverAddress, setPreferences, usePreferencesStore } from "./usePreferencesStore";
 
@@ -10,6 +11,7 @@ export const useSessionStore = create(() => ({ isRestored: false, token: null, h
 export async function restoreSession() {
 	try {
 		await usePreferencesStore.persist.rehydrate();
+		tick();
 		const token = await tokenStorage.read();
 		useSessionStore.setState({ token });
 		await (token ? restoreKeptData() : wipeKeptData());

@@ -1,6 +1,7 @@
 // Halls and their tables. Every change is saved as it is made.
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useAction } from "../../../hooks/useAction";
 import { useHall } from "../../../hooks/useHall";
 import { saveTables } from "../../../services/venue";
@@ -66,7 +67,9 @@ export default function HallEditor({ navigation }) {
 							onPress={() => setDialog({ hall: null })}
 						/>
 					</HallTabs>
-					<PlanCanvas hasGrid tables={tables} renderTable={renderTable} />
+					<GestureHandlerRootView>
+						<PlanCanvas hasGrid tables={tables} renderTable={renderTable} />
+					</GestureHandlerRootView>
 				</>
 			) : (
 				<EmptyState icon="grid-outline" title={t("halls.empty")} hint={t("halls.emptyHint")}>

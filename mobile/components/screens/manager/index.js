@@ -1,5 +1,4 @@
 export { default as Calls } from "./Calls";
-export { default as HallEditor } from "./HallEditor";
 export { default as Partner } from "./Partner";
 export { default as PartnerReport } from "./PartnerReport";
 export { default as Reports } from "./Reports";
