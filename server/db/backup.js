@@ -4,6 +4,7 @@ import path from "node:path";
 import { promisify } from "node:util";
 import { sql } from "kysely";
 import { connect } from "./connect.js";
+import { makePrivateFolder } from "./privateFolder.js";
 
 // `backup()` restarts on every write and may never finish. VACUUM INTO reads one snapshot.
 async function copySqlite({ file }, target) {
@@ -29,18 +30,27 @@ async function dumpPostgres({ url }, target) {
 	});
 }
 
+// A new name survives a power cut only once its folder is synced. Windows has no such call.
+function syncFolder(folder) {
+	if (process.platform === "win32") return;
+	const descriptor = fs.openSync(folder, "r");
+	fs.fsyncSync(descriptor);
+	fs.closeSync(descriptor);
+}
+
 /** Writes a consistent copy into `folder` and returns its path. */
 export async function backUp(location, folder) {
 	const stamp = new Date().toISOString().replace(/[:.]/g, "-");
 	const target = path.resolve(folder, `reservation-book-${stamp}.${location.url ? "dump" : "sqlite"}`);
 	// A copy that was cut short must never look like a backup.
 	const partial = `${target}.partial`;
-	fs.mkdirSync(folder, { recursive: true, mode: 0o700 });
+	makePrivateFolder(folder);
 	const descriptor = fs.openSync(partial, "wx", 0o600);
 	try {
 		await (location.url ? dumpPostgres : copySqlite)(location, partial);
 		fs.fsyncSync(descriptor);
 		fs.renameSync(partial, target);
+		syncFolder(folder);
 	} finally {
 		fs.closeSync(descriptor);
 		fs.rmSync(partial, { force: true });

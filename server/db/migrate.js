@@ -1,7 +1,7 @@
 import { Migrator } from "kysely";
 import * as firstRelease from "./migrations/001-first-release.js";
 
-const MIGRATIONS = { "001-first-release": firstRelease };
+export const MIGRATIONS = { "001-first-release": firstRelease };
 
 export async function migrate(db, migrations = MIGRATIONS) {
 	const migrator = new Migrator({ db, provider: { getMigrations: async () => migrations } });

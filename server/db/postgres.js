@@ -13,6 +13,7 @@ export function postgresDialect({ url }) {
 	const pool = new pg.Pool({
 		connectionString: url,
 		connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+		keepAlive: true,
 		types,
 	});
 	// A dropped connection would end the process. The query that meets it reports it instead.

@@ -3,26 +3,44 @@ import path from "node:path";
 import Database from "better-sqlite3";
 import { CompiledQuery, SqliteAdapter, SqliteDialect, SqliteDriver } from "kysely";
 import { StorageUnavailable } from "./failures.js";
+import { makePrivateFolder } from "./privateFolder.js";
 
 export const IN_MEMORY = ":memory:";
 
 const STATEMENTS_KEPT = 500;
 const BUSY_TIMEOUT_MS = 10_000;
+const CACHE_KB = 8000;
+
+// SQLite does not wait for the lock that this needs, and another process may be starting too.
+function switchToWal(database) {
+	const deadline = Date.now() + BUSY_TIMEOUT_MS;
+	for (;;) {
+		try {
+			return database.pragma("journal_mode = WAL");
+		} catch (error) {
+			if (!error.code?.startsWith("SQLITE_BUSY") || Date.now() > deadline) throw error;
+		}
+	}
+}
 
 function openFile(file, readonly) {
 	if (file !== IN_MEMORY && !readonly) {
-		fs.mkdirSync(path.dirname(file), { recursive: true, mode: 0o700 });
+		makePrivateFolder(path.dirname(file));
 		// SQLite gives its side files the mode of this one.
 		if (!fs.existsSync(file)) fs.writeFileSync(file, "", { flag: "a", mode: 0o600 });
 	}
 	const database = new Database(file, { readonly, timeout: BUSY_TIMEOUT_MS });
+	// The system caches the file too, so a larger cache here would only cost memory.
+	database.pragma(`cache_size = -${CACHE_KB}`);
 	if (readonly) return database;
-	database.pragma("journal_mode = WAL");
+	switchToWal(database);
 	// A reopened file falls back to NORMAL, which can lose the last commits in a power cut.
 	database.pragma("synchronous = FULL");
 	database.pragma("foreign_keys = ON");
 	database.pragma("secure_delete = ON");
 	database.pragma("wal_autocheckpoint = 10000");
+	// Savepoints keep their undo pages here, not in a temporary file.
+	database.pragma("temp_store = MEMORY");
 	return database;
 }
 

@@ -1,8 +1,10 @@
 // The one path by which a venue's data changes.
 import { sql } from "kysely";
 import { activityRow } from "../activity/record.js";
+import { isSqlite } from "./connect.js";
 import { prepared } from "./prepared.js";
 import { insert } from "./rows.js";
+import { inSharedCommit } from "./sharedCommit.js";
 
 const bumpRevision = prepared((db, { id }) =>
 	db
@@ -10,6 +12,9 @@ const bumpRevision = prepared((db, { id }) =>
 		.set({ revision: sql`revision + 1` })
 		.where("id", "=", id),
 );
+
+const inTransaction = (db, work) =>
+	isSqlite(db) ? inSharedCommit(db, work) : db.transaction().execute(work);
 
 const NOTHING_CHANGED = Symbol("nothing changed");
 
@@ -21,7 +26,7 @@ const NOTHING_CHANGED = Symbol("nothing changed");
 export async function write(ctx, work) {
 	let result;
 	try {
-		await ctx.db.transaction().execute(async (db) => {
+		await inTransaction(ctx.db, async (db) => {
 			await bumpRevision(db, { id: ctx.venue.id });
 			const entries = [];
 			result = await work({ ...ctx, db, log: (entry) => entries.push(entry) });

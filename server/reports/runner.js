@@ -14,6 +14,8 @@ async function startPool(location) {
 		// A second thread keeps statistics live while a long PDF is being made.
 		maxThreads: 2,
 		idleTimeout: IDLE_MS,
+		// Left alone, V8 lets a thread's garbage grow to several times what it needs.
+		resourceLimits: { maxYoungGenerationSizeMb: 6, maxOldGenerationSizeMb: 1024 },
 		atomics: "disabled",
 	});
 }

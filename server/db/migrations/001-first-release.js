@@ -79,7 +79,7 @@ const tables = ({ key, sequence, float }) => [
 		"requestHash" text, "searchKey" text not null,
 		check ("endAt" - "startAt" between 900000 and 28800000),
 		check ((source = 'partner') = ("partnerId" is not null)))`,
-	`create index reservations_by_day on reservations ("venueId", "serviceDate", "startAt")`,
+	`create index reservations_by_day on reservations ("venueId", "serviceDate", "startAt", id)`,
 	`create index reservations_of_guest on reservations ("guestId", status) where "guestId" is not null`,
 	`create index reservations_of_partner on reservations ("partnerId", "serviceDate") where "partnerId" is not null`,
 	`create index reservations_last_sent on reservations ("partnerId", "createdAt") where "partnerId" is not null`,
