@@ -1,0 +1,43 @@
+import assert from "node:assert/strict";
+import fs from "node:fs";
+import { test } from "node:test";
+import { gunzipSync } from "node:zlib";
+import { sql } from "kysely";
+import { MIGRATIONS } from "../../db/migrate.js";
+import { clientOf, ok } from "../support/client.js";
+import { assertFileIsSound, bookingNumber, fileOf, newFolder, onSqlite, startInProcess } from "./support.js";
+
+const readFixture = (file) => gunzipSync(fs.readFileSync(new URL(`fixture/${file}.gz`, import.meta.url)));
+
+// A later version may add fields to a reply, but must keep those that were there.
+function withFieldsOf(recorded, value) {
+	if (typeof recorded !== "object" || !recorded || !value) return value;
+	if (Array.isArray(value)) return value.map((item, at) => withFieldsOf(recorded[at], item));
+	return Object.fromEntries(
+		Object.keys(recorded).map((key) => [key, withFieldsOf(recorded[key], value[key])]),
+	);
+}
+
+const schemaOf = async ({ db }) =>
+	(await sql`select name, sql from sqlite_master order by name`.execute(db)).rows;
+
+for (const format of Object.keys(MIGRATIONS)) {
+	test(`a database of format ${format} opens whole`, async (t) => {
+		const { now, token, replies } = JSON.parse(readFixture(`${format}.json`));
+		const env = { DATA_DIR: newFolder(t) };
+		fs.writeFileSync(fileOf(env), readFixture(`${format}.sqlite`));
+		const server = await startInProcess(t, env, () => now);
+		const manager = clientOf(server.send, token);
+
+		const fresh = await startInProcess(t, onSqlite(t));
+		assert.deepEqual(await schemaOf(server), await schemaOf(fresh), "Add a migration; never edit an old one");
+		for (const [url, recorded] of Object.entries(replies)) {
+			assert.deepEqual(withFieldsOf(recorded, await ok(manager.get(url))), recorded, url);
+		}
+
+		const tables = Object.fromEntries(replies["/tables"].items.map(({ label, id }) => [label, id]));
+		assert.equal((await manager.post("/reservations", bookingNumber(3, tables))).status, 409);
+		assert.equal((await manager.post("/reservations", bookingNumber(4, tables))).status, 201);
+		await assertFileIsSound(server.db);
+	});
+}
