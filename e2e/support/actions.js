@@ -16,8 +16,7 @@ export const heading = named("heading");
 
 export const text = (scope, words) => scope.getByText(words).filter({ visible: true }).last();
 
-/** The topmost dialog. It gets its role only once it has faded in, so it is found by this instead. */
-export const dialog = (page) => page.locator("[aria-modal=true]").last();
+export const dialog = (page) => page.getByRole("dialog").last();
 
 /** Opens the app as the owner of `client`'s token, on this `path` under /app. */
 export async function openApp(page, server, client, { path = "", preferences } = {}) {

@@ -157,6 +157,8 @@ async function outside(page, look, server) {
 			fromNumber: REGULAR_PHONE,
 		}),
 	);
+	// Hovering waits for the card to stop moving.
+	await button(page, "Dismiss").hover();
 	await look("incoming-call", text(page, /Ringing/));
 	await button(page, "Dismiss").click();
 	await page.context().setOffline(true);

@@ -29,6 +29,7 @@ export function formatMoment(instant, { timezone }) {
 export function formatElapsed(milliseconds) {
 	const total = Math.max(0, Math.floor(milliseconds / MINUTE));
 	const [hours, minutes] = [Math.floor(total / 60), total % 60];
+	if (total === 0) return t("time.underAMinute");
 	if (hours === 0) return t("time.minutes", { minutes });
 	if (minutes === 0) return t("time.hours", { hours });
 	return t("time.hoursAndMinutes", { hours, minutes });

@@ -5,7 +5,7 @@ import { TOUCH_SIZE } from "../constants/tokens";
 export const GRID_STEP = 30;
 
 const COLUMNS_WIDTH = 540;
-const LARGEST_SCALE = 1.5;
+const LARGEST_SCALE = 1.8;
 // Below this a table's name and state no longer fit, so the plan scrolls instead.
 const SMALLEST_SCALE = 0.62;
 
@@ -21,7 +21,7 @@ export function fitPlan(tables, room, margin) {
 	const shortestSide = Math.min(...tables.flatMap(({ w, h }) => [w, h]));
 	const fitting = Math.max(SMALLEST_SCALE, Math.min(room.width / width, room.height / height, LARGEST_SCALE));
 	const scale = Math.max(fitting, Math.min(TOUCH_SIZE / shortestSide, 2 * LARGEST_SCALE));
-	return { scale, width: Math.max(room.width, width * scale), height: Math.max(room.height, height * scale) };
+	return { scale, width: width * scale, height: height * scale };
 }
 
 const touches = (a, b) =>

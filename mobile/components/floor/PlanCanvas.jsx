@@ -22,7 +22,12 @@ function gridPath({ width, height, scale }) {
 export default function PlanCanvas({ tables, hasGrid, renderTable }) {
 	const [theme, styles] = [useTheme(), useStyles(stylesFor)];
 	const [room, setRoom] = useState(null);
-	const plan = room && fitPlan(tables, room, hasGrid ? EDITING_MARGIN : GRID_STEP);
+	const fitted = room && fitPlan(tables, room, hasGrid ? EDITING_MARGIN : GRID_STEP);
+	// The editor's grid fills the panel. Without it the tables stand in the middle.
+	const plan =
+		fitted && hasGrid
+			? { ...fitted, width: Math.max(fitted.width, room.width), height: Math.max(fitted.height, room.height) }
+			: fitted;
 
 	// A covered screen measures nothing, and the plan should stay as it was.
 	function handleLayout({ nativeEvent: { layout } }) {
@@ -34,7 +39,7 @@ export default function PlanCanvas({ tables, hasGrid, renderTable }) {
 		<View testID="plan" style={styles.panel} onLayout={handleLayout}>
 			{plan && (
 				<ScrollView>
-					<ScrollView horizontal>
+					<ScrollView horizontal contentContainerStyle={styles.centred}>
 						<View style={{ width: plan.width, height: plan.height }}>
 							{hasGrid && (
 								<Svg width={plan.width} height={plan.height} aria-hidden>
@@ -52,6 +57,7 @@ export default function PlanCanvas({ tables, hasGrid, renderTable }) {
 
 const stylesFor = (theme) =>
 	StyleSheet.create({
+		centred: { flexGrow: 1, justifyContent: "center" },
 		panel: {
 			flex: 1,
 			marginHorizontal: 12,

@@ -6,6 +6,7 @@ import { Text } from "../ui";
 
 const STROKE = 2;
 const LINE_HEIGHT = 14;
+const LARGE_FROM = 110;
 
 /** The style that puts a table's own view at its place on the plan. */
 export const placeOf = ({ x, y, w, h }, scale) => ({
@@ -25,6 +26,7 @@ export default function TableShape({ table, scale, color, lines, isMarked }) {
 		strokeWidth: STROKE,
 		strokeDasharray: isMarked ? [6, 4] : undefined,
 	};
+	const isLarge = height >= LARGE_FROM;
 	const linesThatFit = Math.max(1, Math.floor((height - 34) / LINE_HEIGHT));
 	return (
 		<>
@@ -40,7 +42,7 @@ export default function TableShape({ table, scale, color, lines, isMarked }) {
 					variant="strong"
 					numberOfLines={1}
 					allowFontScaling={false}
-					style={[styles.line, height > 90 && styles.large]}
+					style={[styles.line, isLarge && styles.large]}
 				>
 					{table.label}
 				</Text>
@@ -50,7 +52,7 @@ export default function TableShape({ table, scale, color, lines, isMarked }) {
 					.map((line, at) => (
 						<Text
 							key={at}
-							variant="caption"
+							variant={isLarge ? "small" : "caption"}
 							color={at === 0 ? tone.text : undefined}
 							tone="text"
 							numberOfLines={1}

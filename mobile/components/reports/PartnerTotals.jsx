@@ -11,7 +11,7 @@ export default function PartnerTotals({ title, totals, onPress }) {
 	const theme = useTheme();
 	return (
 		<ListRow title={title} onPress={onPress}>
-			<Stack wraps gap={6}>
+			<Stack wraps gap={6} style={!onPress && styles.besideNoChevron}>
 				{COUNTS.map((count) => {
 					const color = count === "unresolved" && totals[count] > 0 ? theme.error : undefined;
 					return (
@@ -31,6 +31,7 @@ export default function PartnerTotals({ title, totals, onPress }) {
 }
 
 const styles = StyleSheet.create({
+	besideNoChevron: { marginRight: 30 },
 	count: { flexGrow: 1, flexBasis: 80 },
 	number: { fontSize: 17, fontWeight: "800" },
 });

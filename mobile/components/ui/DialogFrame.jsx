@@ -1,6 +1,6 @@
 // The panel that dialogs and questions share: centred, or a bottom sheet on phones.
 import { useTranslation } from "react-i18next";
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { KeyboardAvoidingView, Modal, Platform, Pressable, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { RADIUS } from "../../constants/tokens";
 import { useScreenSize } from "../../hooks/useScreenSize";
@@ -36,6 +36,8 @@ export default function DialogFrame({
 			animationType="fade"
 			supportedOrientations={ORIENTATIONS}
 			aria-label={title}
+			// The web's Modal drops its own role while it fades in or lies under another.
+			accessibilityRole={Platform.OS === "web" ? "dialog" : undefined}
 			onRequestClose={onClose}
 		>
 			<KeyboardAvoidingView

@@ -29,10 +29,12 @@ function defineTheme(colors) {
 	/** A colour as a fill, an opaque ground, a border, and text that is readable on either. */
 	function toneOf(color) {
 		if (!tones.has(color)) {
-			const ground = tinycolor.mix(colors.raised, color, 22);
+			// The light theme's accent is darkened for text, and would tint brown.
+			const wash = color === colors.accent ? SHARED.amber : color;
+			const ground = tinycolor.mix(colors.raised, wash, 22);
 			const text = tinycolor(color);
 			while (tinycolor.readability(text, ground) < READABLE) text[step](2);
-			const fill = tint(color, colors.isDark ? 0.15 : 0.12);
+			const fill = tint(wash, colors.isDark ? 0.15 : 0.12);
 			tones.set(color, {
 				text: text.toHexString(),
 				ground: ground.toHexString(),

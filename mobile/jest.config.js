@@ -1,0 +1,12 @@
+// The same tests run under each phone platform's preset, against the real server.
+const project = (platform) => ({
+	preset: `jest-expo/${platform}`,
+	displayName: platform,
+	roots: ["<rootDir>/test"],
+	testEnvironment: "<rootDir>/test/support/environment.js",
+	setupFiles: ["react-native-gesture-handler/jestSetup", "<rootDir>/test/support/nativeModules.js"],
+	// The presets would pick its browser build, which is an ES module.
+	moduleNameMapper: { "^uuid$": require.resolve("uuid") },
+});
+
+module.exports = { projects: ["ios", "android"].map(project), testTimeout: 180_000, maxWorkers: 2 };
