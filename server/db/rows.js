@@ -1,4 +1,6 @@
 // The one place where records meet rows. Neither flags nor lists are stored as such.
+import { sql } from "kysely";
+import { isSqlite } from "./connect.js";
 import { prepared } from "./prepared.js";
 
 const FLAGS = [
@@ -68,6 +70,10 @@ export async function update(db, table, id, changes) {
 	const row = toRow(changes);
 	if (Object.keys(row).length > 0) await db.updateTable(table).set(row).where("id", "=", id).execute();
 }
+
+/** `list` is JSON text, so that one statement serves lists of any length. */
+export const isAmong = (db, column, list) =>
+	sql`${sql.ref(column)} in (select value from ${sql.raw(isSqlite(db) ? "json_each" : "ids_in")}(${list}))`;
 
 /** Selects from a table within the caller's venue, so that no other venue's row can match. */
 export const inVenue = ({ db, venue }, table) =>

@@ -1,9 +1,10 @@
 import { searchTerms } from "@reservation-book/rules";
 import { sql } from "kysely";
 import { isSqlite } from "./connect.js";
-import { inVenue } from "./rows.js";
+import { inVenue, isAmong } from "./rows.js";
 
 const TRIGRAM = 3;
+const RARE_BELOW = 1000;
 
 const isIndexed = (term) => [...term].length >= TRIGRAM;
 
@@ -19,33 +20,53 @@ function hitsIn(table, readings) {
 	return sql`(select rowid as hit from ${index} where ${index} match ${wanted})`.as("hits");
 }
 
-// `seq` names the column in whose order the matches can be read without sorting them all.
-function matches(ctx, table, typed, { isInSeqOrder }) {
-	const readings = searchTerms(typed, ctx.venue.country);
-	const holdsAnyReading = (eb) => eb.or(readings.map((terms) => eb.and(terms.map(contains))));
-	// The plus stops SQLite from walking the whole venue's index.
-	const ofVenue = (query) => query.where(sql`+"venueId"`, "=", ctx.venue.id);
+const holdsAny = (readings) => (eb) => eb.or(readings.map((terms) => eb.and(terms.map(contains))));
 
-	// PostgreSQL's trigram index serves LIKE. SQLite's has to be asked for, and needs three letters.
-	if (isSqlite(ctx.db) && readings.every((terms) => terms.some(isIndexed))) {
-		const hits = ctx.db
-			.selectFrom(hitsIn(table, readings))
-			.crossJoin(table)
-			.whereRef(`${table}.seq`, "=", "hit");
-		return {
-			query: ofVenue(readings.flat().every(isIndexed) ? hits : hits.where(holdsAnyReading)),
-			seq: "hit",
-		};
+// The plus stops SQLite from walking the whole venue's index.
+const ofVenue = (ctx, query) => query.where(sql`+"venueId"`, "=", ctx.venue.id);
+
+// PostgreSQL's trigram index serves LIKE. SQLite's has to be asked for, and needs three letters.
+const hasFullText = (ctx, readings) => isSqlite(ctx.db) && readings.every((terms) => terms.some(isIndexed));
+
+function byFullText(ctx, table, readings) {
+	const hits = ctx.db
+		.selectFrom(hitsIn(table, readings))
+		.crossJoin(table)
+		.whereRef(`${table}.seq`, "=", "hit");
+	return ofVenue(ctx, readings.flat().every(isIndexed) ? hits : hits.where(holdsAny(readings)));
+}
+
+/** The rows that hold the first rare one of these short terms, or null if all are common. */
+async function rowsWithRareTerm({ db }, table, terms) {
+	for (const term of terms) {
+		const places = await db
+			.selectFrom(`${table}_trigrams`)
+			.select("doc")
+			.where("term", ">=", term)
+			.where("term", "<", `${term}\u{10FFFF}`)
+			.limit(RARE_BELOW)
+			.execute();
+		if (places.length < RARE_BELOW) return places.map(({ doc }) => doc);
 	}
-	const rows = isSqlite(ctx.db) && isInSeqOrder ? ofVenue(ctx.db.selectFrom(table)) : inVenue(ctx, table);
-	return { query: rows.where(holdsAnyReading), seq: "seq" };
+	return null;
 }
 
 /** Selects the venue's rows of `guests` or `reservations` that match what was typed. */
-export const searchIn = (ctx, table, typed) => matches(ctx, table, typed, { isInSeqOrder: false }).query;
+export function searchIn(ctx, table, typed) {
+	const readings = searchTerms(typed, ctx.venue.country);
+	return hasFullText(ctx, readings)
+		? byFullText(ctx, table, readings)
+		: inVenue(ctx, table).where(holdsAny(readings));
+}
 
-/** The same with `seq` selected, for paging by it: the search then ends as soon as the page is full. */
-export function searchBySeq(ctx, table, typed) {
-	const { query, seq } = matches(ctx, table, typed, { isInSeqOrder: true });
-	return query.select(`${seq} as seq`);
+/** The same with `seq` selected, for paging by it. SQLite then stops as soon as the page is full. */
+export async function searchBySeq(ctx, table, typed) {
+	if (!isSqlite(ctx.db)) return searchIn(ctx, table, typed).select("seq");
+	const readings = searchTerms(typed, ctx.venue.country);
+	if (hasFullText(ctx, readings)) return byFullText(ctx, table, readings).select("hit as seq");
+
+	// A common short term soon fills a page, but a rare one would read the whole history.
+	const walk = ofVenue(ctx, ctx.db.selectFrom(table)).select("seq").where(holdsAny(readings));
+	const rare = readings.length === 1 && (await rowsWithRareTerm(ctx, table, readings[0]));
+	return rare ? walk.where(isAmong(ctx.db, "seq", JSON.stringify(rare))) : walk;
 }

@@ -3,7 +3,7 @@ import { searchKey, toIso, VISIT_STATUSES } from "@reservation-book/rules";
 import { sql } from "kysely";
 import { requireOwn } from "../db/ownership.js";
 import { pageOf } from "../db/paging.js";
-import { first, inVenue, preparedFirst } from "../db/rows.js";
+import { first, inVenue, isAmong, preparedAll, preparedFirst } from "../db/rows.js";
 import { searchIn } from "../db/search.js";
 import { found, phoneOrRefuse } from "../http/refusals.js";
 
@@ -41,6 +41,15 @@ const cardById = preparedFirst((db, { id, venueId }) =>
 	db.selectFrom("guests").select(CARD_COLUMNS).where("id", "=", id).where("venueId", "=", venueId),
 );
 
+const cardsByIds = preparedAll((db, { ids }) =>
+	db
+		.selectFrom("guests")
+		.select(CARD_COLUMNS)
+		.where(isAmong(db, "id", ids))
+		.orderBy("searchKey")
+		.orderBy("id"),
+);
+
 export async function findCard({ db, venue }, id) {
 	const row = await cardById(db, { id, venueId: venue.id });
 	return row && presentCard(row);
@@ -72,8 +81,9 @@ export async function listGuests(ctx, { phone, limit, cursor, ...filters }) {
 	}
 	const by = ["searchKey", "id"];
 	const { items, next } = await pageOf(query.select(by), { by, size: limit, cursor });
-	const cards = await Promise.all(items.map(({ id }) => findCard(ctx, id)));
-	return { items: cards.filter(Boolean), next };
+	// Counters are worked out for the page alone, not for every match.
+	const cards = await cardsByIds(ctx.db, { ids: JSON.stringify(items.map(({ id }) => id)) });
+	return { items: cards.map(presentCard), next };
 }
 
 export const MAY_BE_ADVERTISED_TO = sql`"adConsent" = 1 and "listStatus" <> 'black'`;

@@ -17,7 +17,7 @@ const SOONEST_FIRST = { by: ["startAt", "id"], size: 1000 };
 // Each kind of list starts from the index that narrows it most.
 async function startingPoint(ctx, { q, unseen, guestId, partnerId, partnerRef, from, to }) {
 	const anyOf = () => ctx.db.selectFrom("reservations");
-	if (q) return [searchBySeq(ctx, "reservations", q), NEWEST_MADE_FIRST];
+	if (q) return [await searchBySeq(ctx, "reservations", q), NEWEST_MADE_FIRST];
 	if (unseen) return [inVenue(ctx, "reservations"), SOONEST_FIRST];
 	if (guestId || (partnerId && partnerRef)) return [anyOf(), LATEST_FIRST];
 	if (!from || !to) throw invalid(from ? "to" : "from", "Give the first and the last day, as from and to.");

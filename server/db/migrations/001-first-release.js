@@ -136,11 +136,15 @@ const sqliteOverlapGuard = (event) => `create trigger holds_guard_${event} befor
 
 function sqliteSearch(table) {
 	const index = `${table}_search`;
-	const add = `insert into ${index} (rowid, "searchKey") values (new.seq, new."searchKey")`;
-	const remove = `insert into ${index} (${index}, rowid, "searchKey") values ('delete', old.seq, old."searchKey")`;
+	// With two spaces added, every letter starts a trigram, so a one-letter term can be looked up too.
+	const padded = (row) => `${row}."searchKey" || '  '`;
+	const add = `insert into ${index} (rowid, "searchKey") values (new.seq, ${padded("new")})`;
+	const remove = `insert into ${index} (${index}, rowid, "searchKey") values ('delete', old.seq, ${padded("old")})`;
 	return [
-		`create virtual table ${index} using fts5 ("searchKey", content = '${table}', content_rowid = 'seq',
+		`create view ${index}_text as select seq, ${padded(table)} as "searchKey" from ${table}`,
+		`create virtual table ${index} using fts5 ("searchKey", content = '${index}_text', content_rowid = 'seq',
 			columnsize = 0, tokenize = 'trigram case_sensitive 1')`,
+		`create virtual table ${table}_trigrams using fts5vocab (${index}, instance)`,
 		`insert into ${index} (${index}, rank) values ('secure-delete', 1)`,
 		`create trigger ${index}_insert after insert on ${table} begin ${add}; end`,
 		`create trigger ${index}_delete after delete on ${table} begin ${remove}; end`,
