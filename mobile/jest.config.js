@@ -5,6 +5,13 @@ const project = (platform) => ({
 	roots: ["<rootDir>/test"],
 	testEnvironment: "<rootDir>/test/support/environment.js",
 	setupFiles: ["react-native-gesture-handler/jestSetup", "<rootDir>/test/support/nativeModules.js"],
+	// jest cannot run the import() of a lazy screen.
+	transform: {
+		"VenueNavigator\\.jsx$": [
+			"babel-jest",
+			{ caller: { name: "metro", bundler: "jest", platform }, plugins: ["dynamic-import-node"] },
+		],
+	},
 	// The presets would pick its browser build, which is an ES module.
 	moduleNameMapper: { "^uuid$": require.resolve("uuid") },
 });
