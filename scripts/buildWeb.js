@@ -44,7 +44,7 @@ if (sources.some((file) => modifiedAt(file) > modifiedAt(LAST_FILE))) {
 	execSync("npx expo export --platform web --output-dir dist", { cwd: APP, env, stdio: ["ignore", 2, 2] });
 	await shrinkFonts(filesIn(BUILD), sources);
 	filesIn(BUILD)
-		.filter((file) => file.endsWith(".js"))
+		.filter((file) => /\.(js|ico)$/.test(file))
 		.forEach(compress);
 	compress(path.join(BUILD, "index.html"));
 }

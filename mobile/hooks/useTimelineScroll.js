@@ -4,7 +4,9 @@ import { Animated, Platform, useWindowDimensions } from "react-native";
 import { GRID } from "../utils/timelineLayout";
 
 // Rows are drawn in batches, so that scrolling by one row redraws nothing.
-const ROW_BATCH = 4;
+const ROW_BATCH = 2;
+// The least that the header, toolbar and tab bar take of the window.
+const ABOVE_GRID = 230;
 const SETTLE_MS = 80;
 
 /** Which rows are near enough to draw, and how far the grid has scrolled sideways. */
@@ -27,7 +29,7 @@ export function useTimelineScroll() {
 
 	return {
 		firstRow: Math.max(0, (batch - 1) * ROW_BATCH),
-		lastRow: (batch + 1) * ROW_BATCH + Math.ceil(height / GRID.rowHeight),
+		lastRow: (batch + 1) * ROW_BATCH + Math.ceil((height - ABOVE_GRID) / GRID.rowHeight),
 		scrolledTo,
 		headerShift: useMemo(() => Animated.multiply(scrollX, -1), [scrollX]),
 		handleSideScroll,

@@ -24,7 +24,7 @@ export default function Arrivals({ bookings }) {
 		...SOURCES.map((source) => ({ value: source, label: t(`source.${source}`), icon: SOURCE_ICONS[source] })),
 		...partners.map(({ id, name }) => ({ value: id, label: name })),
 	].filter(({ value }) => bookings.some(isFrom(value)));
-	// A filter left on from another day must not hide this day's guests.
+	// The last booking of a source can be corrected away, and its chip goes with it.
 	const origin = origins.some(({ value }) => value === wanted) ? wanted : null;
 
 	const isBehindUs = (booking) =>

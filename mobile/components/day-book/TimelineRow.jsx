@@ -11,6 +11,7 @@ function TimelineRow({ table, bookings, index, startAt, scrolledTo, onPressEmpty
 	const styles = useStyles(stylesFor);
 	// A browser's click has offsetX where a phone's touch has locationX.
 	const handlePress = ({ nativeEvent }) => onPressEmpty(table, nativeEvent.locationX ?? nativeEvent.offsetX);
+	// Blocks are keyed by position, so that a change of day refills the views that are there.
 	return (
 		<View style={[styles.row, { top: index * GRID.rowHeight }]}>
 			<Pressable
@@ -21,12 +22,10 @@ function TimelineRow({ table, bookings, index, startAt, scrolledTo, onPressEmpty
 				style={styles.cells}
 				onPress={handlePress}
 			/>
-			{bookings.map((booking) => {
+			{bookings.map((booking, at) => {
 				const { left, width } = blockPlace(booking, startAt);
 				const indent = Math.max(0, Math.min(scrolledTo - left, width - TEXT_ROOM));
-				return (
-					<TimelineBlock key={booking.id} tableLabel={table.label} {...{ booking, left, width, indent }} />
-				);
+				return <TimelineBlock key={at} tableLabel={table.label} {...{ booking, left, width, indent }} />;
 			})}
 		</View>
 	);

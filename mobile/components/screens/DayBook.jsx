@@ -2,12 +2,11 @@
 import { dateField, serviceDateOf } from "@reservation-book/rules";
 import { useCallback } from "react";
 import { useTranslation } from "react-i18next";
-import { isKeptDay } from "../../hooks/useKeptDays";
-import { useLiveQuery } from "../../hooks/useLiveQuery";
+import { useDayBookings } from "../../hooks/useDayBookings";
 import { useMoment } from "../../hooks/useMoment";
 import { useScreenSize } from "../../hooks/useScreenSize";
 import { useVenue } from "../../hooks/useVenue";
-import { dayQuery } from "../../services/reservations";
+
 import { isOffline, useConnectionStore } from "../../src/stores/useConnectionStore";
 import { usePreferencesStore } from "../../src/stores/usePreferencesStore";
 import { formatPeople, formatTime, joinFacts } from "../../utils/format";
@@ -21,8 +20,7 @@ export default function DayBook({ navigation, route }) {
 	const [{ venue, activeTables }, { today }, { isPhone }] = [useVenue(), useMoment(), useScreenSize()];
 	const view = usePreferencesStore(({ bookView }) => bookView);
 	const date = dateField.safeParse(route.params?.date).data ?? today;
-	const query = dayQuery(date, isKeptDay(date, today));
-	const day = useLiveQuery(query);
+	const { day, queryKey } = useDayBookings(date);
 	const expected = day.data?.filter(isOnTimeline);
 
 	// Today is stored as no date, so that the book turns over by itself.
@@ -55,7 +53,7 @@ export default function DayBook({ navigation, route }) {
 						onPressSlot={handlePressSlot}
 					/>
 				)}
-				{view === "list" && day.data.length > 0 && <Arrivals bookings={day.data} />}
+				{view === "list" && day.data.length > 0 && <Arrivals key={date} bookings={day.data} />}
 			</>
 		);
 	}
@@ -77,7 +75,7 @@ export default function DayBook({ navigation, route }) {
 			title={t("screens.DayBook")}
 			heading={heading}
 			subtitle={load ?? " "}
-			dataKey={query.queryKey}
+			dataKey={queryKey}
 			actions={<DayTools />}
 		>
 			<DayToolbar date={date} view={view} onChangeDate={handleChangeDate} />

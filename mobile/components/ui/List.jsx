@@ -14,6 +14,7 @@ export default function List({ query, items = query.data, renderRow, header, emp
 			ListHeaderComponent={header}
 			ListEmptyComponent={items ? empty : <NotLoaded query={query} />}
 			onEndReached={handleEndReached}
+			initialNumToRender={7}
 			windowSize={5}
 			tabIndex={0}
 			keyboardShouldPersistTaps="handled"
