@@ -10,6 +10,7 @@ import { createMailer } from "./auth/mailer.js";
 import { bookingPage } from "./booking-page/page.js";
 import { assertAnswers } from "./db/connect.js";
 import { sendError } from "./http/errors.js";
+import { jsonBytes } from "./http/jsonBytes.js";
 import { notFound } from "./http/refusals.js";
 import { registerRoute, validatorCompiler } from "./http/router.js";
 import { webApp } from "./http/webApp.js";
@@ -59,6 +60,7 @@ export async function buildApp({
 		done();
 	});
 	app.setValidatorCompiler(validatorCompiler);
+	app.setReplySerializer(jsonBytes);
 	app.setErrorHandler(sendError);
 	app.setNotFoundHandler((request, reply) => sendError(notFound("address"), request, reply));
 	acceptEmptyJson(app);
