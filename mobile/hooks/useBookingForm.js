@@ -23,7 +23,8 @@ import { useVenue } from "./useVenue";
 
 /** The reservation form's state. `booking` is the one being edited, if any. */
 export function useBookingForm({ booking, defaultValues, onSaved }) {
-	const [venueData, { now, today }] = [useVenue(), useMoment()];
+	const venueData = useVenue();
+	const { now, today } = useMoment();
 	const { venue } = venueData;
 	// One id for the form's whole life, so that a retried save cannot make a second booking.
 	const [id] = useState(() => booking?.id ?? newId());

@@ -9,10 +9,8 @@ const DISMISSALS_KEPT = 50;
 /** The newest call that this device has not dismissed. */
 export function useIncomingCall() {
 	const { data } = useQuery({ ...incomingQuery, refetchInterval: POLL_MS.calls, staleTime: POLL_MS.calls });
-	const [dismissedIds, isOffline] = [
-		usePreferencesStore(({ dismissedCallIds }) => dismissedCallIds),
-		useIsOffline(),
-	];
+	const dismissedIds = usePreferencesStore(({ dismissedCallIds }) => dismissedCallIds);
+	const isOffline = useIsOffline();
 	// Offline, the last answer would go on ringing for ever.
 	const call = isOffline ? undefined : data?.items.find(({ id }) => !dismissedIds.includes(id));
 	const dismiss = () =>

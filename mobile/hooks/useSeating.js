@@ -24,7 +24,9 @@ export function useBookingsAround(date) {
  * The booking `id` is never in its own way.
  */
 export function useSeating({ id, date, visit: { startAt, endAt }, wishedEndAt, partySize, chosenIds }) {
-	const [{ activeTables, tablesOf }, moment, { query }] = [useVenue(), useMoment(), useBookingsAround(date)];
+	const { activeTables, tablesOf } = useVenue();
+	const moment = useMoment();
+	const { query } = useBookingsAround(date);
 	const bookings = query.data;
 	const others = useMemo(() => bookings?.filter((booking) => booking.id !== id) ?? [], [bookings, id]);
 	const takenSpans = useMemo(() => takenSpansByTable(others, moment), [others, moment]);

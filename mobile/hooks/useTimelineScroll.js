@@ -1,39 +1,68 @@
-import debounce from "lodash.debounce";
-import { useEffect, useMemo, useState } from "react";
+import { useEffect, useEffectEvent, useMemo, useRef, useState } from "react";
 import { Animated, Platform, useWindowDimensions } from "react-native";
 import { GRID } from "../utils/timelineLayout";
+import { useIsInView } from "./useIsInView";
 
-// Rows are drawn in batches, so that scrolling by one row redraws nothing.
-const ROW_BATCH = 2;
+// What is drawn changes in steps, so that most scroll events redraw nothing.
+const ROW_STEP = 2;
+const SIDE_STEP = GRID.halfHourWidth / 2;
+const SIDE_MARGIN = 2 * GRID.halfHourWidth;
 // The least that the header, toolbar and tab bar take of the window.
 const ABOVE_GRID = 230;
-const SETTLE_MS = 80;
 
-/** Which rows are near enough to draw, and how far the grid has scrolled sideways. */
-export function useTimelineScroll() {
-	const { height } = useWindowDimensions();
-	const [batch, setBatch] = useState(0);
-	const [scrolledTo, setScrolledTo] = useState(0);
+const steppedUp = (x) => Math.ceil(x / SIDE_STEP) * SIDE_STEP;
+
+/**
+ * Which part of a grid `gridWidth` wide is near enough to draw.
+ * Whenever `viewKey` changes, the grid scrolls sideways to `startX`.
+ */
+export function useTimelineScroll({ viewKey, startX, gridWidth }) {
+	const window = useWindowDimensions();
+	const isInView = useIsInView();
+
+	const sideways = useRef(null);
+	const [topRow, setTopRow] = useState(0);
+	const [scrolled, setScrolled] = useState(null);
 	const [scrollX] = useState(() => new Animated.Value(0));
-	const settle = useMemo(() => debounce(setScrolledTo, SETTLE_MS), []);
-	useEffect(() => settle.cancel, [settle]);
+
+	const visibleWidth = window.width - GRID.nameWidth;
+	const firstX = Math.max(0, Math.min(startX, gridWidth - visibleWidth));
+	const hasOpened = scrolled?.viewKey === viewKey;
+	const scrolledTo = hasOpened ? scrolled.x : steppedUp(firstX);
+
+	// A hidden or unmeasured grid cannot scroll, so this waits for a frame in view.
+	const scrollToStart = useEffectEvent(() => {
+		sideways.current?.scrollTo({ x: firstX, animated: false });
+		setScrolled({ viewKey, x: steppedUp(firstX) });
+	});
+	useEffect(() => {
+		if (!isInView || hasOpened) return;
+		const frame = requestAnimationFrame(scrollToStart);
+		return () => cancelAnimationFrame(frame);
+	}, [hasOpened, isInView, viewKey]);
 
 	const handleSideScroll = useMemo(
 		() =>
 			Animated.event([{ nativeEvent: { contentOffset: { x: scrollX } } }], {
 				useNativeDriver: Platform.OS !== "web",
-				listener: ({ nativeEvent }) => settle(nativeEvent.contentOffset.x),
+				listener({ nativeEvent }) {
+					const x = steppedUp(nativeEvent.contentOffset.x);
+					setScrolled((last) => (last?.x === x ? last : { ...last, x }));
+				},
 			}),
-		[scrollX, settle],
+		[scrollX],
 	);
 
 	return {
-		firstRow: Math.max(0, (batch - 1) * ROW_BATCH),
-		lastRow: (batch + 1) * ROW_BATCH + Math.ceil((height - ABOVE_GRID) / GRID.rowHeight),
+		sideways,
+		firstRow: Math.max(0, topRow - ROW_STEP),
+		lastRow: topRow + ROW_STEP + Math.ceil((window.height - ABOVE_GRID) / GRID.rowHeight),
 		scrolledTo,
+		nearFrom: scrolledTo - SIDE_MARGIN,
+		nearTo: scrolledTo + visibleWidth + SIDE_MARGIN,
 		headerShift: useMemo(() => Animated.multiply(scrollX, -1), [scrollX]),
 		handleSideScroll,
 		handleDownScroll: ({ nativeEvent }) =>
-			setBatch(Math.max(0, Math.floor(nativeEvent.contentOffset.y / GRID.rowHeight / ROW_BATCH))),
+			setTopRow(Math.max(0, Math.floor(nativeEvent.contentOffset.y / GRID.rowHeight / ROW_STEP) * ROW_STEP)),
 	};
 }

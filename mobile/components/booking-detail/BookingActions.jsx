@@ -9,7 +9,9 @@ import { Button, Stack } from "../ui";
 
 export default function BookingActions({ booking }) {
 	const { t } = useTranslation();
-	const [{ staff, isManager }, { today }, navigation] = [useVenue(), useMoment(), useNavigation()];
+	const { staff, isManager } = useVenue();
+	const { today } = useMoment();
+	const navigation = useNavigation();
 	const mayCorrect = canCorrectAttribution(booking, { role: staff.role, today });
 
 	const opening = (screen, params) => () => {

@@ -26,7 +26,9 @@ const STEPS = {
 
 function OpenBooking({ id, known, step }) {
 	const { t } = useTranslation();
-	const [{ venue }, isOffline, query] = [useVenue(), useIsOffline(), useLiveQuery(bookingQuery(id))];
+	const { venue } = useVenue();
+	const isOffline = useIsOffline();
+	const query = useLiveQuery(bookingQuery(id));
 	// A copy loaded earlier can be older than what the list shows.
 	const booking = !query.data || known?.version > query.data.version ? known : query.data;
 	const isUnseen = booking?.createdBy === null && booking.seenAt === null;

@@ -8,7 +8,8 @@ import { Dialog, NotLoaded, Stack } from "../ui";
 
 export default function BookingHistory({ booking, onClose }) {
 	const { t } = useTranslation();
-	const [staffName, query] = [useStaffNames(), useLiveQuery(bookingQuery(booking.id))];
+	const staffName = useStaffNames();
+	const query = useLiveQuery(bookingQuery(booking.id));
 	const history = query.data?.history;
 	return (
 		<Dialog title={t("booking.history")} subtitle={partyName(booking)} onClose={onClose}>

@@ -13,7 +13,9 @@ const ENDINGS = ["noshow", "cancelled"];
 
 export default function StatusButtons({ booking }) {
 	const { t } = useTranslation();
-	const [{ venue, staff }, { now, today }, move] = [useVenue(), useMoment(), useStatusMove()];
+	const { venue, staff } = useVenue();
+	const { now, today } = useMoment();
+	const move = useStatusMove();
 	const allowed = allowedMoves(booking, now);
 	const onwards = [
 		...allowed.filter((status) => !ENDINGS.includes(status)),

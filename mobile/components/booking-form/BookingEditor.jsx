@@ -18,12 +18,10 @@ import WhenFields from "./WhenFields";
 
 export default function BookingEditor({ booking, defaultValues, onSaved }) {
 	const { t } = useTranslation();
-	const [{ venue, isManager }, { now, today }, { isWide }, isInView] = [
-		useVenue(),
-		useMoment(),
-		useScreenSize(),
-		useIsInView(),
-	];
+	const { venue, isManager } = useVenue();
+	const { now, today } = useMoment();
+	const { isWide } = useScreenSize();
+	const isInView = useIsInView();
 	const state = useBookingForm({ booking, defaultValues, onSaved: (result) => handleSaved(result) });
 	const { saving, values, saved, isNow, seating, id } = state;
 	const { control, form } = saving;

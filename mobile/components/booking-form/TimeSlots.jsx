@@ -13,7 +13,9 @@ const [CHIP_WIDTH, GAP] = [66, 6];
 
 export default function TimeSlots({ date, durationMin, seating, onChange }) {
 	const { t } = useTranslation();
-	const [{ venue, activeTables: tables }, { now, today }, strip] = [useVenue(), useMoment(), useRef(null)];
+	const { venue, activeTables: tables } = useVenue();
+	const { now, today } = useMoment();
+	const strip = useRef(null);
 	const { takenSpans, partySize, visit } = seating;
 
 	const starts = useMemo(() => startsOn(date, venue), [date, venue]);

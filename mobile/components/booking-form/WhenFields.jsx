@@ -9,7 +9,9 @@ import TimeSlots from "./TimeSlots";
 
 export default function WhenFields({ state: { saving, values, saved, isNow, seating } }) {
 	const { t } = useTranslation();
-	const [{ venue }, { today }, { control, form }] = [useVenue(), useMoment(), saving];
+	const { venue } = useVenue();
+	const { today } = useMoment();
+	const { control, form } = saving;
 	const set = (field) => (value) =>
 		form.setValue(field, value, { shouldDirty: true, shouldValidate: form.formState.isSubmitted });
 	const durationMin = (seating.visit.endAt - seating.visit.startAt) / MINUTE || venue.defaultDurationMin;

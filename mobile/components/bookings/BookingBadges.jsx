@@ -11,7 +11,9 @@ import StatusBadge from "./StatusBadge";
 
 export default function BookingBadges({ booking, namesEverySource }) {
 	const { t } = useTranslation();
-	const [theme, { partnerName }, { now, today }] = [useTheme(), useVenue(), useMoment()];
+	const theme = useTheme();
+	const { partnerName } = useVenue();
+	const { now, today } = useMoment();
 	const { status, source, partnerId, startAt, endAt, serviceDate } = booking;
 
 	function overdue() {

@@ -24,7 +24,8 @@ function idsAfterTap(table, { tables, tableIds, partySize, isAutomatic }, isJoin
 
 export default function TableChooser({ seating, error, onChange }) {
 	const { t } = useTranslation();
-	const [venueData, moment] = [useVenue(), useMoment()];
+	const venueData = useVenue();
+	const moment = useMoment();
 	const [isJoining, setIsJoining] = useState(false);
 	const [showsAll, setShowsAll] = useState(false);
 	const { activeTables, halls } = venueData;

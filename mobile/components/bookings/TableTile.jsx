@@ -8,7 +8,8 @@ import { Text, Touch } from "../ui";
 
 export default function TableTile({ table, hallName, isChosen, isTaken, onPress }) {
 	const { t } = useTranslation();
-	const [theme, styles] = [useTheme(), useStyles(stylesFor)];
+	const theme = useTheme();
+	const styles = useStyles(stylesFor);
 	const caption = isTaken ? t("table.taken") : t("table.seats", table);
 	return (
 		<Touch

@@ -9,7 +9,8 @@ import { Text, Touch } from "../ui";
 
 export default function DayCell({ date, bookings, isChosen, isToday, showsWeekday, onPress }) {
 	const { t } = useTranslation();
-	const [theme, styles] = [useTheme(), useStyles(stylesFor)];
+	const theme = useTheme();
+	const styles = useStyles(stylesFor);
 	const accent = isChosen || isToday ? theme.toneOf(theme.accent).text : undefined;
 	const day = formatDay(date, "cccc d LLLL");
 	return (

@@ -9,7 +9,9 @@ import DayCell from "./DayCell";
 
 export default function WeekStrip({ date, onChange }) {
 	const { t } = useTranslation();
-	const [{ today }, { isPhone }, days] = [useMoment(), useScreenSize(), weekOf(date)];
+	const { today } = useMoment();
+	const { isPhone } = useScreenSize();
+	const days = weekOf(date);
 	const countOn = useDayCounts({ from: days[0], to: days.at(-1) });
 	const arrow = (icon, label, by) =>
 		!isPhone && (

@@ -10,7 +10,9 @@ import Recording from "./Recording";
 
 export default function CallRow({ call, showsDate, onPress }) {
 	const { t } = useTranslation();
-	const [{ venue }, staffName, isInView] = [useVenue(), useStaffNames(), useIsInView()];
+	const { venue } = useVenue();
+	const staffName = useStaffNames();
+	const isInView = useIsInView();
 	const [isPlaying, setIsPlaying] = useState(false);
 	const { direction, missed, durationSec, startedAt, recordingUrl } = call;
 	const { title, number } = callerName(call);

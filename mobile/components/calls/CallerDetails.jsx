@@ -10,7 +10,8 @@ import { Button, Fact, Stack } from "../ui";
 
 export default function CallerDetails({ call: { guest, partner, phone }, onTake }) {
 	const { t } = useTranslation();
-	const [{ venue, partners, tableLabels }, navigation] = [useVenue(), useNavigation()];
+	const { venue, partners, tableLabels } = useVenue();
+	const navigation = useNavigation();
 	const next = guest?.nextBooking;
 	const partnerId = partners.find(({ id, archived }) => id === partner?.id && !archived)?.id;
 

@@ -19,7 +19,9 @@ const TONES = { ringing: "success", ended: "secondary", missed: "error" };
 
 export default function IncomingCall() {
 	const { t } = useTranslation();
-	const [styles, { venue }, { call, dismiss, take }] = [useStyles(stylesFor), useVenue(), useIncomingCall()];
+	const styles = useStyles(stylesFor);
+	const { venue } = useVenue();
+	const { call, dismiss, take } = useIncomingCall();
 	const isAskedFor = useCallOverlayStore((overlay) => overlay.isAskedFor);
 	const isOverWork = useLayerStore(({ dialogIds, isFormShown }) => isFormShown || dialogIds.length > 0);
 	const [openedId, setOpenedId] = useState(null);

@@ -17,7 +17,8 @@ const isFrom = (origin) => (booking) => booking.source === origin || booking.par
 
 export default function Arrivals({ bookings }) {
 	const { t } = useTranslation();
-	const [{ partners }, { now, today }] = [useVenue(), useMoment()];
+	const { partners } = useVenue();
+	const { now, today } = useMoment();
 	const [wanted, setWanted] = useState(null);
 
 	const origins = [

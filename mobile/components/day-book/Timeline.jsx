@@ -1,8 +1,7 @@
 // Tables as rows and time as columns, with the names and hours pinned.
 import { HOUR } from "@reservation-book/rules";
-import { useCallback, useEffect, useEffectEvent, useMemo, useRef } from "react";
+import { useCallback, useMemo } from "react";
 import { Animated, ScrollView, StyleSheet, View } from "react-native";
-import { useIsInView } from "../../hooks/useIsInView";
 import { useMoment } from "../../hooks/useMoment";
 import { useStyles } from "../../hooks/useStyles";
 import { useTimelineScroll } from "../../hooks/useTimelineScroll";
@@ -16,35 +15,21 @@ const LEAD_IN = HOUR / 2;
 
 /** `focusAt` is an instant to bring into view: that of a booking just saved. */
 export default function Timeline({ date, bookings, focusAt, onPressSlot }) {
-	const [styles, { venue, activeTables, tables }, { now, today }] = [
-		useStyles(stylesFor),
-		useVenue(),
-		useMoment(),
-	];
-	const { firstRow, lastRow, scrolledTo, headerShift, handleSideScroll, handleDownScroll } =
-		useTimelineScroll();
-	const [sideways, isInView, shownFor] = [useRef(null), useIsInView(), useRef(null)];
-
+	const styles = useStyles(stylesFor);
+	const { venue, activeTables, tables } = useVenue();
+	const { now, today } = useMoment();
 	const drawn = useMemo(() => bookings.filter(isOnTimeline), [bookings]);
 	const rows = useMemo(() => timelineRows(activeTables, tables, drawn), [activeTables, tables, drawn]);
 	const { startAt, hours } = useMemo(() => timelineSpan(date, drawn, venue), [date, drawn, venue]);
 	const size = { width: widthOf(hours * HOUR), height: rows.length * GRID.rowHeight };
-	const [nearRows, nowLeft] = [rows.slice(firstRow, lastRow), widthOf(now - startAt)];
-
-	const scrollToFocus = useEffectEvent(() => {
-		const instant = focusAt ?? (date === today ? now : (drawn[0]?.startAt ?? startAt));
-		sideways.current?.scrollTo({ x: Math.max(0, widthOf(instant - LEAD_IN - startAt)), animated: false });
-	});
-	// A hidden or unmeasured grid cannot scroll, so this waits for a frame in view.
-	useEffect(() => {
-		const wanted = `${date} ${focusAt}`;
-		if (!isInView || shownFor.current === wanted) return;
-		const frame = requestAnimationFrame(() => {
-			shownFor.current = wanted;
-			scrollToFocus();
+	const opensAt = focusAt ?? (date === today ? now : (drawn[0]?.startAt ?? startAt));
+	const { sideways, firstRow, lastRow, headerShift, handleSideScroll, handleDownScroll, ...near } =
+		useTimelineScroll({
+			viewKey: `${date} ${focusAt}`,
+			startX: widthOf(opensAt - LEAD_IN - startAt),
+			gridWidth: size.width,
 		});
-		return () => cancelAnimationFrame(frame);
-	}, [date, focusAt, isInView, shownFor]);
+	const [nearRows, nowLeft] = [rows.slice(firstRow, lastRow), widthOf(now - startAt)];
 
 	const handlePressEmpty = useCallback(
 		(table, x) => onPressSlot(table, slotAt(x, startAt, venue)),
@@ -83,7 +68,7 @@ export default function Timeline({ date, bookings, focusAt, onPressSlot }) {
 								{...row}
 								index={firstRow + at}
 								startAt={startAt}
-								scrolledTo={scrolledTo}
+								{...near}
 								onPressEmpty={handlePressEmpty}
 							/>
 						))}

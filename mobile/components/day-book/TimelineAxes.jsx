@@ -12,7 +12,8 @@ import { Text } from "../ui";
 const countTo = (length) => Array.from({ length }, (_, at) => at);
 
 export const HourLabels = memo(function HourLabels({ startAt, hours }) {
-	const [styles, { venue }] = [useStyles(stylesFor), useVenue()];
+	const styles = useStyles(stylesFor);
+	const { venue } = useVenue();
 	return countTo(hours).map((hour) => (
 		<Text key={hour} variant="caption" maxFontSizeMultiplier={1.4} style={styles.hour}>
 			{formatTime(startAt + hour * HOUR, venue)}

@@ -13,7 +13,8 @@ const LINE = { variant: "caption", numberOfLines: 1, maxFontSizeMultiplier: 1.2 
 
 /** `indent` keeps the text in sight when the block's start has scrolled away. */
 function TimelineBlock({ booking, tableLabel, left, width, indent }) {
-	const [theme, { venue, partnerName }] = [useTheme(), useVenue()];
+	const theme = useTheme();
+	const { venue, partnerName } = useVenue();
 	const tone = theme.toneOf(theme.status[booking.status]);
 	const [name, time, partner] = [
 		partyName(booking),

@@ -7,7 +7,7 @@ import TimelineBlock from "./TimelineBlock";
 
 const TEXT_ROOM = 90;
 
-function TimelineRow({ table, bookings, index, startAt, scrolledTo, onPressEmpty }) {
+function TimelineRow({ table, bookings, index, startAt, scrolledTo, nearFrom, nearTo, onPressEmpty }) {
 	const styles = useStyles(stylesFor);
 	// A browser's click has offsetX where a phone's touch has locationX.
 	const handlePress = ({ nativeEvent }) => onPressEmpty(table, nativeEvent.locationX ?? nativeEvent.offsetX);
@@ -24,6 +24,7 @@ function TimelineRow({ table, bookings, index, startAt, scrolledTo, onPressEmpty
 			/>
 			{bookings.map((booking, at) => {
 				const { left, width } = blockPlace(booking, startAt);
+				if (left > nearTo || left + width < nearFrom) return null;
 				const indent = Math.max(0, Math.min(scrolledTo - left, width - TEXT_ROOM));
 				return <TimelineBlock key={at} tableLabel={table.label} {...{ booking, left, width, indent }} />;
 			})}

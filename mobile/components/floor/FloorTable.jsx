@@ -10,7 +10,8 @@ const ROOM_FOR_LONG_WORDS = 84;
 
 export default function FloorTable({ table, scale, state, booking, onPress }) {
 	const { t } = useTranslation();
-	const [theme, { venue }] = [useTheme(), useVenue()];
+	const theme = useTheme();
+	const { venue } = useVenue();
 	const time = booking && formatTime(state === "seated" ? booking.endAt : booking.startAt, venue);
 	const until = time && t("floor.until", { time });
 	const details = {

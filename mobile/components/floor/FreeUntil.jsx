@@ -7,7 +7,8 @@ import { Banner, Fact } from "../ui";
 
 export default function FreeUntil({ room: { next, endAt, isPossible }, children }) {
 	const { t } = useTranslation();
-	const [{ venue }, { now }] = [useVenue(), useMoment()];
+	const { venue } = useVenue();
+	const { now } = useMoment();
 	if (!next) return <Fact icon="time-outline">{t("walkIn.freeAllDay")}</Fact>;
 	const [time, name] = [formatTime(next.startAt, venue), partyName(next)];
 	const title = t("walkIn.freeUntil", { time });

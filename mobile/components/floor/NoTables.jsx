@@ -5,7 +5,8 @@ import { Button, EmptyState } from "../ui";
 
 export default function NoTables() {
 	const { t } = useTranslation();
-	const [{ isManager }, navigation] = [useVenue(), useNavigation()];
+	const { isManager } = useVenue();
+	const navigation = useNavigation();
 	return (
 		<EmptyState icon="grid-outline" title={t("floor.noTables")} hint={t("floor.noTablesHint")}>
 			{isManager && (

@@ -20,7 +20,8 @@ function gridPath({ width, height, scale }) {
 }
 
 export default function PlanCanvas({ tables, hasGrid, renderTable }) {
-	const [theme, styles] = [useTheme(), useStyles(stylesFor)];
+	const theme = useTheme();
+	const styles = useStyles(stylesFor);
 	const [room, setRoom] = useState(null);
 	const fitted = room && fitPlan(tables, room, hasGrid ? EDITING_MARGIN : GRID_STEP);
 	// The editor's grid fills the panel. Without it the tables stand in the middle.

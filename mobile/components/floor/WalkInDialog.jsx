@@ -28,7 +28,8 @@ const MOST_SIZE_BUTTONS = 2 * SIZES_IN_A_ROW;
 
 export default function WalkInDialog({ table, bookings, onClose }) {
 	const { t } = useTranslation();
-	const [{ venue, partners }, { now }] = [useVenue(), useMoment()];
+	const { venue, partners } = useVenue();
+	const { now } = useMoment();
 	const [id] = useState(newId);
 	const room = roomForWalkIn(
 		[table.id],

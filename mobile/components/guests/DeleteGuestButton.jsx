@@ -12,7 +12,8 @@ import { Button } from "../ui";
 /** `bookings` are the guest's latest, which hold any upcoming ones. */
 export default function DeleteGuestButton({ guest, bookings, onDeleted }) {
 	const { t } = useTranslation();
-	const [{ venue }, { now }] = [useVenue(), useMoment()];
+	const { venue } = useVenue();
+	const { now } = useMoment();
 
 	const erase = useAction(async () => {
 		const upcoming = bookings.filter((booking) => isActive(booking) && booking.endAt > now).reverse();

@@ -6,7 +6,8 @@ import { Badge, Stack } from "../ui";
 
 export default function GuestBadges({ guest: { listStatus, tagIds } }) {
 	const { t } = useTranslation();
-	const [theme, { tagsOf }] = [useTheme(), useVenue()];
+	const theme = useTheme();
+	const { tagsOf } = useVenue();
 	if (listStatus === "none" && tagIds.length === 0) return null;
 	const isBlack = listStatus === "black";
 	return (

@@ -12,7 +12,8 @@ const ICONS = { preference: "heart", wish: "sparkles", other: "chatbox" };
 
 export default function GuestNotes({ guestId }) {
 	const { t } = useTranslation();
-	const [{ venue }, notes] = [useVenue(), useLiveQuery(notesQuery(guestId))];
+	const { venue } = useVenue();
+	const notes = useLiveQuery(notesQuery(guestId));
 	const [isAdding, setIsAdding] = useState(false);
 	const add = (
 		<Button

@@ -14,7 +14,8 @@ const DRAG_FROM = 6;
 
 export default function MovableTable({ table, scale, onPress, onMove }) {
 	const { t } = useTranslation();
-	const [theme, isOffline] = [useTheme(), useIsOffline()];
+	const theme = useTheme();
+	const isOffline = useIsOffline();
 	const [grip, setGrip] = useState(null);
 	const [draggedTo, setDraggedTo] = useState(null);
 

@@ -8,7 +8,8 @@ import SignOutButton from "./SignOutButton";
 
 export default function AccountCard() {
 	const { t } = useTranslation();
-	const [{ staff }, { isDark }] = [useVenue(), useTheme()];
+	const { staff } = useVenue();
+	const { isDark } = useTheme();
 	return (
 		<Card>
 			<Stack isRow>

@@ -11,7 +11,9 @@ const TABS = [...MENU.filter(({ isTab }) => isTab), { screen: "Menu", icon: "men
 
 export default function HomeBar({ state, navigation, insets }) {
 	const { t } = useTranslation();
-	const [styles, { venue }, { isPhone, isWide }] = [useStyles(stylesFor), useVenue(), useScreenSize()];
+	const styles = useStyles(stylesFor);
+	const { venue } = useVenue();
+	const { isPhone, isWide } = useScreenSize();
 	const safeArea = isPhone
 		? { paddingBottom: insets.bottom + 6 }
 		: { paddingTop: insets.top + 10, paddingLeft: insets.left + 16, paddingRight: insets.right + 16 };

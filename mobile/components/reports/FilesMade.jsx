@@ -32,7 +32,9 @@ function Difference({ kind, sent, current }) {
 
 function FileMade({ file, rows, isLatest }) {
 	const { t } = useTranslation();
-	const [theme, { venue }, staffName] = [useTheme(), useVenue(), useStaffNames()];
+	const theme = useTheme();
+	const { venue } = useVenue();
+	const staffName = useStaffNames();
 	const [isOpen, setIsOpen] = useState(isLatest);
 	const kinds = KINDS.filter((kind) => file[kind].length > 0);
 	const withId = (list, id) => list.find((row) => row.id === id);

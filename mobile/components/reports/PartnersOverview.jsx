@@ -10,7 +10,8 @@ import PartnerTotals from "./PartnerTotals";
 
 export default function PartnersOverview({ period }) {
 	const { t } = useTranslation();
-	const [{ partners }, navigation] = [useVenue(), useNavigation()];
+	const { partners } = useVenue();
+	const navigation = useNavigation();
 	const report = { type: "partners", ...period };
 	const overview = useLiveQuery(reportQuery(report), { refetchInterval: POLL_MS.slow });
 	const open = (partnerId) => navigation.navigate("PartnerReport", { partnerId, ...period });

@@ -17,7 +17,9 @@ import { Fab, NotLoaded, Screen, Text } from "../ui";
 
 export default function DayBook({ navigation, route }) {
 	const { t } = useTranslation();
-	const [{ venue, activeTables }, { today }, { isPhone }] = [useVenue(), useMoment(), useScreenSize()];
+	const { venue, activeTables } = useVenue();
+	const { today } = useMoment();
+	const { isPhone } = useScreenSize();
 	const view = usePreferencesStore(({ bookView }) => bookView);
 	const date = dateField.safeParse(route.params?.date).data ?? today;
 	const { day, queryKey } = useDayBookings(date);

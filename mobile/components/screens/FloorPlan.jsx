@@ -16,12 +16,10 @@ import { Badge, NotLoaded, Screen, Stack } from "../ui";
 
 export default function FloorPlan() {
 	const { t } = useTranslation();
-	const [theme, { venue, activeTables }, moment, { hall, tables, chooseHall }] = [
-		useTheme(),
-		useVenue(),
-		useMoment(),
-		useHall(),
-	];
+	const theme = useTheme();
+	const { venue, activeTables } = useVenue();
+	const moment = useMoment();
+	const { hall, tables, chooseHall } = useHall();
 	const { query, queryKey } = useBookingsAround(moment.today);
 	const [walkInTable, setWalkInTable] = useState(null);
 	const bookings = query.data;

@@ -15,7 +15,8 @@ import { Button, Figures, NotLoaded, Page, PagedCard, Screen } from "../ui";
 
 function Sections({ guest, onDeleted }) {
 	const { t } = useTranslation();
-	const [theme, { isManager }] = [useTheme(), useVenue()];
+	const theme = useTheme();
+	const { isManager } = useVenue();
 	const bookings = usePagedList(bookingPagesQuery({ guestId: guest.id }));
 	const calls = usePagedList(callsQuery({ guestId: guest.id }), { enabled: isManager });
 	const counts = [

@@ -17,7 +17,8 @@ const LATE_WARNINGS = ["blacklisted", "duplicate_partner_ref"];
 
 function LoadedForm({ navigation, params, original }) {
 	const { t } = useTranslation();
-	const [{ venue, tableLabels }, moment] = [useVenue(), useMoment()];
+	const { venue, tableLabels } = useVenue();
+	const moment = useMoment();
 	const [defaultValues] = useState(() => {
 		if (params.id) return valuesOf(original, venue);
 		return params.againId ? valuesToBookAgain(original, venue, moment) : newValues(params, venue, moment);

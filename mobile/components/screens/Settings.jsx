@@ -31,7 +31,8 @@ const ACCOUNT = { name: "account", icon: "person-outline", Pane: AccountPane };
 
 export default function Settings({ navigation, route }) {
 	const { t } = useTranslation();
-	const [{ isManager }, { isPhone }] = [useVenue(), useScreenSize()];
+	const { isManager } = useVenue();
+	const { isPhone } = useScreenSize();
 	const [isDirty, setIsDirty] = useState(false);
 	useLeaveGuard(isDirty);
 

@@ -12,11 +12,9 @@ import { Choices, EmptyState, List, Stack } from "../ui";
 
 export default function ActivityPane() {
 	const { t } = useTranslation();
-	const [{ data: staff = [] }, staffName, periodState] = [
-		useQuery(staffQuery),
-		useStaffNames(),
-		usePeriod(["today", "week"]),
-	];
+	const { data: staff = [] } = useQuery(staffQuery);
+	const staffName = useStaffNames();
+	const periodState = usePeriod(["today", "week"]);
 	const [staffId, setStaffId] = useState(null);
 	const { period } = periodState;
 	const activity = usePagedList(activityQuery({ ...period, staffId }), { enabled: Boolean(period) });

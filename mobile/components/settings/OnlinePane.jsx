@@ -10,7 +10,8 @@ import FormPane from "./FormPane";
 
 export default function OnlinePane({ onDirty }) {
 	const { t } = useTranslation();
-	const [{ venue }, saving] = [useVenue(), useVenueSettings(onlineRulesSchema)];
+	const { venue } = useVenue();
+	const saving = useVenueSettings(onlineRulesSchema);
 	const { control } = saving;
 	const link = publicAddress(venue, `/book/${venue.slug}`);
 	return (

@@ -9,7 +9,8 @@ import { Avatar, EmptyState, Fab, List, ListRow } from "../ui";
 
 export default function PartnersPane() {
 	const { t } = useTranslation();
-	const [{ partners }, navigation] = [useVenue(), useNavigation()];
+	const { partners } = useVenue();
+	const navigation = useNavigation();
 	const [isAdding, setIsAdding] = useState(false);
 	const renderRow = ({ id, name, contact, phones, archived }) => (
 		<ListRow

@@ -7,7 +7,8 @@ import { Icon, Text, Touch } from "../ui";
 
 export default function SettingsSidebar({ sections, value, onChange }) {
 	const { t } = useTranslation();
-	const [theme, styles] = [useTheme(), useStyles(stylesFor)];
+	const theme = useTheme();
+	const styles = useStyles(stylesFor);
 	return (
 		<ScrollView role="tablist" style={styles.sidebar} contentContainerStyle={styles.items}>
 			{sections.map(({ name, icon }) => {

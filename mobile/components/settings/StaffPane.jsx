@@ -10,12 +10,10 @@ import StaffDialog from "./StaffDialog";
 
 export default function StaffPane() {
 	const { t } = useTranslation();
-	const [{ venue }, staff, invites, withdraw] = [
-		useVenue(),
-		useLiveQuery(staffQuery),
-		useLiveQuery(invitesQuery),
-		useAction(withdrawInvite),
-	];
+	const { venue } = useVenue();
+	const staff = useLiveQuery(staffQuery);
+	const invites = useLiveQuery(invitesQuery);
+	const withdraw = useAction(withdrawInvite);
 	const [dialog, setDialog] = useState(null);
 
 	const invited = (

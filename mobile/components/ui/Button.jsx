@@ -22,7 +22,9 @@ export default function Button({
 	disabled,
 	...props
 }) {
-	const [theme, styles, isOffline] = [useTheme(), useStyles(stylesFor), useIsOffline()];
+	const theme = useTheme();
+	const styles = useStyles(stylesFor);
+	const isOffline = useIsOffline();
 	const gradient = theme.gradients[kind];
 	const plainColors = {
 		secondary: theme.text,

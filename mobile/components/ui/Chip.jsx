@@ -8,7 +8,8 @@ import Text from "./Text";
 import Touch from "./Touch";
 
 export default function Chip({ label, icon, color, isChosen, isStruck, role = "radio", style, ...props }) {
-	const [theme, styles] = [useTheme(), useStyles(stylesFor)];
+	const theme = useTheme();
+	const styles = useStyles(stylesFor);
 	const tone = theme.toneOf(color ?? theme.accent);
 	const ink = isChosen || color ? tone.text : theme.secondary;
 	return (

@@ -7,7 +7,8 @@ import Field from "./Field";
 import { inputStylesFor } from "./inputStyles";
 
 export default function DateField({ value, onChange, isClearable, ...field }) {
-	const [theme, input] = [useTheme(), useStyles(inputStylesFor)];
+	const theme = useTheme();
+	const input = useStyles(inputStylesFor);
 	return (
 		<Field {...field}>
 			{createElement("input", {

@@ -6,7 +6,8 @@ import DialogFrame from "./DialogFrame";
 import FloatingLayer from "./FloatingLayer";
 
 export default function Dialog(props) {
-	const [id, isInView] = [useId(), useIsInView()];
+	const id = useId();
+	const isInView = useIsInView();
 	useEffect(() => (isInView ? addDialogLayer(id) : undefined), [id, isInView]);
 	return isInView && <DialogFrame {...props} above={<FloatingLayer dialogId={id} />} />;
 }

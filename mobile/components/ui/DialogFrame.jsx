@@ -24,7 +24,9 @@ export default function DialogFrame({
 	children,
 }) {
 	const { t } = useTranslation();
-	const [styles, insets, { isPhone }] = [useStyles(stylesFor), useSafeAreaInsets(), useScreenSize()];
+	const styles = useStyles(stylesFor);
+	const insets = useSafeAreaInsets();
+	const { isPhone } = useScreenSize();
 	const placement = isPhone
 		? [styles.sheet, { paddingBottom: insets.bottom }]
 		: [styles.centred, { maxWidth: width }];

@@ -11,7 +11,8 @@ import Touch from "./Touch";
 export const FAB_CLEARANCE = 100;
 
 export default function Fab({ label, onPress }) {
-	const [theme, styles] = [useTheme(), useStyles(stylesFor)];
+	const theme = useTheme();
+	const styles = useStyles(stylesFor);
 	return (
 		<Touch aria-label={label} onPress={onPress} disabled={useIsOffline()} style={styles.fab}>
 			<LinearGradient

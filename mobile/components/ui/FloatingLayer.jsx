@@ -14,7 +14,9 @@ export const AlsoFloating = createContext(null);
 
 export default function FloatingLayer({ dialogId }) {
 	const { t } = useTranslation();
-	const [theme, insets, extra] = [useTheme(), useSafeAreaInsets(), useContext(AlsoFloating)];
+	const theme = useTheme();
+	const insets = useSafeAreaInsets();
+	const extra = useContext(AlsoFloating);
 	const isOnTop = useLayerStore(({ dialogIds }) => dialogIds.at(-1) === dialogId);
 	const isSlow = useConnectionStore(({ slowRequests }) => slowRequests > 0);
 	if (!isOnTop) return null;

@@ -8,7 +8,8 @@ import Icon from "./Icon";
 import Touch from "./Touch";
 
 export default function IconButton({ icon, label, tone, count, isBare, writes, disabled, ...props }) {
-	const [styles, isOffline] = [useStyles(stylesFor), useIsOffline()];
+	const styles = useStyles(stylesFor);
+	const isOffline = useIsOffline();
 	return (
 		<Touch
 			aria-label={label}

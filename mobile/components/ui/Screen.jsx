@@ -24,12 +24,10 @@ export default function Screen({
 	children,
 }) {
 	const { t } = useTranslation();
-	const [styles, insets, navigation, isOffline] = [
-		useStyles(stylesFor),
-		useSafeAreaInsets(),
-		useNavigation(),
-		useIsOffline(),
-	];
+	const styles = useStyles(stylesFor);
+	const insets = useSafeAreaInsets();
+	const navigation = useNavigation();
+	const isOffline = useIsOffline();
 	const { isPhone } = useScreenSize();
 	const padding = {
 		paddingTop: isTab && !isPhone ? 0 : insets.top,

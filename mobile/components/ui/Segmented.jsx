@@ -14,7 +14,8 @@ const PADDING = 4;
 
 /** `labels` is "beside", "below" or "spoken". */
 export default function Segmented({ items, value, onChange, labels = "beside", style }) {
-	const [theme, styles] = [useTheme(), useStyles(stylesFor)];
+	const theme = useTheme();
+	const styles = useStyles(stylesFor);
 	const index = items.findIndex((item) => item.value === value);
 	const [position] = useState(() => new Animated.Value(index));
 	const [itemWidth, setItemWidth] = useState(0);

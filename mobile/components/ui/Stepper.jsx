@@ -9,7 +9,8 @@ import Stack from "./Stack";
 
 export default function Stepper({ label, value, onChange, min = 1, max = Infinity, step = 1, ...field }) {
 	const { t } = useTranslation();
-	const [styles, input] = [useStyles(stylesFor), useStyles(inputStylesFor)];
+	const styles = useStyles(stylesFor);
+	const input = useStyles(inputStylesFor);
 	const number = Math.round(Number(value)) || 0;
 	const moveBy = (change) => onChange(Math.min(max, Math.max(min, number + change)));
 	return (

@@ -30,7 +30,8 @@ export default function TextField({
 	fills,
 	...props
 }) {
-	const [theme, styles] = [useTheme(), useStyles(inputStylesFor)];
+	const theme = useTheme();
+	const styles = useStyles(inputStylesFor);
 	return (
 		<Field label={label} error={error} hint={hint} fills={fills}>
 			<TextInput

@@ -23,7 +23,8 @@ const time = z.preprocess((typed) => typed.trim() || null, timeOfDayField.nullab
 
 export default function AddWaitDialog({ onClose }) {
 	const { t } = useTranslation();
-	const [{ venue }, { today }] = [useVenue(), useMoment()];
+	const { venue } = useVenue();
+	const { today } = useMoment();
 	const [id] = useState(newId);
 
 	async function add({ time: wanted, ...entry }) {

@@ -13,7 +13,8 @@ import { FreeUntil } from "../floor";
 
 export default function SeatWaitingDialog({ entry, onClose }) {
 	const { t } = useTranslation();
-	const [{ venue }, { now, today }] = [useVenue(), useMoment()];
+	const { venue } = useVenue();
+	const { now, today } = useMoment();
 	const [reservationId] = useState(newId);
 	const roomOf = ({ tableIds, others }) => roomForWalkIn(tableIds, others, { now, venue });
 	const party = {

@@ -11,7 +11,9 @@ import { Badge, Button, IconButton, ListRow, Stack } from "../ui";
 
 export default function WaitRow({ entry, onSeat }) {
 	const { t } = useTranslation();
-	const [theme, { venue, partnerName }, { now }] = [useTheme(), useVenue(), useMoment()];
+	const theme = useTheme();
+	const { venue, partnerName } = useVenue();
+	const { now } = useMoment();
 	const { partySize, phone, wantedAt, addedAt, partnerId } = entry;
 	const name = entry.guestName ?? t("booking.deletedGuest");
 

@@ -13,7 +13,8 @@ import { Button, EmptyState, List, Screen, Stack } from "../../ui";
 
 export default function Calls({ navigation }) {
 	const { t } = useTranslation();
-	const [{ venue }, { today }] = [useVenue(), useMoment()];
+	const { venue } = useVenue();
+	const { today } = useMoment();
 	const [date, setDate] = useState(today);
 	const query = callsQuery({ from: date, to: date });
 	const calls = usePagedList(query, { refetchInterval: POLL_MS.book });

@@ -10,7 +10,8 @@ import { Banner, Button, Card, EmptyState, Fact, Page, Screen, Stack, Text } fro
 
 export default function Partner({ route }) {
 	const { t } = useTranslation();
-	const [{ partners }, { today }] = [useVenue(), useMoment()];
+	const { partners } = useVenue();
+	const { today } = useMoment();
 	const [isEditing, setIsEditing] = useState(false);
 	const partner = partners.find(({ id }) => id === route.params.id);
 	const archive = useAction((archived) => savePartner(partner.id, { archived }));
