@@ -11,7 +11,9 @@ const GIVE_UP_MS = 8000;
 export default function Recording({ url, onEnd }) {
 	const { t } = useTranslation();
 	const player = useAudioPlayer({ uri: url });
-	const { isLoaded, didJustFinish, currentTime, error } = useAudioPlayerStatus(player);
+	const { didJustFinish, currentTime, error } = useAudioPlayerStatus(player);
+	// In a browser the status says "loaded" from the start. The player itself knows better.
+	const { isLoaded } = player;
 	const [isOverdue, setIsOverdue] = useState(false);
 
 	useEffect(() => {

@@ -2,7 +2,7 @@ import { formatPhone } from "@reservation-book/rules";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { formatDate } from "../../utils/format";
-import { Button, Card, Fact } from "../ui";
+import { DetailsCard, Fact } from "../ui";
 import GuestBadges from "./GuestBadges";
 import GuestDialog from "./GuestDialog";
 
@@ -10,24 +10,13 @@ export default function GuestDetails({ guest }) {
 	const { t } = useTranslation();
 	const [isEditing, setIsEditing] = useState(false);
 	return (
-		<Card
-			title={t("venue.details")}
-			action={
-				<Button
-					writes
-					kind="secondary"
-					icon="pencil"
-					label={t("common.edit")}
-					onPress={() => setIsEditing(true)}
-				/>
-			}
-		>
+		<DetailsCard onEdit={() => setIsEditing(true)}>
 			<GuestBadges guest={guest} />
 			<Fact icon="information-circle-outline">{guest.listReason}</Fact>
 			<Fact icon="call-outline">{guest.phones.map(formatPhone).join("\n")}</Fact>
 			<Fact icon="gift-outline">{guest.birthday && formatDate(guest.birthday)}</Fact>
 			<Fact icon="megaphone-outline">{guest.adConsent ? t("guest.consents") : t("guest.noConsent")}</Fact>
 			{isEditing && <GuestDialog guest={guest} onClose={() => setIsEditing(false)} />}
-		</Card>
+		</DetailsCard>
 	);
 }

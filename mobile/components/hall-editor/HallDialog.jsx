@@ -2,12 +2,10 @@
 import { hallSchema } from "@reservation-book/rules";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useAction } from "../../hooks/useAction";
 import { useSavingForm } from "../../hooks/useSavingForm";
 import { removeHall, saveHall } from "../../services/venue";
-import { askFirst } from "../../src/stores/useNoticeStore";
 import { newId } from "../../utils/newId";
-import { Bound, Button, FormDialog, TextField } from "../ui";
+import { Bound, RemoveButton, FormDialog, TextField } from "../ui";
 
 export default function HallDialog({ hall, onSaved, onClose }) {
 	const { t } = useTranslation();
@@ -21,23 +19,13 @@ export default function HallDialog({ hall, onSaved, onClose }) {
 			onClose();
 		},
 	});
-	const remove = useAction(async () => {
-		const question = {
-			title: t("common.askDelete", hall),
-			message: t("halls.deleteHint"),
-			label: t("common.delete"),
-		};
-		if (await askFirst(question)) await removeHall(id).then(onClose);
-	}, t("halls.notDeleted"));
-
 	const deleteButton = hall && (
-		<Button
-			writes
-			isLarge
-			kind="danger"
+		<RemoveButton
 			label={t("common.delete")}
-			disabled={remove.isRunning}
-			onPress={remove.run}
+			question={t("common.askDelete", hall)}
+			message={t("halls.deleteHint")}
+			failureTitle={t("halls.notDeleted")}
+			onRemove={() => removeHall(id).then(onClose)}
 		/>
 	);
 	return (

@@ -6,7 +6,7 @@ import { useMoment } from "../../../hooks/useMoment";
 import { useVenue } from "../../../hooks/useVenue";
 import { savePartner } from "../../../services/partners";
 import { PartnerDialog, PartnerMonth } from "../../partners";
-import { Banner, Button, Card, EmptyState, Fact, Page, Screen, Stack, Text } from "../../ui";
+import { Banner, Button, DetailsCard, EmptyState, Fact, Page, Screen, Stack, Text } from "../../ui";
 
 export default function Partner({ route }) {
 	const { t } = useTranslation();
@@ -33,25 +33,14 @@ export default function Partner({ route }) {
 					<PartnerMonth partnerId={id} title={t("period.thisMonth")} month={monthOf(today)} />
 					<PartnerMonth partnerId={id} title={t("period.lastMonth")} month={monthOf(today, -1)} />
 				</Stack>
-				<Card
-					title={t("venue.details")}
-					action={
-						<Button
-							writes
-							kind="secondary"
-							icon="pencil"
-							label={t("common.edit")}
-							onPress={() => setIsEditing(true)}
-						/>
-					}
-				>
+				<DetailsCard onEdit={() => setIsEditing(true)}>
 					<Fact icon="person-outline">{contact}</Fact>
 					<Fact icon="call-outline">{phones.map(formatPhone).join("\n")}</Fact>
 					<Fact icon="cash-outline">{commissionNote}</Fact>
 					{!contact && !commissionNote && phones.length === 0 && (
 						<Text tone="secondary">{t("partner.noDetails")}</Text>
 					)}
-				</Card>
+				</DetailsCard>
 				<Button
 					writes
 					kind="secondary"
