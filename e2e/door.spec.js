@@ -5,7 +5,7 @@ import { ADA, expect, freezeReads, friday, test } from "./support/fixtures.js";
 const outlineOf = (table) => table.locator("rect");
 const [FREE_BLUE, SEATED_GREEN] = ["#60A5FA", "#4ADE80"];
 
-async function openBoth({ page, secondPage, server, house }, path) {
+async function openBoth({ secondPage, server, house }, path) {
 	await house.open({ path });
 	await openApp(secondPage, server, await hire(server, house.manager, { email: "door@example.com" }), {
 		path,
@@ -96,7 +96,7 @@ test("a change on one device shows on the other within 6 seconds of its clock", 
 	house,
 }) => {
 	await secondPage.clock.install();
-	await openBoth({ page, secondPage, server, house }, "floor");
+	await openBoth({ secondPage, server, house }, "floor");
 	await expect(button(secondPage, /^T1 · Free/)).toBeVisible();
 	await button(page, /^T1 · Free/).click();
 	await secondPage.clock.pauseAt(Date.now() + 5000);
@@ -120,7 +120,7 @@ test("two walk-ins on one table leave one, and the other hostess is told why", a
 	server,
 	house,
 }) => {
-	await openBoth({ page, secondPage, server, house }, "floor");
+	await openBoth({ secondPage, server, house }, "floor");
 	for (const device of [page, secondPage]) await button(device, /^T1 · Free/).click();
 	await freezeReads(secondPage);
 	await button(page, "Seat 2 guests").click();
@@ -137,7 +137,7 @@ test("two hostesses seating one waiting party leave one booking, and one is told
 	house,
 }) => {
 	await ok(house.manager.post("/waitlist", { ...ADA, partySize: 2 }));
-	await openBoth({ page, secondPage, server, house }, "waiting");
+	await openBoth({ secondPage, server, house }, "waiting");
 	for (const device of [page, secondPage]) await button(device, "Seat Ada Example").click();
 	await button(dialog(page), "Seat").click();
 	await expect(heading(page, "Nobody waiting")).toBeVisible();

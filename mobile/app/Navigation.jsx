@@ -3,7 +3,8 @@ import { DarkTheme, DefaultTheme, NavigationContainer, useIsFocused } from "@rea
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { Suspense } from "react";
 import { useTranslation } from "react-i18next";
-import { ErrorBoundary, FloatingLayer, Skeleton } from "../components/ui";
+import { ErrorBoundary, FloatingLayer, Skeleton, TapShield } from "../components/ui";
+import { DialogHost } from "../components/ui/DialogWindow";
 import { InViewContext } from "../hooks/useIsInView";
 import { useTheme } from "../hooks/useTheme";
 
@@ -23,19 +24,27 @@ export const screenLayout = ({ navigation, children }) => (
 	<ScreenScope navigation={navigation}>{children}</ScreenScope>
 );
 
-export default function Navigation({ linking, alongside, children }) {
+export default function Navigation({ linking, alongside, onStateChange, children }) {
 	const { t } = useTranslation();
 	const theme = useTheme();
 	const base = theme.isDark ? DarkTheme : DefaultTheme;
 	const colors = { ...base.colors, background: theme.page, card: theme.card, primary: theme.accent };
 	const documentTitle = { formatter: () => t("app.name") };
 	return (
-		<NavigationContainer theme={{ ...base, colors }} linking={linking} documentTitle={documentTitle}>
-			<Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={screenLayout}>
-				{children}
-			</Stack.Navigator>
-			{alongside}
-			<FloatingLayer />
+		<NavigationContainer
+			theme={{ ...base, colors }}
+			linking={linking}
+			onStateChange={onStateChange}
+			documentTitle={documentTitle}
+		>
+			<DialogHost>
+				<Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={screenLayout}>
+					{children}
+				</Stack.Navigator>
+				{alongside}
+				<FloatingLayer />
+				<TapShield />
+			</DialogHost>
 		</NavigationContainer>
 	);
 }

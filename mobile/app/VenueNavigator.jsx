@@ -9,6 +9,7 @@ import Settings from "../components/screens/Settings";
 import { AlsoFloating } from "../components/ui/FloatingLayer";
 import { useKeptDays } from "../hooks/useKeptDays";
 import { useVenue } from "../hooks/useVenue";
+import { closeBooking } from "../src/stores/useOpenBookingStore";
 import HomeTabs from "./HomeTabs";
 import { linking } from "./linking";
 import Navigation, { Stack } from "./Navigation";
@@ -30,7 +31,7 @@ export default function VenueNavigator() {
 	const screens = { ...FOR_ALL, ...(useVenue().isManager && FOR_MANAGERS) };
 	return (
 		<AlsoFloating value={incomingCall}>
-			<Navigation linking={linking} alongside={<Alongside />}>
+			<Navigation linking={linking} onStateChange={closeBooking} alongside={<Alongside />}>
 				{Object.entries(screens).map(([name, component]) => (
 					<Stack.Screen key={name} name={name} component={component} />
 				))}

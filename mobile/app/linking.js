@@ -1,6 +1,13 @@
+import { getPathFromState } from "@react-navigation/native";
+
 // Each screen's address in the browser.
 export const linking = {
 	prefixes: [],
+	// A guest's phone must not stay behind in the browser's history.
+	getPathFromState: (state, config) =>
+		getPathFromState(state, config)
+			.replace(/\bphone=[^&]*&?/, "")
+			.replace(/[?&]$/, ""),
 	config: {
 		path: "app",
 		initialRouteName: "Home",

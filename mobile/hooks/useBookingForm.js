@@ -1,9 +1,10 @@
-import { partySizeField } from "@reservation-book/rules";
-import { useState } from "react";
+import { isActive, partySizeField } from "@reservation-book/rules";
+import { useRef, useState } from "react";
 import { useWatch } from "react-hook-form";
 import { ApiError } from "../services/http";
 import { createBooking, editBooking, readBooking } from "../services/reservations";
 import { t } from "../src/config/i18n";
+import { askFirst } from "../src/stores/useNoticeStore";
 import {
 	bookingFormSchema,
 	createRequest,
@@ -13,6 +14,7 @@ import {
 	valuesOf,
 	visitOf,
 } from "../utils/bookingForm";
+import { formatDay } from "../utils/format";
 import { makingRoom } from "../utils/makingRoom";
 import { newId } from "../utils/newId";
 import { assertSeatable, tableJustTaken } from "../utils/seatingMessages";
@@ -20,6 +22,19 @@ import { useMoment } from "./useMoment";
 import { useSavingForm } from "./useSavingForm";
 import { useSeating } from "./useSeating";
 import { useVenue } from "./useVenue";
+
+function nullUnlessOffline(error) {
+	if (error.code === "offline") throw error;
+	return null;
+}
+
+const mayDropDate = (date) =>
+	askFirst({
+		title: t("booking.askSeatNow"),
+		message: t("booking.askSeatNowHint", { day: formatDay(date) }),
+		label: t("moves.seated"),
+		kind: "seated",
+	});
 
 /** The reservation form's state. `booking` is the one being edited, if any. */
 export function useBookingForm({ booking, defaultValues, onSaved }) {
@@ -29,6 +44,7 @@ export function useBookingForm({ booking, defaultValues, onSaved }) {
 	// One id for the form's whole life, so that a retried save cannot make a second booking.
 	const [id] = useState(() => booking?.id ?? newId());
 	const [saved, setSaved] = useState(booking ?? null);
+	const unansweredEdit = useRef(null);
 
 	const saving = useSavingForm({
 		schema: bookingFormSchema(venue, saved),
@@ -57,14 +73,26 @@ export function useBookingForm({ booking, defaultValues, onSaved }) {
 		setSaved(current);
 	}
 
+	// An edit that got no answer may have been applied. Sending it again tells what to compare with.
+	async function sendEdit(checked) {
+		const replayed =
+			unansweredEdit.current && (await editBooking(id, unansweredEdit.current).catch(nullUnlessOffline));
+		const base = replayed?.version === saved.version + 1 ? replayed : saved;
+		setSaved(base);
+		unansweredEdit.current = editRequest(checked, seating, base);
+		return editBooking(id, unansweredEdit.current).catch((error) => {
+			if (error.code !== "offline") unansweredEdit.current = null;
+			throw error;
+		});
+	}
+
 	async function save(checked) {
 		if (visit.problem) throw new ApiError({ fields: { time: t(`booking.time.${visit.problem}`) } });
 		assertSeatable(seating, venueData);
+		if (isNow && values.date !== today && !(await mayDropDate(values.date))) return;
 		try {
 			const result = await makingRoom(() =>
-				saved
-					? editBooking(id, editRequest(checked, seating, saved))
-					: createBooking({ id, ...createRequest(checked, seating) }),
+				saved ? sendEdit(checked) : createBooking({ id, ...createRequest(checked, seating) }),
 			);
 			if (result?.id) onSaved(result);
 		} catch (error) {
@@ -73,6 +101,11 @@ export function useBookingForm({ booking, defaultValues, onSaved }) {
 				throw tableJustTaken();
 			}
 			if (!["stale", "duplicate"].includes(error.code) || !error.reservation) throw error;
+			if (!isActive(error.reservation)) {
+				throw new ApiError({
+					message: t("booking.closedMeanwhile", { status: t(`status.${error.reservation.status}`) }),
+				});
+			}
 			continueFrom(readBooking(error.reservation));
 			throw new ApiError({ message: t(`booking.conflict.${error.code}`) });
 		}

@@ -8,6 +8,7 @@ export function useCallerFill(form) {
 	const knownName = caller.guest?.name ?? "";
 	const partnerId = caller.partner?.archived ? undefined : caller.partner?.id;
 	const filledName = useRef("");
+	const filledPartner = useRef(null);
 
 	// A name that was typed is never replaced, and one that was filled goes with its phone.
 	useEffect(() => {
@@ -17,10 +18,20 @@ export function useCallerFill(form) {
 		form.setValue("guestName", knownName, { shouldValidate: form.formState.isSubmitted });
 	}, [form, knownName]);
 
+	// So does a filled partner, whose number may be just the start of a stranger's. A typed reference keeps it.
 	useEffect(() => {
+		function attribute(source, id) {
+			form.setValue("source", source, { shouldDirty: true });
+			form.setValue("partnerId", id, { shouldDirty: true });
+		}
+		const [typed, filled] = [form.getValues(), filledPartner.current];
+		if (filled && typed.source === "partner" && typed.partnerId === filled.partnerId && !typed.partnerRef) {
+			attribute(...filled.before);
+		}
+		filledPartner.current = null;
 		if (!partnerId || !form.getFieldState("phone").isDirty) return;
-		form.setValue("source", "partner", { shouldDirty: true });
-		form.setValue("partnerId", partnerId, { shouldDirty: true });
+		filledPartner.current = { partnerId, before: form.getValues(["source", "partnerId"]) };
+		attribute("partner", partnerId);
 	}, [form, partnerId]);
 
 	return caller;

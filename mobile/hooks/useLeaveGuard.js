@@ -1,23 +1,25 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useRef } from "react";
 import { t } from "../src/config/i18n";
-import { askFirst } from "../src/stores/useNoticeStore";
+import { askFirst, showToast } from "../src/stores/useNoticeStore";
 import { useSessionStore } from "../src/stores/useSessionStore";
+import { useUnloadGuard } from "./useUnloadGuard";
 
-export const mayDiscard = () =>
-	askFirst({
-		title: t("discard.title"),
-		message: t("discard.message"),
-		label: t("discard.confirm"),
-	});
+/** Whether a form may be closed. One that is being saved may not: the save would go through unseen. */
+export async function mayLeave({ isDirty, isSaving }) {
+	if (isSaving) showToast("warning", t("discard.saving"));
+	if (isSaving || !isDirty) return !isSaving;
+	return askFirst({ title: t("discard.title"), message: t("discard.message"), label: t("discard.confirm") });
+}
 
-/** Asks before a screen with unsaved input is left. Returns a function that lifts the guard after a save. */
-export function useLeaveGuard(isDirty) {
+/** Applies `mayLeave` to a screen. Returns a function that lifts the guard after a save. */
+export function useLeaveGuard({ isDirty, isSaving = false }) {
 	const navigation = useNavigation();
 	const isLifted = useRef(false);
-	usePreventRemove(isDirty, async ({ data }) => {
+	useUnloadGuard(isDirty);
+	usePreventRemove(isDirty || isSaving, async ({ data }) => {
 		const isFree = isLifted.current || !useSessionStore.getState().token;
-		if (isFree || (await mayDiscard())) navigation.dispatch(data.action);
+		if (isFree || (await mayLeave({ isDirty, isSaving }))) navigation.dispatch(data.action);
 	});
 	return () => {
 		isLifted.current = true;

@@ -1,7 +1,7 @@
 import { useWindowDimensions } from "react-native";
-import { PHONE_BELOW, WIDE_FROM } from "../constants/tokens";
+import { PHONE_BELOW, SHORT_BELOW, WIDE_FROM } from "../constants/tokens";
 
 export function useScreenSize() {
-	const { width } = useWindowDimensions();
-	return { isPhone: width < PHONE_BELOW, isWide: width >= WIDE_FROM };
+	const { width, height } = useWindowDimensions();
+	return { isPhone: width < PHONE_BELOW, isWide: width >= WIDE_FROM, isShort: height < SHORT_BELOW };
 }

@@ -1,18 +1,45 @@
-import { movesTo } from "@reservation-book/rules";
-import { reopenBooking, setStatus } from "../services/reservations";
+import { clashesWith, movesTo } from "@reservation-book/rules";
+import { POLL_MS } from "../constants/tokens";
+import { aroundQuery, reopenBooking, setStatus } from "../services/reservations";
 import { t } from "../src/config/i18n";
+import { queryClient } from "../src/config/queryClient";
+import { pauseTaps } from "../src/stores/useLayerStore";
 import { askFirst } from "../src/stores/useNoticeStore";
 import { openBooking } from "../src/stores/useOpenBookingStore";
-import { formatDay, partyName } from "../utils/format";
+import { formatDay, formatTime, partyName } from "../utils/format";
 import { CHOSE_OTHER_TABLE, makingRoom } from "../utils/makingRoom";
 import { useAction } from "./useAction";
 import { useMoment } from "./useMoment";
+import { useVenue } from "./useVenue";
 
-function questionBefore(booking, status, today) {
+// A party that sits down early can take a table from one that is due before it.
+async function questionOnEarlySeat(booking, { now, today }, venue) {
+	const stay = {
+		...booking,
+		startAt: now,
+		endAt: Math.min(booking.startAt, now + booking.endAt - booking.startAt),
+	};
+	if (stay.endAt <= now) return null;
+	const due = clashesWith(
+		stay,
+		await queryClient.fetchQuery({ ...aroundQuery(today, true), staleTime: POLL_MS.book }),
+	).find(({ status }) => status !== "seated");
+	return (
+		due && {
+			title: t("moves.askSeat", { name: partyName(booking) }),
+			message: t("walkIn.noTime", { name: partyName(due), time: formatTime(due.startAt, venue) }),
+			label: t("moves.seatAnyway"),
+			kind: "seated",
+		}
+	);
+}
+
+function questionBefore(booking, status, moment, venue) {
 	const name = partyName(booking);
 	if (status === "cancelled") return { title: t("moves.askCancel", { name }), label: t("moves.cancelled") };
 	if (status === "noshow") return { title: t("moves.askNoShow", { name }), label: t("moves.noshow") };
-	if (status !== "seated" || booking.serviceDate === today) return null;
+	if (status !== "seated") return null;
+	if (booking.serviceDate === moment.today) return questionOnEarlySeat(booking, moment, venue);
 	return {
 		title: t("moves.askSeat", { name }),
 		message: t("moves.otherDay", { day: formatDay(booking.serviceDate) }),
@@ -26,9 +53,10 @@ function questionBefore(booking, status, today) {
  * `isSure` skips the question, `isReopening` starts from a final status, and `onDone` follows success.
  */
 export function useStatusMove() {
-	const { today } = useMoment();
+	const moment = useMoment();
+	const { venue } = useVenue();
 	return useAction(async ({ booking, status, isSure, isReopening, onDone }) => {
-		const question = !isSure && questionBefore(booking, status, today);
+		const question = !isSure && (await questionBefore(booking, status, moment, venue));
 		if (question && !(await askFirst(question))) return;
 
 		let current = booking;
@@ -36,6 +64,7 @@ export function useStatusMove() {
 			if (isReopening) current = await reopenBooking(booking.id, status);
 			for (const step of movesTo(current, status)) current = await setStatus(booking.id, step);
 		});
+		pauseTaps();
 		if (outcome === CHOSE_OTHER_TABLE) openBooking(current, isReopening ? null : "move");
 		else if (current.status === status) onDone?.();
 	});

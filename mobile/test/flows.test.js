@@ -1,9 +1,11 @@
 // The main flows as a phone renders them. Native modules are stand-ins; the server is real.
+import { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import NetInfo from "@react-native-community/netinfo";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { written } from "expo-file-system";
 import { getItemAsync } from "expo-secure-store";
 import { shareAsync } from "expo-sharing";
+import { Platform } from "react-native";
 import { everyDay, find, ok, openVenue, signIn, startApp, tap, type, withServer } from "./support/app";
 
 const server = withServer();
@@ -64,7 +66,11 @@ test("a partner's booking is taken, and its guest's birthday is set with the sys
 	await tap("Guest card");
 	await tap("Edit");
 	await tap("Birthday: Choose");
-	fireEvent(screen.UNSAFE_getByType("DateTimePicker"), "valueChange", {}, new Date(1990, 1, 28));
+	const picker =
+		Platform.OS === "android"
+			? DateTimePickerAndroid.open.mock.lastCall[0]
+			: screen.UNSAFE_getByType("DateTimePicker").props;
+	act(() => picker.onValueChange({}, new Date(1990, 1, 28)));
 	await tap("Save");
 	await waitFor(async () =>
 		expect((await ok(house.manager.get("/guests"))).items[0].birthday).toBe("1990-02-28"),

@@ -1,5 +1,6 @@
 // Between a booking and the form that makes or edits it.
 import {
+	addDays,
 	bookingFields,
 	dateField,
 	durationField,
@@ -13,6 +14,7 @@ import {
 	readTimeOfDay,
 	slotsOn,
 	toIso,
+	WEEKDAYS,
 } from "@reservation-book/rules";
 import { z } from "zod";
 import { formatTime } from "./format";
@@ -58,11 +60,16 @@ export const valuesOf = (booking, venue) => ({
 	seatNow: false,
 });
 
-function suggestedTime(date, venue, { now, today }) {
-	const starts = startsOn(date, venue).filter((startAt) => date !== today || startAt >= now);
-	const times = starts.map((startAt) => formatTime(startAt, venue));
-	if (date === today) return times[0] ?? formatTime(now + 15 * MINUTE, venue);
-	return times.includes(USUAL_TIME) ? USUAL_TIME : (times[0] ?? USUAL_TIME);
+// Today's next slot, or the usual time on another day. Once today's slots are over, the next open day.
+function suggestedStart(wanted, venue, { now, today }) {
+	const timesOn = (date) =>
+		startsOn(date, venue)
+			.filter((startAt) => date !== today || startAt >= now)
+			.map((startAt) => formatTime(startAt, venue));
+	const days = wanted === today ? WEEKDAYS.map((_, ahead) => addDays(today, ahead)) : [wanted];
+	const date = days.find((day) => timesOn(day).length > 0) ?? wanted;
+	const times = timesOn(date);
+	return { date, time: date !== today && times.includes(USUAL_TIME) ? USUAL_TIME : (times[0] ?? USUAL_TIME) };
 }
 
 /** `tableIds` is null while the form chooses the table. */
@@ -72,8 +79,7 @@ export function newValues({ date: given, time, tableId, phone = "", partnerId = 
 		...Object.fromEntries(TEXT_FIELDS.map((field) => [field, ""])),
 		phone,
 		partySize: 2,
-		date,
-		time: time ?? suggestedTime(date, venue, moment),
+		...(time ? { date, time } : suggestedStart(date, venue, moment)),
 		durationMin: venue.defaultDurationMin,
 		tableIds: tableId ? [tableId] : null,
 		source: partnerId ? "partner" : "phone",
@@ -87,6 +93,7 @@ export const valuesToBookAgain = (booking, venue, { now, today }) => ({
 	...valuesOf(booking, venue),
 	phone: booking.phone ?? booking.contactPhone ?? "",
 	tableIds: null,
+	againOf: booking.id,
 	seatNow: booking.serviceDate === today && booking.startAt <= now,
 });
 
@@ -119,6 +126,7 @@ export const createRequest = (values, { visit, tableIds }) => ({
 	...plainFieldsOf(values),
 	tableIds,
 	durationMin: values.durationMin,
+	againOf: values.againOf,
 	...(isSeatingNow(values) ? { seatNow: true } : { startAt: toIso(visit.startAt) }),
 });
 

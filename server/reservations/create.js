@@ -1,6 +1,6 @@
-import { MINUTE, NEEDS_NAME_OR_PHONE, needsNameOrPhone } from "@reservation-book/rules";
+import { hasArrived, isActive, MINUTE, NEEDS_NAME_OR_PHONE, needsNameOrPhone } from "@reservation-book/rules";
 import { v7 as newId } from "uuid";
-import { claimId } from "../db/ownership.js";
+import { claimId, requireOwn } from "../db/ownership.js";
 import { write } from "../db/write.js";
 import { cardWithPhone, linkCard, sortOutPhone } from "../guests/link.js";
 import { tablesByIds } from "../halls/tables.js";
@@ -46,8 +46,15 @@ async function repeatOf(ctx, saved, requestHash) {
 	return withWarnings(ctx, saved, { tables, card });
 }
 
+// A party that missed its booking but came that day is still its partner's, archived since or not.
+async function standsInFor(ctx, id, { partnerId, serviceDate }) {
+	const missed = await requireOwn(ctx, "reservations", id, "againOf");
+	const isMissed = !isActive(missed) && !hasArrived(missed);
+	return isMissed && missed.partnerId === partnerId && missed.serviceDate === serviceDate;
+}
+
 /** Call it inside `write`. */
-export async function takeBooking(ctx, input, partnerOptions) {
+export async function takeBooking(ctx, input, { mayBeArchived = false } = {}) {
 	const request = readRequest(ctx, input);
 	const requestHash = fingerprintOf(request);
 	const saved = input.id && (await claimId(ctx, "reservations", input.id));
@@ -55,7 +62,6 @@ export async function takeBooking(ctx, input, partnerOptions) {
 
 	if (needsNameOrPhone(input) && !request.guestName && !request.phone)
 		throw invalid("guestName", NEEDS_NAME_OR_PHONE);
-	await assertPartnerFits(ctx, request, partnerOptions);
 
 	const { durationMin, ...fields } = request;
 	const startAt = request.startAt ?? ctx.now;
@@ -69,6 +75,8 @@ export async function takeBooking(ctx, input, partnerOptions) {
 		endAt,
 		requestHash,
 	});
+	const isCopy = Boolean(input.againOf) && (await standsInFor(ctx, input.againOf, draft));
+	await assertPartnerFits(ctx, draft, { mayBeArchived: mayBeArchived || isCopy });
 	const tables = await assertPlaceable(ctx, draft);
 
 	const card = await linkCard(ctx, draft);

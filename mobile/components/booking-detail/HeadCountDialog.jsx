@@ -1,8 +1,8 @@
 import { LIMITS, partySizeField } from "@reservation-book/rules";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
+import { useBookingEdit } from "../../hooks/useBookingEdit";
 import { useSavingForm } from "../../hooks/useSavingForm";
-import { editBooking } from "../../services/reservations";
 import { partyName } from "../../utils/format";
 import { Bound, FormDialog, Stepper } from "../ui";
 
@@ -10,11 +10,12 @@ const schema = z.object({ arrivedSize: partySizeField });
 
 export default function HeadCountDialog({ booking, onClose }) {
 	const { t } = useTranslation();
-	const { id, partySize, arrivedSize, version } = booking;
+	const { partySize, arrivedSize } = booking;
+	const edit = useBookingEdit(booking);
 	const saving = useSavingForm({
 		schema,
 		defaultValues: { arrivedSize: arrivedSize ?? partySize },
-		save: (values) => editBooking(id, { ...values, version }).then(onClose),
+		save: (values) => edit(values).then(onClose),
 	});
 	return (
 		<FormDialog

@@ -2,9 +2,9 @@
 import { bookingFields } from "@reservation-book/rules";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
+import { useBookingEdit } from "../../hooks/useBookingEdit";
 import { useSavingForm } from "../../hooks/useSavingForm";
 import { useVenue } from "../../hooks/useVenue";
-import { editBooking } from "../../services/reservations";
 import { attributionOf, withPartnerRule } from "../../utils/bookingForm";
 import { partyName } from "../../utils/format";
 import { SourceFields } from "../partners";
@@ -14,14 +14,22 @@ const schema = withPartnerRule(
 	z.object(bookingFields).pick({ source: true, partnerId: true, partnerRef: true }),
 );
 
+const fieldsOf = ({ source, partnerId, partnerRef }) => ({ source, partnerId, partnerRef: partnerRef ?? "" });
+
 export default function SourceDialog({ booking, onClose }) {
 	const { t } = useTranslation();
 	const { isManager } = useVenue();
-	const { id, source, partnerId, partnerRef, version } = booking;
+
+	const edit = useBookingEdit(booking);
 	const saving = useSavingForm({
 		schema,
-		defaultValues: { source, partnerId, partnerRef: partnerRef ?? "" },
-		save: (values) => editBooking(id, { ...attributionOf(values), version }).then(onClose),
+		defaultValues: fieldsOf(booking),
+		save: (values) =>
+			edit(attributionOf(values)).then(onClose, (error) => {
+				// The colleague's correction is shown in the fields that were not touched here.
+				if (error.code === "stale") saving.form.reset(fieldsOf(error.reservation), { keepDirtyValues: true });
+				throw error;
+			}),
 	});
 	return (
 		<FormDialog
@@ -30,7 +38,7 @@ export default function SourceDialog({ booking, onClose }) {
 			saving={saving}
 			onClose={onClose}
 		>
-			<SourceFields control={saving.control} bookingId={id} offersArchived={isManager} />
+			<SourceFields control={saving.control} bookingId={booking.id} offersArchived={isManager} />
 		</FormDialog>
 	);
 }

@@ -25,7 +25,7 @@ export default function BookingEditor({ booking, defaultValues, onSaved }) {
 	const state = useBookingForm({ booking, defaultValues, onSaved: (result) => handleSaved(result) });
 	const { saving, values, saved, isNow, seating, id } = state;
 	const { control, form } = saving;
-	const liftGuard = useLeaveGuard(saving.isDirty);
+	const liftGuard = useLeaveGuard(saving);
 
 	useEffect(() => {
 		if (!isInView) return;

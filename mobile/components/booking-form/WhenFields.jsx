@@ -15,10 +15,10 @@ export default function WhenFields({ state: { saving, values, saved, isNow, seat
 	const set = (field) => (value) =>
 		form.setValue(field, value, { shouldDirty: true, shouldValidate: form.formState.isSubmitted });
 	const durationMin = (seating.visit.endAt - seating.visit.startAt) / MINUTE || venue.defaultDurationMin;
-	const maySeatNow = !saved && values.source !== "walkin" && values.date === today;
+	const maySeatNow = !saved && values.source !== "walkin" && (values.date === today || values.seatNow);
 	return (
 		<>
-			{!isNow && (
+			{!isNow && saved?.status !== "seated" && (
 				<Field label={t("booking.when")}>
 					<DayStepper date={values.date} onChange={set("date")} />
 					<TimeSlots date={values.date} durationMin={durationMin} seating={seating} onChange={set("time")} />

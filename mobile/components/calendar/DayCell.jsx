@@ -40,6 +40,8 @@ const stylesFor = (theme) =>
 	StyleSheet.create({
 		cell: {
 			flex: 1,
+			// Seven must fit the narrowest phone.
+			minWidth: 0,
 			alignItems: "center",
 			justifyContent: "center",
 			paddingVertical: 2,

@@ -1,5 +1,5 @@
 // Plays a recording from the phone line's own address, for as long as it is rendered.
-import { useAudioPlayer, useAudioPlayerStatus } from "expo-audio";
+import { setAudioModeAsync, useAudioPlayer, useAudioPlayerStatus } from "expo-audio";
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { formatSeconds } from "../../utils/format";
@@ -17,6 +17,8 @@ export default function Recording({ url, onEnd }) {
 	const [isOverdue, setIsOverdue] = useState(false);
 
 	useEffect(() => {
+		// An iPhone set to silent would otherwise play nothing.
+		setAudioModeAsync({ playsInSilentMode: true });
 		const timer = setTimeout(() => setIsOverdue(true), GIVE_UP_MS);
 		return () => clearTimeout(timer);
 	}, []);

@@ -8,7 +8,7 @@ import { Segmented, Stack } from "../ui";
 
 export default function DayToolbar({ date, view, onChangeDate }) {
 	const { t } = useTranslation();
-	const { isPhone, isWide } = useScreenSize();
+	const { isPhone, isWide, isShort } = useScreenSize();
 	const views = [
 		{ value: "timeline", icon: "time-outline", label: t("dayBook.timeline") },
 		{ value: "list", icon: "list-outline", label: t("dayBook.list") },
@@ -25,9 +25,11 @@ export default function DayToolbar({ date, view, onChangeDate }) {
 					style={{ width: isPhone ? 100 : 220 }}
 				/>
 			</Stack>
-			<Stack fills={isWide}>
-				<WeekStrip date={date} onChange={onChangeDate} />
-			</Stack>
+			{!isShort && (
+				<Stack fills={isWide}>
+					<WeekStrip date={date} onChange={onChangeDate} />
+				</Stack>
+			)}
 		</Stack>
 	);
 }

@@ -5,7 +5,7 @@ import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { z } from "zod";
-import { mayDiscard } from "../../hooks/useLeaveGuard";
+import { mayLeave } from "../../hooks/useLeaveGuard";
 import { useMoment } from "../../hooks/useMoment";
 import { useSavingForm } from "../../hooks/useSavingForm";
 import { useVenue } from "../../hooks/useVenue";
@@ -57,7 +57,10 @@ export default function WalkInDialog({ table, bookings, onClose }) {
 			onClose();
 			if (saved?.warnings?.includes("blacklisted")) showToast("warning", t("warning.blacklisted"));
 		} catch (error) {
-			if (error.code === "duplicate" && error.reservation) return showBooking(readBooking(error.reservation));
+			if (error.code === "duplicate" && error.reservation) {
+				showToast("warning", t("walkIn.seatedAlready"), t("walkIn.seatedAlreadyHint"));
+				return showBooking(readBooking(error.reservation));
+			}
 			if (error.code !== "overlap") throw error;
 			throw new ApiError({ message: t("walkIn.justTaken", { reason: error.message }) });
 		}
@@ -107,7 +110,7 @@ export default function WalkInDialog({ table, bookings, onClose }) {
 			title={t("walkIn.title", table)}
 			subtitle={t("table.seats", table)}
 			footer={footer}
-			onClose={async () => (!phone || (await mayDiscard())) && onClose()}
+			onClose={async () => (await mayLeave({ ...saving, isDirty: phone !== "" })) && onClose()}
 		>
 			<FreeUntil room={room}>
 				<Button kind="secondary" label={t("walkIn.openNext")} onPress={() => showBooking(room.next)} />

@@ -1,4 +1,5 @@
 // A new booking, an edit of `id`, or a copy of `againId`. Other parameters fill a new form.
+import { StackActions } from "@react-navigation/native";
 import { useQuery } from "@tanstack/react-query";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -15,7 +16,9 @@ import { NotLoaded, Screen } from "../ui";
 // The form shows the others before saving, but cannot always know these in time.
 const LATE_WARNINGS = ["blacklisted", "duplicate_partner_ref"];
 
-function LoadedForm({ navigation, params, original }) {
+const AFTER_NAVIGATION_MS = 300;
+
+function LoadedForm({ navigation, routeKey, params, original }) {
 	const { t } = useTranslation();
 	const { venue, tableLabels } = useVenue();
 	const moment = useMoment();
@@ -39,14 +42,22 @@ function LoadedForm({ navigation, params, original }) {
 			[facts, ...warnings].join("\n"),
 		);
 
+		// A call may have opened another form over this one while it was saving.
+		if (!navigation.isFocused())
+			return navigation.dispatch({
+				...StackActions.pop(),
+				source: routeKey,
+				target: navigation.getState().key,
+			});
+
 		const below = navigation.getState().routes.at(-2);
 		const tab = below.name === "Home" && (below.state?.routes[below.state.index ?? 0].name ?? "DayBook");
 		const date = saved.serviceDate === moment.today ? undefined : saved.serviceDate;
 		if (tab === "DayBook")
 			navigation.popTo("Home", { screen: "DayBook", params: { date, focusAt: saved.startAt } });
 		else navigation.goBack();
-		// A past booking made again still needs its outcome recorded.
-		if (params.againId && saved.endAt <= moment.now) openBooking(saved);
+		// A past booking made again still needs its outcome. It opens once the change of screen is through.
+		if (params.againId && saved.endAt <= moment.now) setTimeout(openBooking, AFTER_NAVIGATION_MS, saved);
 	}
 
 	return (
@@ -58,12 +69,12 @@ function LoadedForm({ navigation, params, original }) {
 	);
 }
 
-export default function ReservationForm({ navigation, route: { params = {} } }) {
+export default function ReservationForm({ navigation, route: { key, params = {} } }) {
 	const { t } = useTranslation();
 	const originalId = params.id ?? params.againId;
 	const original = useQuery({ ...bookingQuery(originalId), enabled: Boolean(originalId) });
 	if (!originalId || original.data)
-		return <LoadedForm navigation={navigation} params={params} original={original.data} />;
+		return <LoadedForm navigation={navigation} routeKey={key} params={params} original={original.data} />;
 	return (
 		<Screen title={t("booking.edit")}>
 			<NotLoaded query={original} />

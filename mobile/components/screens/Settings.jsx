@@ -2,7 +2,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { mayDiscard, useLeaveGuard } from "../../hooks/useLeaveGuard";
+import { mayLeave, useLeaveGuard } from "../../hooks/useLeaveGuard";
 import { useScreenSize } from "../../hooks/useScreenSize";
 import { useVenue } from "../../hooks/useVenue";
 import {
@@ -34,7 +34,7 @@ export default function Settings({ navigation, route }) {
 	const { isManager } = useVenue();
 	const { isPhone } = useScreenSize();
 	const [isDirty, setIsDirty] = useState(false);
-	useLeaveGuard(isDirty);
+	useLeaveGuard({ isDirty });
 
 	const sections = isManager ? [...FOR_MANAGERS, ACCOUNT] : [ACCOUNT];
 	const hasList = isPhone && sections.length > 1;
@@ -42,7 +42,7 @@ export default function Settings({ navigation, route }) {
 
 	async function handleOpen(section) {
 		if (hasList) navigation.push("Settings", { section });
-		else if (section !== open.name && (!isDirty || (await mayDiscard()))) navigation.setParams({ section });
+		else if (section !== open.name && (await mayLeave({ isDirty }))) navigation.setParams({ section });
 	}
 
 	if (!open) {

@@ -1,5 +1,5 @@
 // A calendar date, or "", chosen with the system's picker.
-import DateTimePicker from "@react-native-community/datetimepicker";
+import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { DateTime } from "luxon";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -13,29 +13,25 @@ export default function DateField({ value, onChange, isClearable, ...field }) {
 	const { t } = useTranslation();
 	const theme = useTheme();
 	const [isOpen, setIsOpen] = useState(false);
+	const picker = {
+		mode: "date",
+		value: (value ? DateTime.fromISO(`${value}T12:00`) : DateTime.now().startOf("day")).toJSDate(),
+		onValueChange: (event, picked) => onChange(DateTime.fromJSDate(picked).toISODate()),
+	};
 
-	// Android's picker is a dialog that has closed by now. iOS's stays under the field.
-	function handlePick(event, picked) {
-		if (Platform.OS === "android") setIsOpen(false);
-		onChange(DateTime.fromJSDate(picked).toISODate());
-	}
+	// As a component, Android's dialog would reopen and lose its place on every render.
+	const handlePress = () =>
+		Platform.OS === "android" ? DateTimePickerAndroid.open(picker) : setIsOpen(!isOpen);
 
 	return (
 		<PickerField
 			icon="calendar-outline"
 			text={value ? formatDate(value) : t("select.choose")}
-			onPress={() => setIsOpen(!isOpen)}
+			onPress={handlePress}
 			{...field}
 		>
 			{isOpen && (
-				<DateTimePicker
-					mode="date"
-					display={Platform.OS === "ios" ? "spinner" : "default"}
-					themeVariant={theme.isDark ? "dark" : "light"}
-					value={(value ? DateTime.fromISO(`${value}T12:00`) : DateTime.now()).toJSDate()}
-					onValueChange={handlePick}
-					onDismiss={() => setIsOpen(false)}
-				/>
+				<DateTimePicker {...picker} display="compact" themeVariant={theme.isDark ? "dark" : "light"} />
 			)}
 			{isClearable && Boolean(value) && (
 				<Button kind="quiet" label={t("common.clear")} onPress={() => onChange("")} />

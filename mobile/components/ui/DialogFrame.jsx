@@ -1,16 +1,18 @@
 // The panel that dialogs and questions share: centred, or a bottom sheet on phones.
+import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { KeyboardAvoidingView, Modal, Platform, Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { RADIUS } from "../../constants/tokens";
 import { useScreenSize } from "../../hooks/useScreenSize";
 import { useStyles } from "../../hooks/useStyles";
+import { pauseTaps } from "../../src/stores/useLayerStore";
+import DialogWindow from "./DialogWindow";
 import Divider from "./Divider";
 import IconButton from "./IconButton";
 import Stack from "./Stack";
+import TapShield from "./TapShield";
 import Text from "./Text";
-
-const ORIENTATIONS = ["portrait", "landscape"];
 
 /** A `isTall` panel keeps its height while its contents change, as in a search. */
 export default function DialogFrame({
@@ -27,21 +29,16 @@ export default function DialogFrame({
 	const styles = useStyles(stylesFor);
 	const insets = useSafeAreaInsets();
 	const { isPhone } = useScreenSize();
+	useEffect(() => {
+		pauseTaps();
+		return pauseTaps;
+	}, []);
+
 	const placement = isPhone
 		? [styles.sheet, { paddingBottom: insets.bottom }]
 		: [styles.centred, { maxWidth: width }];
 	return (
-		<Modal
-			transparent
-			statusBarTranslucent
-			navigationBarTranslucent
-			animationType="fade"
-			supportedOrientations={ORIENTATIONS}
-			aria-label={title}
-			// The web's Modal drops its own role while it fades in or lies under another.
-			accessibilityRole={Platform.OS === "web" ? "dialog" : undefined}
-			onRequestClose={onClose}
-		>
+		<DialogWindow title={title} onClose={onClose}>
 			<KeyboardAvoidingView
 				behavior="padding"
 				style={[styles.scrim, isPhone && styles.atBottom, { paddingTop: insets.top }]}
@@ -69,7 +66,8 @@ export default function DialogFrame({
 				</View>
 			</KeyboardAvoidingView>
 			{above}
-		</Modal>
+			<TapShield />
+		</DialogWindow>
 	);
 }
 

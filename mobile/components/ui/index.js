@@ -38,6 +38,7 @@ export { default as SelectField } from "./SelectField";
 export { default as Skeleton } from "./Skeleton";
 export { default as Stack } from "./Stack";
 export { default as Stepper } from "./Stepper";
+export { default as TapShield } from "./TapShield";
 export { default as Text } from "./Text";
 export { default as TextField } from "./TextField";
 export { default as Toggle } from "./Toggle";

@@ -13,6 +13,7 @@ import { useSavingForm } from "../../hooks/useSavingForm";
 import { useVenue } from "../../hooks/useVenue";
 import { ApiError } from "../../services/http";
 import { addToWaitlist } from "../../services/waitlist";
+import { showToast } from "../../src/stores/useNoticeStore";
 import { attributionOf, withPartnerRule } from "../../utils/bookingForm";
 import { newId } from "../../utils/newId";
 import { PartySizeField, PhoneField } from "../bookings";
@@ -30,7 +31,12 @@ export default function AddWaitDialog({ onClose }) {
 	async function add({ time: wanted, ...entry }) {
 		const wantedAt = wanted && instantOnServiceDate(today, wanted, venue);
 		if (wanted && !wantedAt) throw new ApiError({ fields: { time: t("booking.time.skipped") } });
-		await addToWaitlist({ ...entry, ...attributionOf(entry), id, wantedAt: toIso(wantedAt) });
+		await addToWaitlist({ ...entry, ...attributionOf(entry), id, wantedAt: toIso(wantedAt) }).catch(
+			(error) => {
+				if (!error.entry) throw error;
+				showToast("warning", t("walkIn.seatedAlready"), t("waiting.addedAlready"));
+			},
+		);
 		onClose();
 	}
 

@@ -9,7 +9,11 @@ jest.mock(
 	"react-native-safe-area-context",
 	() => require("react-native-safe-area-context/jest/mock").default,
 );
-jest.mock("@react-native-community/datetimepicker", () => "DateTimePicker");
+jest.mock("@react-native-community/datetimepicker", () => ({
+	__esModule: true,
+	default: "DateTimePicker",
+	DateTimePickerAndroid: { open: jest.fn() },
+}));
 jest.mock("expo-audio", () => ({}));
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
 jest.mock("expo-crypto", () => ({

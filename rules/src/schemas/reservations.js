@@ -43,6 +43,7 @@ export const bookingCreateSchema = z.object({
 	endAt: instantField.nullable().optional(),
 	durationMin: durationField.optional(),
 	seatNow: flagField.optional(),
+	againOf: idField.optional(),
 });
 
 export const bookingEditSchema = z
