@@ -13,7 +13,9 @@ import { screenLayout } from "./Navigation";
 const Tabs = createBottomTabNavigator();
 const SCREENS = { DayBook, FloorPlan, WaitingList, Guests, Menu };
 
-const tabBar = (props) => <HomeBar {...props} />;
+const tabBar = ({ state, navigation }) => (
+	<HomeBar current={state.routes[state.index].name} onNavigate={navigation.navigate} />
+);
 
 export default function HomeTabs({ navigation }) {
 	const { isPhone } = useScreenSize();

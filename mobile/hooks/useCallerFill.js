@@ -15,7 +15,8 @@ export function useCallerFill(form) {
 		const name = form.getValues("guestName");
 		if (name === undefined || (name !== "" && name !== filledName.current)) return;
 		filledName.current = knownName;
-		form.setValue("guestName", knownName, { shouldValidate: form.formState.isSubmitted });
+		if (name !== knownName)
+			form.setValue("guestName", knownName, { shouldValidate: form.formState.isSubmitted });
 	}, [form, knownName]);
 
 	// So does a filled partner, whose number may be just the start of a stranger's. A typed reference keeps it.

@@ -2,7 +2,7 @@
 import { isActive } from "./status.js";
 import { MINUTE } from "./time.js";
 
-export const BOOKED_SOON_MIN = 60;
+const BOOKED_SOON_MIN = 60;
 const LINGER_MIN = 15;
 
 export const overlaps = (a, b) => a.startAt < b.endAt && b.startAt < a.endAt;

@@ -7,7 +7,7 @@ import { hashOf } from "../text.js";
 import { resumeSession, startSession } from "./sessions.js";
 import { refund, spend, THROTTLES } from "./throttle.js";
 
-export const CODE_LIFETIME_MIN = 10;
+const CODE_LIFETIME_MIN = 10;
 const TRIES_PER_CODE = 5;
 
 const hashOfCode = (email, code) => hashOf(`${email} ${code}`);

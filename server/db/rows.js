@@ -26,7 +26,7 @@ export function toRow(record) {
 }
 
 /** Converts the rows of one query in place. */
-export function fromRows(rows) {
+function fromRows(rows) {
 	if (rows.length === 0) return rows;
 	const flags = FLAGS.filter((column) => column in rows[0]);
 	const documents = JSON_COLUMNS.filter((column) => column in rows[0]);

@@ -7,7 +7,7 @@ export function refusalOfIssues(issues) {
 	return new Refusal(422, "invalid", issues[0].message, { fields });
 }
 
-export function asRefusal(error) {
+function asRefusal(error) {
 	if (error instanceof Refusal) return error;
 	if (error.statusCode === 413) return new Refusal(413, "too_large", "A request may be at most 1 MB.");
 	if (error.statusCode >= 400 && error.statusCode < 500) {

@@ -1,5 +1,5 @@
 // Search and the counter of unseen online bookings, each with its dialog.
-import { useState } from "react";
+import { memo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useLiveQuery } from "../../hooks/useLiveQuery";
 import { unseenQuery } from "../../services/reservations";
@@ -8,7 +8,7 @@ import { IconButton } from "../ui";
 import BookingSearch from "./BookingSearch";
 import OnlineInbox from "./OnlineInbox";
 
-export default function DayTools() {
+function DayTools() {
 	const { t } = useTranslation();
 	const [tool, setTool] = useState(null);
 	const unseen = useLiveQuery(unseenQuery);
@@ -39,3 +39,5 @@ export default function DayTools() {
 		</>
 	);
 }
+
+export default memo(DayTools);

@@ -1,6 +1,8 @@
 // The tab bar: at the bottom on phones, and at the top beside the venue's name on tablets.
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { MENU } from "../../constants/menu";
 import { useScreenSize } from "../../hooks/useScreenSize";
 import { useStyles } from "../../hooks/useStyles";
@@ -9,18 +11,18 @@ import { Logo, Segmented, Stack, Text } from "../ui";
 
 const TABS = [...MENU.filter(({ isTab }) => isTab), { screen: "Menu", icon: "menu-outline" }];
 
-export default function HomeBar({ state, navigation, insets }) {
+function HomeBar({ current, onNavigate }) {
 	const { t } = useTranslation();
 	const styles = useStyles(stylesFor);
+	const insets = useSafeAreaInsets();
 	const { venue } = useVenue();
 	const { isPhone, isWide } = useScreenSize();
 	const safeArea = isPhone
 		? { paddingBottom: insets.bottom + 6 }
 		: { paddingTop: insets.top + 10, paddingLeft: insets.left + 16, paddingRight: insets.right + 16 };
-	const current = state.routes[state.index].name;
 
 	// A tab keeps its place, such as the Day Book's date, until it is tapped a second time.
-	const handleChange = (screen) => navigation.navigate(screen, undefined, { merge: screen !== current });
+	const handleChange = (screen) => onNavigate(screen, undefined, { merge: screen !== current });
 
 	return (
 		<Stack isRow style={[styles.bar, isPhone ? styles.bottom : styles.top, safeArea]}>
@@ -42,6 +44,8 @@ export default function HomeBar({ state, navigation, insets }) {
 		</Stack>
 	);
 }
+
+export default memo(HomeBar);
 
 const stylesFor = (theme) =>
 	StyleSheet.create({

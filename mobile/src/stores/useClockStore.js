@@ -9,7 +9,7 @@ const DRIFT_IGNORED_MS = 3000;
 // Kept on the device, so that it still holds after a restart with no server.
 const offset = () => usePreferencesStore.getState().clockOffset;
 
-export const serverNow = () => Date.now() + offset();
+const serverNow = () => Date.now() + offset();
 
 /** `now` changes once a minute, so that screens are not redrawn for nothing. */
 export const useClockStore = create(() => ({ now: serverNow() }));
