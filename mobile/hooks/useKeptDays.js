@@ -28,7 +28,7 @@ export function useKeptDays() {
 			for (const query of queries) if (!isStopped) await queryClient.prefetchQuery(query);
 		}
 		load();
-		forgetDaysBefore(addDays(today, -1));
+		forgetDaysBefore(today);
 		const timer = setInterval(load, MINUTE);
 		return () => {
 			isStopped = true;
