@@ -70,7 +70,7 @@ test("a partner's booking is taken, and its guest's birthday is set with the sys
 		Platform.OS === "android"
 			? DateTimePickerAndroid.open.mock.lastCall[0]
 			: screen.UNSAFE_getByType("DateTimePicker").props;
-	act(() => picker.onValueChange({}, new Date(1990, 1, 28)));
+	await act(async () => picker.onValueChange({}, new Date(1990, 1, 28)));
 	await tap("Save");
 	await waitFor(async () =>
 		expect((await ok(house.manager.get("/guests"))).items[0].birthday).toBe("1990-02-28"),
