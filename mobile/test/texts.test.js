@@ -1,6 +1,6 @@
 import fs from "node:fs";
 import path from "node:path";
-import en from "../src/locales/en.json";
+import en from "../src/locales/en";
 
 const APP = path.join(__dirname, "..");
 

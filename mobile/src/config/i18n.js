@@ -2,7 +2,7 @@
 import "intl-pluralrules";
 import { createInstance } from "i18next";
 import { initReactI18next } from "react-i18next";
-import en from "../locales/en.json";
+import en from "../locales/en";
 
 const i18n = createInstance();
 

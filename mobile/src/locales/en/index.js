@@ -1,0 +1,24 @@
+// A file for each area of the app. A top-level key belongs to one of them.
+import account from "./account.json";
+import bookings from "./bookings.json";
+import calls from "./calls.json";
+import common from "./common.json";
+import dayBook from "./dayBook.json";
+import floor from "./floor.json";
+import guests from "./guests.json";
+import partners from "./partners.json";
+import settings from "./settings.json";
+import venue from "./venue.json";
+
+export default {
+	...account,
+	...bookings,
+	...calls,
+	...common,
+	...dayBook,
+	...floor,
+	...guests,
+	...partners,
+	...settings,
+	...venue,
+};
