@@ -1,4 +1,4 @@
-// Runs the API tests on PostgreSQL: at the given URL, or else on a throwaway cluster.
+// Runs the API tests, or the named files, on PostgreSQL: at the given URL, or else on a throwaway cluster.
 import { spawn } from "node:child_process";
 import { once } from "node:events";
 import fs from "node:fs";
@@ -7,7 +7,9 @@ import { fileURLToPath } from "node:url";
 import { createDatabase, startCluster } from "../server/test/support/postgresCluster.js";
 
 const TESTS = fileURLToPath(new URL("../server/test/", import.meta.url));
-const USAGE = "Usage: npm run test:postgres [-- postgres://user:password@host/database]";
+const USAGE = "Usage: npm run test:postgres -- [postgres://user:password@host/database] [FILE.test.js ...]";
+
+const isTestFile = (argument) => argument.endsWith(".test.js");
 
 const testsIn = (folder) =>
 	(fs.existsSync(folder) ? fs.readdirSync(folder) : [])
@@ -24,8 +26,13 @@ async function assertUsable(url) {
 	await trial.drop();
 }
 
-async function runTests(url) {
-	const files = [...testsIn(TESTS), ...testsIn(path.join(TESTS, "postgres"))];
+function filesToRun(named) {
+	const missing = named.find((file) => !fs.existsSync(file));
+	if (missing) throw new Error(`There is no test file ${missing}.\n${USAGE}`);
+	return named.length > 0 ? named : [...testsIn(TESTS), ...testsIn(path.join(TESTS, "postgres"))];
+}
+
+async function runTests(url, files) {
 	const child = spawn(
 		process.execPath,
 		["--test", "--test-reporter=spec", "--test-concurrency=2", ...files],
@@ -42,14 +49,16 @@ async function runTests(url) {
 
 let cluster;
 try {
-	const given = process.argv[2] ?? process.env.TEST_DATABASE_URL;
+	const args = process.argv.slice(2);
+	const files = filesToRun(args.filter(isTestFile));
+	const given = args.find((argument) => !isTestFile(argument)) ?? process.env.TEST_DATABASE_URL;
 	if (!given) {
 		console.log("Starting a throwaway PostgreSQL cluster.");
 		cluster = await startCluster();
 	}
 	const url = given || cluster.url;
 	await assertUsable(url);
-	process.exitCode = await runTests(url);
+	process.exitCode = await runTests(url, files);
 } catch (error) {
 	console.error(error.message);
 	process.exitCode = 1;
