@@ -23,8 +23,8 @@ const environmentSchema = z
 		SMTP_URL: urlOf(/^smtps?$/, "smtps://user:password@mail.example.com").optional(),
 		MAIL_FROM: z.string().optional(),
 		PUBLIC_URL: urlOf(/^https?$/, "https://book.example.com").optional(),
-		TRUST_PROXY: z.string().default("false"),
-		VENUE_SIGNUP: z.enum(["on", "off"], "must be on or off").default("on"),
+		TRUST_PROXY: z.string().default("loopback"),
+		VENUE_SIGNUP: z.enum(["on", "off"], "must be on or off").optional(),
 	})
 	.refine((env) => !env.SMTP_URL || env.MAIL_FROM, {
 		path: ["MAIL_FROM"],
@@ -47,6 +47,6 @@ export function readSettings(environment) {
 		mailFrom: env.MAIL_FROM,
 		publicUrl: env.PUBLIC_URL?.replace(/\/+$/, "") ?? null,
 		trustProxy: proxyTrust(env.TRUST_PROXY),
-		venueSignup: env.VENUE_SIGNUP === "on",
+		venueSignup: env.VENUE_SIGNUP ?? null,
 	};
 }

@@ -17,7 +17,7 @@ async function freeSlug(db, name) {
 
 export async function createVenue(ctx, { managerName, ...fields }) {
 	if (ctx.staff) throw conflict("duplicate", `You already work at ${ctx.venue.name}.`);
-	if (!ctx.settings.venueSignup)
+	if (ctx.settings.venueSignup === "off")
 		throw forbidden("This server takes no new venues. Ask a manager for an invite.");
 
 	const venue = { id: newId(), slug: await freeSlug(ctx.db, fields.name), ...fields, ...ONLINE_DEFAULTS };
