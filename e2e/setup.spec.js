@@ -21,7 +21,7 @@ test("a new manager signs in, sets up the venue and adds tables", async ({ page,
 	await button(page, "Send me a code").click();
 	await field(page, "Code").fill("12345");
 	await button(page, "Sign in").click();
-	await expect(text(page, "The code has 6 digits.")).toBeVisible();
+	await expect(text(page, "The code has 6 digits, and the long code 20.")).toBeVisible();
 	await field(page, "Code").fill(server.codeFor("founder@example.com"));
 	await button(page, "Sign in").click();
 

@@ -1,30 +1,52 @@
 import { Refusal } from "../http/refusals.js";
 
-// Left to itself, a server that greets and then stalls holds a sign-in for ten minutes.
-const TIMEOUTS = { connectionTimeout: 7000, greetingTimeout: 7000, socketTimeout: 20_000 };
+// The app waits 15 seconds for an answer, and should hear that the mail failed.
+const TIMEOUTS = { dnsTimeout: 3000, connectionTimeout: 5000, greetingTimeout: 5000, socketTimeout: 9000 };
 
-const consoleMailer = { sendCode: (email, code) => console.log(`Sign-in code for ${email}: ${code}`) };
+const consoleMailer = {
+	sendCode: (email, code, { longCode }) =>
+		console.log(`Sign-in code for ${email}: ${code}\nLong code for ${email}: ${longCode}`),
+};
+
+const textOf = (code, { longCode, lifetimeMin }) => `Your sign-in code is ${code}
+
+It works once, within ${lifetimeMin} minutes.
+If the app asks for the long code, enter ${longCode}
+
+If you did not ask for this, ignore it.
+`;
 
 export function createMailer({ smtpUrl, mailFrom }) {
 	if (!smtpUrl) return consoleMailer;
+
+	async function withMailServer(use) {
+		const { createTransport } = await import("nodemailer");
+		const { username, password } = new URL(smtpUrl);
+		try {
+			await use(
+				createTransport({ url: smtpUrl, ...TIMEOUTS, ...((username || password) && { requireTLS: true }) }),
+			);
+		} catch (error) {
+			console.error(`The mail server did not take a sign-in code: ${error.message}`);
+			throw new Refusal(
+				503,
+				"mail_failed",
+				"The code could not be e-mailed. Check the address and try again.",
+			);
+		}
+	}
+
 	return {
-		async sendCode(email, code, lifetimeMin) {
-			const { createTransport } = await import("nodemailer");
-			try {
-				await createTransport({ url: smtpUrl, ...TIMEOUTS }).sendMail({
+		sendCode: (email, code, more) =>
+			withMailServer((transport) =>
+				transport.sendMail({
 					from: mailFrom,
 					to: { address: email },
 					subject: "Your Reservation Book sign-in code",
-					text: `Your sign-in code is ${code}\n\nIt works once, within ${lifetimeMin} minutes.\nIf you did not ask for it, ignore this message.\n`,
-				});
-			} catch (error) {
-				console.error(`The mail server did not take a sign-in code: ${error.message}`);
-				throw new Refusal(
-					503,
-					"mail_failed",
-					"The code could not be e-mailed. Check the address and try again.",
-				);
-			}
-		},
+					text: textOf(code, more),
+				}),
+			),
+		// Meets the mail server all the same, so that a stranger waits and fails as staff would.
+		sendNothing: () => withMailServer((transport) => transport.verify()),
 	};
 }

@@ -3,12 +3,14 @@ import { invitesFor } from "../staff/invites.js";
 import { presentVenue } from "../venue/venues.js";
 import { sendCode, signIn } from "./codes.js";
 import { signOut } from "./sessions.js";
+import { isSignUpOpen } from "./signUp.js";
 
 const describeCaller = async (ctx) => ({
 	email: ctx.account.email,
 	staff: ctx.staff,
 	venue: ctx.venue && presentVenue(ctx.venue, ctx.settings),
 	invites: await invitesFor(ctx),
+	canCreateVenue: !ctx.staff && (await isSignUpOpen(ctx)),
 });
 
 export default [

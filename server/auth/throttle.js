@@ -1,47 +1,75 @@
 // Counts in the database, so that a limit holds across restarts and server processes.
 import { MINUTE } from "@reservation-book/rules";
+import ipaddr from "ipaddr.js";
 import { sql } from "kysely";
 import { Refusal } from "../http/refusals.js";
 import { hashOf } from "../text.js";
 
-export const THROTTLES = {
-	codesPerAddress: { most: 5, minutes: 15, what: "sign-in codes for one e-mail address" },
-	codesPerIp: { most: 100, minutes: 15, what: "sign-in codes for one network address" },
-	wrongCodes: { most: 20, minutes: 60, what: "wrong codes for one e-mail address" },
-	publicBookings: { most: 30, minutes: 1, what: "booking requests from one network address" },
-};
+/** A time further ahead than this was noted before the clock stepped back. */
+export const CLOCK_TOLERANCE = MINUTE;
 
-const keyOf = (throttle, who) => hashOf(`${throttle.what} ${who}`);
+/** One IPv6 customer holds a whole /64, so that counts as one address. */
+export function networkOf({ ip }) {
+	if (!ipaddr.isValid(ip)) return ip;
+	const address = ipaddr.process(ip);
+	return address.kind() === "ipv6" ? address.parts.slice(0, 4).join(":") : address.toString();
+}
 
-/** Counts one use, or refuses without writing when the limit is spent. */
-export async function spend({ db, now }, throttle, who) {
-	const { most, minutes, what } = throttle;
-	const key = keyOf(throttle, who);
-	await db.deleteFrom("throttles").where("resetAt", "<=", now).execute();
+// A limit is { most, minutes, what, who, cost?, advice?, details? }.
+const keyOf = ({ what, who }) => hashOf(`${what} ${who}`);
+
+async function count({ db, now }, limit) {
+	const { most, minutes, cost = 1 } = limit;
 	const counted = await db
 		.insertInto("throttles")
-		.values({ key, hits: 1, resetAt: now + minutes * MINUTE })
+		.values({ key: keyOf(limit), hits: cost, startedAt: now, resetAt: now + minutes * MINUTE })
 		.onConflict((clash) =>
 			clash
 				.column("key")
-				.doUpdateSet({ hits: sql`throttles.hits + 1` })
-				.where("throttles.hits", "<", most),
+				.doUpdateSet({ hits: sql`throttles.hits + ${cost}` })
+				.where("throttles.hits", "<=", most - cost),
 		)
 		.returning("hits")
 		.executeTakeFirst();
-	if (counted) return;
-	const spent = await db.selectFrom("throttles").select("resetAt").where("key", "=", key).executeTakeFirst();
-	const span = minutes === 1 ? "a minute" : `${minutes} minutes`;
-	const message = `At most ${most} ${what} are allowed in ${span}. Wait, then try again.`;
-	throw new Refusal(429, "too_many", message, {
+	return Boolean(counted);
+}
+
+async function refusalFor({ db, now }, limit) {
+	const { most, minutes, what, advice = "Wait, then try again.", details } = limit;
+	const spent = await db
+		.selectFrom("throttles")
+		.select("resetAt")
+		.where("key", "=", keyOf(limit))
+		.executeTakeFirst();
+	const span = { 1: "a minute", 60: "an hour", 1440: "a day" }[minutes] ?? `${minutes} minutes`;
+	return new Refusal(429, "too_many", `At most ${most} ${what} are allowed in ${span}. ${advice}`, {
+		...details,
 		retryAfterSec: Math.ceil(((spent?.resetAt ?? now) - now) / 1000),
 	});
 }
 
-export async function refund({ db }, throttle, who) {
+export async function refund({ db }, limits) {
+	for (const { cost = 1, ...limit } of limits) {
+		const key = keyOf(limit);
+		await db
+			.updateTable("throttles")
+			.set({ hits: sql`hits - ${cost}` })
+			.where("key", "=", key)
+			.execute();
+		await db.deleteFrom("throttles").where("key", "=", key).where("hits", "<=", 0).execute();
+	}
+}
+
+/** Counts one use against all of the limits, or refuses and counts none. */
+export async function spend(ctx, limits) {
+	const { db, now } = ctx;
 	await db
-		.updateTable("throttles")
-		.set({ hits: sql`hits - 1` })
-		.where("key", "=", keyOf(throttle, who))
+		.deleteFrom("throttles")
+		.where((eb) => eb("resetAt", "<=", now).or("startedAt", ">", now + CLOCK_TOLERANCE))
 		.execute();
+	for (const [at, limit] of limits.entries()) {
+		if (await count(ctx, limit)) continue;
+		await refund(ctx, limits.slice(0, at));
+		throw await refusalFor(ctx, limit);
+	}
 }

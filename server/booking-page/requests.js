@@ -2,7 +2,7 @@
 import { addDays, MINUTE, serviceDateOf, toIso } from "@reservation-book/rules";
 import { v7 as newId } from "uuid";
 import { atVenue } from "../auth/gates.js";
-import { spend, THROTTLES } from "../auth/throttle.js";
+import { networkOf, spend } from "../auth/throttle.js";
 import { all, inVenue } from "../db/rows.js";
 import { write } from "../db/write.js";
 import { cardWithPhone, linkCard, sortOutPhone } from "../guests/link.js";
@@ -73,7 +73,10 @@ async function placeRequest(ctx, { guestName, phone, partySize, startAt, note, a
 	await insertBooking(ctx, { ...draft, guestId: card?.id ?? null });
 }
 
-export const countRequest = (ctx) => spend(ctx, THROTTLES.publicBookings, ctx.ip);
+export const countRequest = (ctx) =>
+	spend(ctx, [
+		{ who: networkOf(ctx), most: 30, minutes: 1, what: "booking requests from one network address" },
+	]);
 
 export async function requestTable(ctx, request) {
 	const phone = phoneOrRefuse(request.phone, ctx.venue);

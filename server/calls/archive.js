@@ -1,6 +1,7 @@
 // Reading calls. The guest is matched when a call is read, so a card made later shows earlier calls.
 import { ACTIVE_STATUSES, MINUTE, toIso } from "@reservation-book/rules";
 import { sql } from "kysely";
+import { CLOCK_TOLERANCE } from "../auth/throttle.js";
 import { requireOwn } from "../db/ownership.js";
 import { pageOf } from "../db/paging.js";
 import { all, first, inVenue } from "../db/rows.js";
@@ -71,12 +72,24 @@ async function presentForOverlay(ctx, row) {
 	return { ...call, guest: await callerCard(ctx, call.guestId) };
 }
 
+// Calls heard before the clock stepped back would ring again when it reaches their time.
+const retireCallsAhead = ({ db, venue, now }) =>
+	db
+		.updateTable("calls")
+		.set({ firstHeardAt: 0 })
+		.where("venueId", "=", venue.id)
+		.where("firstHeardAt", ">", now + CLOCK_TOLERANCE)
+		.execute();
+
 export async function incomingCalls(ctx) {
 	const lineConfigured = Boolean(ctx.venue.lineSecretHash);
 	const justHeard = lineConfigured
 		? await all(callsQuery(ctx).where("firstHeardAt", ">", ctx.now - SHOWN_FOR))
 		: [];
+	const isAhead = (call) => call.firstHeardAt > ctx.now + CLOCK_TOLERANCE;
+	if (justHeard.some(isAhead)) await retireCallsAhead(ctx);
 	const shown = justHeard
+		.filter((call) => !isAhead(call))
 		.filter((call) => call.direction !== "out" && call.firstHeardAt - call.startedAt <= TOO_OLD_TO_SHOW)
 		.sort((a, b) => b.firstHeardAt - a.firstHeardAt);
 	return {

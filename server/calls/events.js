@@ -34,7 +34,7 @@ function merge(stored, event, venue) {
 	const [fromNumber, toNumber] = [kept("fromNumber"), kept("toNumber")];
 	const direction = stored.direction ?? event.direction;
 	const reportedStartAt = either(Math.min, stored.reportedStartAt, event.reportedStartAt);
-	const startedAt = reportedStartAt ?? stored.firstHeardAt;
+	const startedAt = reportedStartAt ?? stored.startedAt;
 	return {
 		direction,
 		fromNumber,
@@ -54,7 +54,14 @@ export async function receiveCallEvent(ctx, { externalId, ...fields }) {
 	await write(ctx, async (ctx) => {
 		const stored = await first(inVenue(ctx, "calls").selectAll().where("externalId", "=", externalId));
 		if (stored) return editRecord(ctx, "calls", stored, merge(stored, event, ctx.venue));
-		const call = { id: newId(), externalId, firstHeardAt: ctx.now, guestDeleted: false, ...event };
+		const call = {
+			id: newId(),
+			externalId,
+			firstHeardAt: ctx.now,
+			startedAt: ctx.now,
+			guestDeleted: false,
+			...event,
+		};
 		return createRecord(ctx, "calls", { ...call, ...merge(call, event, ctx.venue) });
 	});
 }

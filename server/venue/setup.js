@@ -1,6 +1,7 @@
 import { randomBytes } from "node:crypto";
 import { v7 as newId } from "uuid";
 import { atVenue } from "../auth/gates.js";
+import { isSignUpOpen } from "../auth/signUp.js";
 import { createRecord, editRecord } from "../db/records.js";
 import { insert } from "../db/rows.js";
 import { write } from "../db/write.js";
@@ -17,8 +18,6 @@ async function freeSlug(db, name) {
 
 export async function createVenue(ctx, { managerName, ...fields }) {
 	if (ctx.staff) throw conflict("duplicate", `You already work at ${ctx.venue.name}.`);
-	if (ctx.settings.venueSignup === "off")
-		throw forbidden("This server takes no new venues. Ask a manager for an invite.");
 
 	const venue = { id: newId(), slug: await freeSlug(ctx.db, fields.name), ...fields, ...ONLINE_DEFAULTS };
 	const manager = {
@@ -29,6 +28,8 @@ export async function createVenue(ctx, { managerName, ...fields }) {
 		active: true,
 	};
 	await write({ ...ctx, ...atVenue(venue, ctx.now), staff: manager }, async (ctx) => {
+		if (!(await isSignUpOpen(ctx)))
+			throw forbidden("This server takes no new venues. Ask a manager for an invite.");
 		await insert(ctx.db, "venues", venue);
 		ctx.log({ action: "create", entity: "venue", id: venue.id, after: fields });
 		await createRecord(ctx, "staff", manager);

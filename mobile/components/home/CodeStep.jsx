@@ -7,7 +7,7 @@ import { showToast } from "../../src/stores/useNoticeStore";
 import { beginSession } from "../../src/stores/useSessionStore";
 import { Banner, Bound, Button, Stack, TextField } from "../ui";
 
-export default function CodeStep({ email, onBack }) {
+export default function CodeStep({ email, notice, onBack }) {
 	const { t } = useTranslation();
 	const { control, submit, isSaving, refusal } = useSavingForm({
 		schema: codeCheckSchema.pick({ code: true }),
@@ -17,7 +17,7 @@ export default function CodeStep({ email, onBack }) {
 	const resend = useAction(async () => {
 		await requestCode(email);
 		showToast("success", t("signIn.resent"));
-	});
+	}, t("signIn.notResent"));
 	return (
 		<>
 			<Bound
@@ -30,6 +30,7 @@ export default function CodeStep({ email, onBack }) {
 				onSubmitEditing={submit}
 			/>
 			{Boolean(refusal) && <Banner tone="error" message={refusal} />}
+			{Boolean(notice) && !refusal && <Banner tone="info" message={notice} />}
 			<Button isLarge label={t("signIn.submit")} isBusy={isSaving} onPress={submit} />
 			<Stack wraps gap={0}>
 				<Button fills kind="quiet" label={t("signIn.otherAddress")} onPress={onBack} />

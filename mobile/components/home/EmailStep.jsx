@@ -23,8 +23,12 @@ export default function EmailStep({ email, onSent }) {
 		defaultValues: { email, server: serverAddress() },
 		async save(values) {
 			if (CAN_CHOOSE_SERVER) await chooseServer(values.server);
-			await requestCode(values.email);
-			onSent(values.email);
+			// Past the limit no new code is sent, but the ones in the inbox still work.
+			const notice = await requestCode(values.email).then(
+				() => null,
+				(error) => (error.codeSent ? error.message : Promise.reject(error)),
+			);
+			onSent(values.email, notice);
 		},
 	});
 	return (

@@ -11,7 +11,7 @@ import { Card, Logo, Page, Stack, Text } from "../ui";
 export default function SignIn() {
 	const { t } = useTranslation();
 	const styles = useStyles(stylesFor);
-	const [{ email, isSent }, setStep] = useState({ email: "", isSent: false });
+	const [{ email, isSent, notice }, setStep] = useState({ email: "", isSent: false });
 	return (
 		<KeyboardAvoidingView behavior="padding" style={styles.screen}>
 			<SafeAreaView style={styles.screen}>
@@ -27,9 +27,12 @@ export default function SignIn() {
 							</Text>
 						</Stack>
 						{isSent ? (
-							<CodeStep email={email} onBack={() => setStep({ email, isSent: false })} />
+							<CodeStep email={email} notice={notice} onBack={() => setStep({ email, isSent: false })} />
 						) : (
-							<EmailStep email={email} onSent={(sentTo) => setStep({ email: sentTo, isSent: true })} />
+							<EmailStep
+								email={email}
+								onSent={(sentTo, said) => setStep({ email: sentTo, isSent: true, notice: said })}
+							/>
 						)}
 					</Card>
 				</Page>

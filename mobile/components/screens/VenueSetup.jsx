@@ -16,7 +16,7 @@ import { VenueFields } from "../venue";
 
 export default function VenueSetup() {
 	const { t } = useTranslation();
-	const { email, invites = [] } = useQuery(meQuery).data ?? {};
+	const { email, invites = [], canCreateVenue } = useQuery(meQuery).data ?? {};
 	const [defaultValues] = useState(suggestedVenue);
 	const accept = useAction(acceptInvite);
 	const saving = useSavingForm({
@@ -32,7 +32,7 @@ export default function VenueSetup() {
 		<Screen
 			title={t("screens.VenueSetup")}
 			subtitle={email}
-			footer={<SaveBar saving={saving} label={t("setup.create")} />}
+			footer={canCreateVenue && <SaveBar saving={saving} label={t("setup.create")} />}
 		>
 			<Page width={640}>
 				{invites.map(({ id, venueName, role }) => (
@@ -52,16 +52,20 @@ export default function VenueSetup() {
 						/>
 					</Banner>
 				))}
-				{invites.length === 0 && <Banner tone="info" message={t("setup.hint")} />}
-				<VenueFields form={saving.form}>
-					<Bound
-						control={saving.control}
-						name="managerName"
-						as={TextField}
-						kind="name"
-						label={t("setup.yourName")}
-					/>
-				</VenueFields>
+				{invites.length === 0 && (
+					<Banner tone="info" message={t(canCreateVenue ? "setup.hint" : "setup.closed")} />
+				)}
+				{canCreateVenue && (
+					<VenueFields form={saving.form}>
+						<Bound
+							control={saving.control}
+							name="managerName"
+							as={TextField}
+							kind="name"
+							label={t("setup.yourName")}
+						/>
+					</VenueFields>
+				)}
 				<SignOutButton kind="secondary" />
 			</Page>
 		</Screen>

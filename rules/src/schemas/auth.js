@@ -3,7 +3,8 @@ import { ROLES } from "../rights.js";
 import { choiceField, flagField, lineField } from "./fields.js";
 
 const NO_EMAIL = "Enter an e-mail address like name@example.com.";
-const NO_CODE = "The code has 6 digits.";
+export const CODE_DIGITS = { short: 6, long: 20 };
+const NO_CODE = `The code has ${CODE_DIGITS.short} digits, and the long code ${CODE_DIGITS.long}.`;
 
 export const emailField = z
 	.string(NO_EMAIL)
@@ -22,7 +23,7 @@ export const codeCheckSchema = codeRequestSchema.extend({
 	code: z
 		.string(NO_CODE)
 		.overwrite((text) => text.replace(/[\s\p{Cf}-]/gu, ""))
-		.regex(/^\d{6}$/, NO_CODE),
+		.regex(new RegExp(`^(\\d{${CODE_DIGITS.short}}|\\d{${CODE_DIGITS.long}})$`), NO_CODE),
 });
 
 export const inviteSchema = z.object({

@@ -3,7 +3,6 @@ import fs from "node:fs";
 import { test } from "node:test";
 import { gunzipSync } from "node:zlib";
 import { sql } from "kysely";
-import { MIGRATIONS } from "../../db/migrate.js";
 import { clientOf, ok } from "../support/client.js";
 import { assertFileIsSound, bookingNumber, fileOf, newFolder, onSqlite, startInProcess } from "./support.js";
 
@@ -21,7 +20,9 @@ function withFieldsOf(recorded, value) {
 const schemaOf = async ({ db }) =>
 	(await sql`select name, sql from sqlite_master order by name`.execute(db)).rows;
 
-for (const format of Object.keys(MIGRATIONS)) {
+const RELEASED_FORMATS = ["001-first-release"];
+
+for (const format of RELEASED_FORMATS) {
 	test(`a database of format ${format} opens whole`, async (t) => {
 		const { now, token, replies } = JSON.parse(readFixture(`${format}.json`));
 		const env = { DATA_DIR: newFolder(t) };

@@ -11,7 +11,7 @@ let visitors = 0;
 export function arrive(server) {
 	const visitor = ++visitors;
 	server.now = Date.parse(berlin("12:00"));
-	server.ip = `2001:db8::${visitor.toString(16)}`;
+	server.ip = `2001:db8:${visitor.toString(16)}::1`;
 	return (name) => `${name}${visitor}@example.com`;
 }
 

@@ -52,14 +52,15 @@ export async function startApp({ env, realMailer = false, inMemory = false, besi
 		ip: "192.0.2.1",
 		errorLog: [],
 		send: (request) => app.inject({ ...request, remoteAddress: server.ip }),
-		codeFor: (email) => codes.get(email),
+		codeFor: (email) => codes.get(email)?.code,
+		longCodeFor: (email) => codes.get(email).longCode,
 	};
 	const app = await buildApp({
 		db,
 		settings,
 		clock: () => server.now,
 		logger: { level: "error", stream: { write: (line) => server.errorLog.push(line) } },
-		...(!realMailer && { mailer: { sendCode: (email, code) => codes.set(email, code) } }),
+		...(!realMailer && { mailer: { sendCode: (email, code, more) => codes.set(email, { code, ...more }) } }),
 	});
 	server.anonymous = clientOf(server.send);
 	after(async () => {
