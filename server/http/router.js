@@ -17,16 +17,19 @@ class Answer {
 
 export const created = (record, isNew = true) => new Answer(isNew ? 201 : 200, record);
 
-export const jsonText = (text) =>
-	new Answer(200, text, { "content-type": "application/json; charset=utf-8" });
+export const jsonText = ({ body, length }) =>
+	new Answer(200, body, { "content-type": "application/json; charset=utf-8", "content-length": length });
 
 const FILE_TYPES = { csv: "text/csv; charset=utf-8", pdf: "application/pdf" };
 
 /** `name` comes from `slugOf` and dates, so it needs no escaping. */
-export const download = (name, format, bytes) =>
-	new Answer(200, bytes, {
+export const download = (name, format, { body, length }) =>
+	new Answer(200, body, {
 		"content-type": FILE_TYPES[format],
 		"content-disposition": `attachment; filename="${name}.${format}"`,
+		"content-length": length,
+		// Compression on the way drops Content-Length, and a client must still be able to tell a cut-off file.
+		"x-file-size": length,
 	});
 
 export const validatorCompiler =

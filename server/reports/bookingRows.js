@@ -4,6 +4,7 @@ import { sql } from "kysely";
 import { all, first, inVenue } from "../db/rows.js";
 import { invalid } from "../http/refusals.js";
 import { guestLabel } from "../reservations/present.js";
+import { inBatches } from "./batches.js";
 
 export const ONLINE_TAKER = "Online";
 
@@ -35,8 +36,12 @@ export function bookingsIn(ctx, { from, to, partnerId }) {
 	return bookings.where("serviceDate", ">=", from).where("serviceDate", "<=", to);
 }
 
-export const readBookings = (ctx, period) =>
-	all(bookingsIn(ctx, period).select(READ).orderBy("startAt").orderBy("id"));
+export async function* bookingBatches(ctx, period, makeRow) {
+	// Moving the period's start lets the index skip what has been read.
+	const after = (last) => bookingsIn(ctx, { ...period, from: last?.serviceDate ?? period.from }).select(READ);
+	for await (const bookings of inBatches(after, ["serviceDate", "startAt", "id"]))
+		yield bookings.map(makeRow);
+}
 
 /** Groups of bookings that count alike, ready for `totalsOf`. */
 export const groupedBookings = (ctx, period, columns) =>

@@ -6,6 +6,7 @@ import { write } from "../db/write.js";
 import { invalid } from "../http/refusals.js";
 import { download, jsonText } from "../http/router.js";
 import { slugOf } from "../text.js";
+import { contentOf } from "./spool.js";
 
 const logExport = (ctx, details, { rowCount, snapshot }) =>
 	write(ctx, async (ctx) => {
@@ -17,9 +18,6 @@ const logExport = (ctx, details, { rowCount, snapshot }) =>
 		ctx.log({ action: "export", entity: "report", id: newId(), after: { ...details, rows: rowCount } });
 	});
 
-// A Buffer comes back from the report thread as a plain Uint8Array.
-const asBuffer = ({ buffer, byteOffset, byteLength }) => Buffer.from(buffer, byteOffset, byteLength);
-
 export async function exportReport(ctx, { type, partnerId, from, to, format, separator }) {
 	if (type === "partner" && !partnerId) throw invalid("partnerId", "Choose the partner for this report.");
 	const named = partnerId && (await requireOwn(ctx, "partners", partnerId, "partnerId"));
@@ -27,15 +25,15 @@ export async function exportReport(ctx, { type, partnerId, from, to, format, sep
 
 	const details = { type, format, from, to, partnerId: partner?.id };
 	const report = await ctx.reports.run(type, ctx, { ...details, separator, partnerName: partner?.name });
-	if (format === "json") return jsonText(report.json);
+	if (format === "json") return jsonText(contentOf(report.spool));
 
 	await logExport(ctx, details, report);
 	const subject = type === "partners" ? "partners" : slugOf((partner ?? ctx.venue).name, type);
-	return download(`${subject}_${from}_${to}`, format, asBuffer(report.bytes));
+	return download(`${subject}_${from}_${to}`, format, contentOf(report.spool));
 }
 
 export async function exportCampaign(ctx, filters) {
-	const report = await ctx.reports.run("campaign", ctx, filters);
+	const report = await ctx.reports.run("campaign", ctx, { ...filters, format: "csv" });
 	await logExport(ctx, { type: "campaign", format: "csv" }, report);
-	return download(`guests_${ctx.today}`, "csv", asBuffer(report.bytes));
+	return download(`guests_${ctx.today}`, "csv", contentOf(report.spool));
 }

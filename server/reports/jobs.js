@@ -1,4 +1,5 @@
 // What the report thread can be asked to do. Each job takes (ctx, request) and only reads.
+import { written } from "./formats.js";
 import { overviewReport } from "./overviewReport.js";
 import { partnerReport } from "./partnerReport.js";
 import { campaignList } from "./campaignList.js";
@@ -6,9 +7,9 @@ import { statistics } from "../stats/statistics.js";
 import { venueReport } from "./venueReport.js";
 
 export const JOBS = {
-	partner: partnerReport,
-	partners: overviewReport,
-	venue: venueReport,
-	campaign: campaignList,
+	partner: written(partnerReport),
+	partners: written(overviewReport),
+	venue: written(venueReport),
+	campaign: written(campaignList),
 	statistics,
 };

@@ -2,7 +2,6 @@ import { outcomesOf, totalsOf } from "@reservation-book/rules";
 import { all, inVenue } from "../db/rows.js";
 import { byName } from "../text.js";
 import { groupedBookings } from "./bookingRows.js";
-import { toCsv } from "./csv.js";
 
 const COLUMNS = [
 	...["partner", "bookings", "came", "noShows", "cancelled", "open", "unresolved", "covers"],
@@ -22,11 +21,10 @@ export async function overviewReport(ctx, request) {
 		rows.push({ partnerId: id, partner: name, archived, ...withOutcomes(totalsOf(groups, ctx.now)) });
 		everyGroup.push(...groups);
 	}
-	const report = { rows, totals: withOutcomes(totalsOf(everyGroup, ctx.now)) };
-	if (request.format === "json") return { json: JSON.stringify(report) };
-	const bytes =
-		request.format === "csv"
-			? toCsv(rows, COLUMNS, request.separator)
-			: await (await import("./pdf/layouts.js")).overviewPdf(ctx, request, report);
-	return { bytes, rowCount: rows.length };
+	return {
+		columns: COLUMNS,
+		batches: [rows],
+		summary: () => ({ totals: withOutcomes(totalsOf(everyGroup, ctx.now)) }),
+		layout: "overviewPdf",
+	};
 }

@@ -15,7 +15,7 @@ async function startPool(location) {
 		maxThreads: 2,
 		idleTimeout: IDLE_MS,
 		// Left alone, V8 lets a thread's garbage grow to several times what it needs.
-		resourceLimits: { maxYoungGenerationSizeMb: 6, maxOldGenerationSizeMb: 1024 },
+		resourceLimits: { maxYoungGenerationSizeMb: 6, maxOldGenerationSizeMb: 192 },
 		atomics: "disabled",
 	});
 }

@@ -3,6 +3,8 @@ import { sql } from "kysely";
 import { first, inVenue } from "../db/rows.js";
 import { bookingsIn, groupedBookings, namesIn, ONLINE_TAKER } from "../reports/bookingRows.js";
 
+export const BREAKDOWNS = ["source", "createdBy"];
+
 const ratio = (part, whole) => (whole === 0 ? null : part / whole);
 
 function breakdown(items, column, now) {
@@ -28,7 +30,7 @@ async function tableDays(ctx, period) {
 	return tables * days;
 }
 
-/** `items` are the period's bookings, singly or in groups. */
+/** `items` are the period's bookings, grouped by `BREAKDOWNS`. */
 export async function statisticsOf(ctx, period, items) {
 	const totals = totalsOf(items, ctx.now);
 	const { came, noShows } = outcomesOf(totals);
@@ -54,4 +56,4 @@ export async function statisticsOf(ctx, period, items) {
 }
 
 export const statistics = async (ctx, period) =>
-	statisticsOf(ctx, period, await groupedBookings(ctx, period, ["source", "createdBy"]));
+	statisticsOf(ctx, period, await groupedBookings(ctx, period, BREAKDOWNS));

@@ -8,6 +8,7 @@ const FOOTER_SPACE = 20;
 const CELL_PADDING = 4;
 // No name comes near this, but a party on a hundred tables would run off the page.
 const TALLEST_CELL = 300;
+const PAGES_PER_LAYOUT_CACHE = 10;
 const INK = { text: "#0F172A", muted: "#475569", accent: "#B45309", rule: "#CBD5E1", band: "#F1F5F9" };
 
 export class Sheet {
@@ -84,6 +85,21 @@ export class Sheet {
 		doc.y = top + height;
 	}
 
+	// Pages stay open until their footers can say how many there are, and PDFKit would hold all that is
+	// drawn on them. So a full page's drawing is written out, and its footer gets a stream of its own.
+	#turnPage() {
+		const { doc } = this;
+		const drawing = doc.page.content;
+		doc.page.content = doc.ref();
+		doc.page.dictionary.data.Contents = [drawing, doc.page.content];
+		drawing.end();
+		// PDFKit keeps the shape of every word for ever, and can only be told to keep none, which is slow.
+		if (doc.bufferedPageRange().count % PAGES_PER_LAYOUT_CACHE === 0) {
+			for (const name in FONTS) doc.font(name)._font.layoutCache = Object.create(null);
+		}
+		doc.addPage();
+	}
+
 	/** Columns are { title, share, value(row), isNumber?, total? }. The header repeats on every page. */
 	table(shares, rows) {
 		const wholeShare = shares.reduce((sum, { share }) => sum + share, 0);
@@ -104,7 +120,7 @@ export class Sheet {
 
 		const place = (line) => {
 			if (this.doc.y + (hasHeader ? 0 : header.height) + line.height > this.bottom) {
-				this.doc.addPage();
+				this.#turnPage();
 				hasHeader = false;
 			}
 			if (!hasHeader) this.#drawRow(columns, header);
