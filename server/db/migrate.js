@@ -1,4 +1,5 @@
 import { Migrator } from "kysely";
+import { adapterOf, connect, isSqlite } from "./connect.js";
 import * as firstRelease from "./migrations/001-first-release.js";
 import * as signInCodes from "./migrations/002-sign-in-codes.js";
 
@@ -8,8 +9,11 @@ export const MIGRATIONS = {
 };
 
 export async function migrate(db, migrations = MIGRATIONS) {
-	const migrator = new Migrator({ db, provider: { getMigrations: async () => migrations } });
+	// A request's time limits would cut a long migration short.
+	const unhurried = isSqlite(db) ? db : await connect({ url: adapterOf(db).url, purpose: "migration" });
+	const migrator = new Migrator({ db: unhurried, provider: { getMigrations: async () => migrations } });
 	const { error } = await migrator.migrateToLatest();
+	if (unhurried !== db) await unhurried.destroy();
 	if (!error) return;
 	if (/previously executed migration .* is missing/.test(error.message)) {
 		throw new Error("This database was made by a newer Reservation Book. Upgrade the program to open it.");

@@ -5,6 +5,7 @@ import { isSqlite } from "./connect.js";
 import { prepared } from "./prepared.js";
 import { insert } from "./rows.js";
 import { inSharedCommit } from "./sharedCommit.js";
+import { inVenueQueue } from "./venueQueue.js";
 
 const bumpRevision = prepared((db, { id }) =>
 	db
@@ -13,8 +14,8 @@ const bumpRevision = prepared((db, { id }) =>
 		.where("id", "=", id),
 );
 
-const inTransaction = (db, work) =>
-	isSqlite(db) ? inSharedCommit(db, work) : db.transaction().execute(work);
+const inTransaction = ({ db, venue }, work) =>
+	isSqlite(db) ? inSharedCommit(db, work) : inVenueQueue(db, venue.id, work);
 
 const NOTHING_CHANGED = Symbol("nothing changed");
 
@@ -26,7 +27,7 @@ const NOTHING_CHANGED = Symbol("nothing changed");
 export async function write(ctx, work) {
 	let result;
 	try {
-		await inTransaction(ctx.db, async (db) => {
+		await inTransaction(ctx, async (db) => {
 			await bumpRevision(db, { id: ctx.venue.id });
 			const entries = [];
 			result = await work({ ...ctx, db, log: (entry) => entries.push(entry) });
