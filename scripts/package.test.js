@@ -9,11 +9,11 @@ import { promisify } from "node:util";
 import {
 	assertBookIsSound,
 	bookingNumber,
-	fileOf,
 	newFolder,
 	onSqlite,
 	openDatabase,
 	runBackup,
+	runCommand,
 	startProcess,
 } from "../server/test/durability/support.js";
 import { ok, openVenue } from "../server/test/support/client.js";
@@ -28,7 +28,7 @@ async function pack(folder) {
 	return path.join(folder, printed.split("\n").at(-1));
 }
 
-test("the installed command serves the API and the web app, makes a PDF and takes a backup", async (t) => {
+test("the installed command serves the API and the web app, makes a PDF and restores a backup", async (t) => {
 	const folder = newFolder(t);
 	const manifest = { private: true, allowScripts: { "better-sqlite3": true } };
 	fs.writeFileSync(path.join(folder, "package.json"), JSON.stringify(manifest));
@@ -49,7 +49,7 @@ test("the installed command serves the API and the web app, makes a PDF and take
 	assert.match(await readPdf(report.bytes), /Guest 0/);
 
 	const restored = { DATA_DIR: newFolder(t) };
-	fs.copyFileSync(await runBackup(env, newFolder(t), command), fileOf(restored));
+	await runCommand(restored, ["restore", await runBackup(env, newFolder(t), command)], command);
 	await assertBookIsSound(await openDatabase(t, restored), [booking.id]);
 	assert.equal(await server.stop(), 0);
 });

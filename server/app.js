@@ -7,8 +7,9 @@ import { LIMITS } from "@reservation-book/rules";
 import Fastify from "fastify";
 import { jsonSchemaTransform } from "fastify-type-provider-zod";
 import { createMailer } from "./auth/mailer.js";
+import { createBackups } from "./backups/automatic.js";
 import { bookingPage } from "./booking-page/page.js";
-import { assertAnswers } from "./db/connect.js";
+import { assertHealthy } from "./db/connect.js";
 import { sendError } from "./http/errors.js";
 import { jsonBytes } from "./http/jsonBytes.js";
 import { notFound } from "./http/refusals.js";
@@ -32,6 +33,7 @@ export async function buildApp({
 	settings,
 	clock = Date.now,
 	mailer = createMailer(settings),
+	backups = createBackups({ db, settings, clock }),
 	logger = false,
 }) {
 	const app = Fastify({
@@ -50,7 +52,7 @@ export async function buildApp({
 	app.addHook("onRequest", (request, reply, done) => {
 		const now = clock();
 		const caller = { account: null, staff: null, venue: null, today: null };
-		request.ctx = { db, settings, mailer, reports, now, ip: request.ip, ...caller };
+		request.ctx = { db, settings, mailer, reports, backups, now, ip: request.ip, ...caller };
 		// The app sets its clock by the Date header.
 		reply.headers({
 			date: new Date(now).toUTCString(),
@@ -68,7 +70,7 @@ export async function buildApp({
 	await app.register(formbody);
 	await app.register(cors, {
 		methods: ["GET", "POST", "PUT", "PATCH", "DELETE"],
-		exposedHeaders: ["etag", "date", "content-disposition"],
+		exposedHeaders: ["etag", "date", "content-disposition", "x-file-size"],
 	});
 	await app.register(compress, { encodings: ["gzip"], globalDecompression: false });
 	await app.register(swagger, {
@@ -80,7 +82,7 @@ export async function buildApp({
 	});
 
 	app.get("/health", { exposeHeadRoute: true }, async () => {
-		await assertAnswers(db);
+		await assertHealthy(db);
 		return { status: "ok" };
 	});
 	app.get("/openapi.json", { schema: { hide: true } }, () => app.swagger());

@@ -1,5 +1,6 @@
 import activity from "./activity/routes.js";
 import auth from "./auth/routes.js";
+import backups from "./backups/routes.js";
 import bookingPage from "./booking-page/routes.js";
 import calls from "./calls/routes.js";
 import guests from "./guests/routes.js";
@@ -26,4 +27,5 @@ export const ROUTES = [
 	calls,
 	stats,
 	activity,
+	backups,
 ].flat();

@@ -1,7 +1,7 @@
 import closeWithGrace from "close-with-grace";
 import { buildApp } from "./app.js";
-import { connect } from "./db/connect.js";
-import { migrate } from "./db/migrate.js";
+import { createBackups } from "./backups/automatic.js";
+import { openBook } from "./backups/openBook.js";
 
 const SHUTDOWN_GRACE_MS = 30_000;
 
@@ -28,18 +28,20 @@ function trackRequests(server) {
 
 /** Migrates, listens, and on a signal finishes the requests in flight. Returns the address. */
 export async function serve(settings, { prepare } = {}) {
-	const db = await connect(settings.database);
-	await migrate(db);
+	const db = await openBook(settings);
 	await prepare?.(db);
+	const backups = createBackups({ db, settings });
 	// Requests are not logged: their addresses hold guests' names and phones.
-	const app = await buildApp({ db, settings, logger: { level: "warn", stream: process.stderr } });
+	const app = await buildApp({ db, settings, backups, logger: { level: "warn", stream: process.stderr } });
 	const requests = trackRequests(app.server);
 	await app.listen({ port: settings.port, host: settings.host });
+	backups.start();
 
 	closeWithGrace({ delay: SHUTDOWN_GRACE_MS }, async ({ err }) => {
 		if (err) console.error(err);
 		requests.hangUpWhenDone();
 		await app.close();
+		await backups.stop();
 		await db.destroy();
 	});
 	return app.listeningOrigin;

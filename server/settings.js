@@ -16,6 +16,7 @@ const environmentSchema = z
 		PORT: z.coerce.number("must be a port number").int().min(0).max(65535).default(3000),
 		HOST: z.string().default("127.0.0.1"),
 		DATA_DIR: z.string().default("./data"),
+		BACKUP_DIR: z.string().optional(),
 		DATABASE_URL: z
 			.string()
 			.regex(/^postgres(ql)?:\/\//, "must start with postgres://")
@@ -31,6 +32,15 @@ const environmentSchema = z
 		error: "must be set together with SMTP_URL",
 	});
 
+// The server's own backups go beside the data, the one place where it is sure to be allowed to write.
+function backupSettings({ BACKUP_DIR, DATA_DIR, DATABASE_URL }) {
+	const isOff = BACKUP_DIR?.toLowerCase() === "off";
+	const isAutomatic = !isOff && !DATABASE_URL;
+	const commandFolder = path.resolve((!isOff && BACKUP_DIR) || "backups");
+	const folder = isAutomatic && !BACKUP_DIR ? path.resolve(DATA_DIR, "backups") : commandFolder;
+	return { isAutomatic, folder, commandFolder };
+}
+
 export function readSettings(environment) {
 	const given = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
 	const { data: env, error } = environmentSchema.safeParse(given);
@@ -43,6 +53,7 @@ export function readSettings(environment) {
 		database: env.DATABASE_URL
 			? { url: env.DATABASE_URL }
 			: { file: path.resolve(env.DATA_DIR, "reservation-book.sqlite") },
+		backups: backupSettings(env),
 		smtpUrl: env.SMTP_URL,
 		mailFrom: env.MAIL_FROM,
 		publicUrl: env.PUBLIC_URL?.replace(/\/+$/, "") ?? null,

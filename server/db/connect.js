@@ -13,7 +13,14 @@ export const adapterOf = (db) => db.getExecutor().adapter;
 
 export const isSqlite = (db) => adapterOf(db) instanceof SqliteAdapter;
 
-export async function assertAnswers(db) {
-	if (isSqlite(db)) adapterOf(db).assertPresent();
+export async function assertHealthy(db) {
+	const { assertPresent, health } = adapterOf(db);
+	assertPresent?.();
+	await health?.assertUndamaged();
+	// Holding the connection keeps a trial write out of any other transaction.
+	if (health) await db.connection().execute(async () => health.assertWritable());
 	await sql`select 1 from venues limit 1`.execute(db);
 }
+
+/** Clears SQLite's files of what was just deleted. PostgreSQL has no such call. */
+export const purgeDeleted = async (db) => adapterOf(db).checkpoints?.now();

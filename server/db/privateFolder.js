@@ -3,6 +3,7 @@ import path from "node:path";
 
 // The database, its side files and its backups.
 const OUR_FILE = /^reservation-book.*\.(sqlite|dump)\b/;
+const OUR_FOLDER = /^(backups|replaced-.+)$/;
 
 function keepFromOthers(file) {
 	try {
@@ -18,7 +19,9 @@ function keepFromOthers(file) {
 export function makePrivateFolder(folder) {
 	fs.mkdirSync(folder, { recursive: true, mode: 0o700 });
 	const entries = fs.readdirSync(folder, { withFileTypes: true });
-	const ours = entries.filter((entry) => entry.isFile() && OUR_FILE.test(entry.name));
-	for (const { name } of ours) keepFromOthers(path.join(folder, name));
+	const ours = entries.filter((entry) =>
+		entry.isDirectory() ? OUR_FOLDER.test(entry.name) : entry.isFile() && OUR_FILE.test(entry.name),
+	);
+	for (const { name } of ours.filter((entry) => entry.isFile())) keepFromOthers(path.join(folder, name));
 	if (ours.length === entries.length) keepFromOthers(folder);
 }

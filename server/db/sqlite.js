@@ -1,14 +1,12 @@
-import fs from "node:fs";
-import path from "node:path";
 import Database from "better-sqlite3";
 import { CompiledQuery, SqliteAdapter, SqliteDialect, SqliteDriver } from "kysely";
-import { StorageUnavailable } from "./failures.js";
-import { makePrivateFolder } from "./privateFolder.js";
+import { startCheckpoints } from "./checkpoints.js";
+import { BUSY_TIMEOUT_MS, createOrFindBook, fileGuard, lockBook } from "./sqliteFile.js";
+import { watchHealth } from "./sqliteHealth.js";
 
 export const IN_MEMORY = ":memory:";
 
 const STATEMENTS_KEPT = 500;
-const BUSY_TIMEOUT_MS = 10_000;
 const CACHE_KB = 8000;
 
 // SQLite does not wait for the lock that this needs, and another process may be starting too.
@@ -24,11 +22,6 @@ function switchToWal(database) {
 }
 
 function openFile(file, readonly) {
-	if (file !== IN_MEMORY && !readonly) {
-		makePrivateFolder(path.dirname(file));
-		// SQLite gives its side files the mode of this one.
-		if (!fs.existsSync(file)) fs.writeFileSync(file, "", { flag: "a", mode: 0o600 });
-	}
 	const database = new Database(file, { readonly, timeout: BUSY_TIMEOUT_MS });
 	// The system caches the file too, so a larger cache here would only cost memory.
 	database.pragma(`cache_size = -${CACHE_KB}`);
@@ -58,7 +51,7 @@ function withFastRows(statement) {
 	return { reader: true, all: (parameters) => statement.all(parameters).map(toRow) };
 }
 
-function withStatementCache(database) {
+function withStatementCache({ database, close }) {
 	const statements = new Map();
 	return {
 		prepare(sql) {
@@ -68,30 +61,61 @@ function withStatementCache(database) {
 			}
 			return statements.get(sql);
 		},
-		close: () => database.close(),
+		close,
 		get inTransaction() {
 			return database.inTransaction;
 		},
 	};
 }
 
-// SQLite goes on writing to a file that was deleted or moved, and those bookings would be lost.
-function fileGuard(file) {
-	if (file === IN_MEMORY) return () => {};
-	const { ino } = fs.statSync(file);
-	return () => {
-		if (fs.statSync(file, { throwIfNoEntry: false })?.ino === ino) return;
-		throw new StorageUnavailable(
-			"The database file has gone. Put it back, or restore a backup and restart the server.",
-		);
+/** Opens the server's own file, with all that looks after it. */
+function openLiveFile(file) {
+	const lock = lockBook(file);
+	try {
+		createOrFindBook(file);
+		const database = openFile(file, false);
+		const assertPresent = fileGuard(file);
+		const health = watchHealth(database, file);
+		const checkpoints = startCheckpoints(database, { assertPresent, onFailure: health.noteFailure });
+		function close() {
+			checkpoints.stop();
+			database.close();
+			lock.close();
+		}
+		return { database, assertPresent, health, checkpoints, close };
+	} catch (error) {
+		lock.close();
+		throw error;
+	}
+}
+
+function openPlainly(file, readonly) {
+	const database = openFile(file, readonly);
+	return {
+		database,
+		assertPresent: file === IN_MEMORY ? () => {} : fileGuard(file),
+		close: () => database.close(),
 	};
 }
+
+const reportFailuresTo = (health) => (connection) => {
+	const execute = connection.executeQuery.bind(connection);
+	connection.executeQuery = (query) =>
+		execute(query).catch((error) => {
+			health.noteFailure(error);
+			throw error;
+		});
+};
 
 const BEGIN = CompiledQuery.raw("begin immediate");
 
 export function sqliteDialect({ file, readonly = false }) {
-	const config = { database: withStatementCache(openFile(file, readonly)) };
-	const assertPresent = fileGuard(file);
+	const opened = readonly || file === IN_MEMORY ? openPlainly(file, readonly) : openLiveFile(file);
+	const { assertPresent, health, checkpoints } = opened;
+	const config = {
+		database: withStatementCache(opened),
+		onCreateConnection: health && reportFailuresTo(health),
+	};
 
 	class Driver extends SqliteDriver {
 		// A plain `begin` fails at once when another process has written since its first read.
@@ -108,6 +132,8 @@ export function sqliteDialect({ file, readonly = false }) {
 
 	class Adapter extends SqliteAdapter {
 		assertPresent = assertPresent;
+		health = health;
+		checkpoints = checkpoints;
 
 		// Without this a failed migration stays half applied.
 		get supportsTransactionalDdl() {

@@ -1,3 +1,4 @@
+import { purgeDeleted } from "../db/connect.js";
 import { all, inVenue, update } from "../db/rows.js";
 import { write } from "../db/write.js";
 import { bookingSearchKey } from "../reservations/store.js";
@@ -24,8 +25,7 @@ async function phonesEverUsed(ctx, card, bookings) {
 	return [...phones];
 }
 
-/** Removes everything personal. Dates, tables, sizes, statuses and partners stay, so no count changes. */
-export const eraseGuest = (ctx, id) =>
+const eraseRows = (ctx, id) =>
 	write(ctx, async (ctx) => {
 		const { db, venue, now } = ctx;
 		const card = await getCard(ctx, id);
@@ -55,3 +55,9 @@ export const eraseGuest = (ctx, id) =>
 		await db.deleteFrom("guests").where("id", "=", id).execute();
 		ctx.log({ action: "delete", entity: "guest", id });
 	});
+
+/** Removes everything personal. Dates, tables, sizes, statuses and partners stay, so no count changes. */
+export async function eraseGuest(ctx, id) {
+	await eraseRows(ctx, id);
+	await purgeDeleted(ctx.db);
+}

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { useAction } from "../../hooks/useAction";
 import { useMoment } from "../../hooks/useMoment";
 import { useVenue } from "../../hooks/useVenue";
+import { backupsQuery } from "../../services/backups";
 import { deleteGuest } from "../../services/guests";
 import { queryClient } from "../../src/config/queryClient";
 import { askFirst, showToast } from "../../src/stores/useNoticeStore";
@@ -16,6 +17,7 @@ export default function DeleteGuestButton({ guest, bookings, onDeleted }) {
 	const { now } = useMoment();
 
 	const erase = useAction(async () => {
+		const { keptDays } = await queryClient.fetchQuery(backupsQuery);
 		const upcoming = bookings.filter((booking) => isActive(booking) && booking.endAt > now).reverse();
 		const consequences = [
 			t("guest.deleteHint"),
@@ -24,6 +26,7 @@ export default function DeleteGuestButton({ guest, bookings, onDeleted }) {
 					times: upcoming.map(({ startAt }) => formatMoment(startAt, venue)).join("; "),
 				}),
 			guest.listStatus === "black" && t("guest.deleteBlacklist"),
+			keptDays ? t("guest.deleteDailyBackups", { days: keptDays }) : t("guest.deleteOtherBackups"),
 		];
 		const title = t("common.askDelete", { name: cardName(guest) });
 		if (

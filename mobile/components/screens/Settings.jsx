@@ -8,6 +8,7 @@ import { useVenue } from "../../hooks/useVenue";
 import {
 	AccountPane,
 	ActivityPane,
+	BackupNotice,
 	LinePane,
 	OnlinePane,
 	PartnersPane,
@@ -49,6 +50,7 @@ export default function Settings({ navigation, route }) {
 		return (
 			<Screen title={t("screens.Settings")}>
 				<Page>
+					<BackupNotice />
 					<Stack gap={8}>
 						{sections.map(({ name, icon }) => (
 							<ListRow
@@ -67,7 +69,11 @@ export default function Settings({ navigation, route }) {
 	return (
 		<Screen title={hasList ? t(`settings.${open.name}.title`) : t("screens.Settings")}>
 			<View style={styles.panes}>
-				{!isPhone && <SettingsSidebar sections={sections} value={open.name} onChange={handleOpen} />}
+				{!isPhone && (
+					<SettingsSidebar sections={sections} value={open.name} onChange={handleOpen}>
+						{isManager && <BackupNotice />}
+					</SettingsSidebar>
+				)}
 				<Stack fills gap={0}>
 					<open.Pane onDirty={setIsDirty} />
 				</Stack>

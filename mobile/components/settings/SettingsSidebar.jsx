@@ -1,34 +1,37 @@
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 import { RADIUS } from "../../constants/tokens";
 import { useStyles } from "../../hooks/useStyles";
 import { useTheme } from "../../hooks/useTheme";
 import { Icon, Text, Touch } from "../ui";
 
-export default function SettingsSidebar({ sections, value, onChange }) {
+export default function SettingsSidebar({ sections, value, onChange, children }) {
 	const { t } = useTranslation();
 	const theme = useTheme();
 	const styles = useStyles(stylesFor);
 	return (
-		<ScrollView role="tablist" style={styles.sidebar} contentContainerStyle={styles.items}>
-			{sections.map(({ name, icon }) => {
-				const isOpen = name === value;
-				const color = isOpen ? theme.toneOf(theme.accent).text : theme.secondary;
-				return (
-					<Touch
-						key={name}
-						role="tab"
-						aria-selected={isOpen}
-						onPress={() => onChange(name)}
-						style={[styles.item, isOpen && styles.open]}
-					>
-						<Icon name={icon} color={color} />
-						<Text variant="label" color={color}>
-							{t(`settings.${name}.title`)}
-						</Text>
-					</Touch>
-				);
-			})}
+		<ScrollView style={styles.sidebar} contentContainerStyle={styles.content}>
+			<View role="tablist" style={styles.items}>
+				{sections.map(({ name, icon }) => {
+					const isOpen = name === value;
+					const color = isOpen ? theme.toneOf(theme.accent).text : theme.secondary;
+					return (
+						<Touch
+							key={name}
+							role="tab"
+							aria-selected={isOpen}
+							onPress={() => onChange(name)}
+							style={[styles.item, isOpen && styles.open]}
+						>
+							<Icon name={icon} color={color} />
+							<Text variant="label" color={color}>
+								{t(`settings.${name}.title`)}
+							</Text>
+						</Touch>
+					);
+				})}
+			</View>
+			{children}
 		</ScrollView>
 	);
 }
@@ -42,7 +45,8 @@ const stylesFor = (theme) =>
 			borderTopRightRadius: RADIUS.lg,
 			backgroundColor: theme.card,
 		},
-		items: { gap: 4, padding: 16 },
+		content: { gap: 16, padding: 16 },
+		items: { gap: 4 },
 		item: {
 			flexDirection: "row",
 			alignItems: "center",

@@ -1,5 +1,6 @@
 export { default as AccountPane } from "./AccountPane";
 export { default as ActivityPane } from "./ActivityPane";
+export { default as BackupNotice } from "./BackupNotice";
 export { default as LinePane } from "./LinePane";
 export { default as OnlinePane } from "./OnlinePane";
 export { default as PartnersPane } from "./PartnersPane";

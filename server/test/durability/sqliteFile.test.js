@@ -1,4 +1,3 @@
-import fs from "node:fs";
 import { test } from "node:test";
 import {
 	refusesANewerDatabase,
@@ -6,16 +5,15 @@ import {
 	survivesAStormFromTwoProcesses,
 	undoesAFailedMigration,
 } from "./scenarios.js";
-import { fileOf, onSqlite } from "./support.js";
+import { onSqlite, runCommand } from "./support.js";
 
 test("two processes started together on one file never overlap bookings or fail", (t) =>
 	survivesAStormFromTwoProcesses(t, onSqlite(t)));
 
 test("a backup taken during writes restores whole", (t) =>
-	restoresABackupTakenDuringWrites(t, onSqlite(t), (backup) => {
+	restoresABackupTakenDuringWrites(t, onSqlite(t), async (backup) => {
 		const env = onSqlite(t);
-		fs.mkdirSync(env.DATA_DIR);
-		fs.copyFileSync(backup, fileOf(env));
+		await runCommand(env, ["restore", backup]);
 		return env;
 	}));
 

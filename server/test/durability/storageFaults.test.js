@@ -28,8 +28,10 @@ test("a full disk refuses bookings clearly, leaves the book readable, and passes
 	assert.ok(turnedAway.length > 0);
 	assert.equal((await assertBookIsSound(server.db, acknowledged)).length, acknowledged.length);
 	await ok(manager.get("/reservations?from=2040-01-01&to=2040-01-01"));
+	assert.match((await refused(manager.get("/health"), 503, "unavailable")).message, /disk is full/);
 
 	await capPages(1_000_000);
+	await ok(manager.get("/health"));
 	for (const booking of turnedAway) acknowledged.push((await ok(manager.post("/reservations", booking))).id);
 	await assertBookIsSound(server.db, acknowledged);
 });

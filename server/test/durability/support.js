@@ -4,8 +4,11 @@ import { execFile } from "node:child_process";
 import fs from "node:fs";
 import os from "node:os";
 import path from "node:path";
+import { setTimeout as pause } from "node:timers/promises";
 import { promisify } from "node:util";
+import { gunzipSync } from "node:zlib";
 import { clashesWith, HOUR, toIso } from "@reservation-book/rules";
+import Database from "better-sqlite3";
 import { sql } from "kysely";
 import { v7 as newId } from "uuid";
 import { buildApp } from "../../app.js";
@@ -67,11 +70,34 @@ export async function startInProcess(t, env, clock) {
 /** The same person at another server. */
 export const at = (server, { token }) => clientOf(server.send, token);
 
+export const readFixture = (file) =>
+	gunzipSync(fs.readFileSync(new URL(`fixture/${file}.gz`, import.meta.url)));
+
+/** Resolves to what the command printed, and rejects if it fails. */
+export async function runCommand(env, words, [program, ...args] = cliCommand()) {
+	const options = { env: { ...process.env, DATABASE_URL: "", BACKUP_DIR: "", ...env } };
+	return (await promisify(execFile)(program, [...args, ...words], options)).stdout;
+}
+
 /** Returns the backup's path. */
-export async function runBackup(env, folder, [program, ...args] = cliCommand()) {
-	const options = { env: { ...process.env, DATABASE_URL: "", ...env } };
-	const { stdout } = await promisify(execFile)(program, [...args, "backup", folder], options);
-	return /^Backup written to (.+)$/m.exec(stdout)[1];
+export const runBackup = async (env, folder, command) =>
+	/^Backup written to (.+)$/m.exec(await runCommand(env, ["backup", folder], command))[1];
+
+/** Waits for something that happens in the background. */
+export async function until(isSo) {
+	const signal = AbortSignal.timeout(60_000);
+	while (!(await isSo())) await pause(50, null, { signal });
+}
+
+/** Overwrites a table's first page from another process, since closing the file here would drop our locks. */
+export async function damageTable(file, table = "reservations") {
+	const database = new Database(file);
+	database.pragma("wal_checkpoint(truncate)");
+	const page = database.prepare("select rootpage from sqlite_master where name = ?").pluck().get(table);
+	const size = database.pragma("page_size", { simple: true });
+	database.close();
+	const scribble = `fs.writeSync(fs.openSync(process.argv[1], "r+"), "?".repeat(${size}), ${(page - 1) * size})`;
+	await promisify(execFile)(process.execPath, ["-e", scribble, file]);
 }
 
 /** A new guest on joined tables, so that it writes to every table a booking can. No two numbers clash. */

@@ -196,6 +196,7 @@ const SAMPLES = {
 	"GET /calls/incoming": plain,
 	"POST /calls/:id/take": (v) => ({ id: v.call }),
 	"GET /calls": (v) => ({ query: { ...period, guestId: v.guest, cursor: "" } }),
+	"GET /backups": plain,
 	"GET /stats": () => ({ query: period }),
 	"GET /activity": (v) => ({ query: { ...period, staffId: v.staff, cursor: "" } }),
 };

@@ -13,6 +13,7 @@ const NEUTRAL = {
 	HOST: "127.0.0.1",
 	PORT: "0",
 	DATABASE_URL: "",
+	BACKUP_DIR: "",
 	SMTP_URL: "",
 	PUBLIC_URL: "",
 	TRUST_PROXY: "",
@@ -45,6 +46,7 @@ export async function startServer(env, { command = [process.execPath, CLI, "serv
 		child,
 		send: overHttp(address),
 		codeFor: (email) => lineStarting(`Sign-in code for ${email}: `),
+		lineStarting,
 		errors: () => errors,
 		async stop(signal = "SIGTERM") {
 			child.kill(signal);

@@ -1,0 +1,3 @@
+import { get } from "./http";
+
+export const backupsQuery = { queryKey: ["backups"], queryFn: () => get("/backups") };
