@@ -3,14 +3,12 @@ import { setTimeout as pause } from "node:timers/promises";
 import { BUSY_TIMEOUT_MS } from "./sqliteFile.js";
 
 const IDLE_MS = 1000;
-const RETRY_MS = 50;
-const RETRIES = 100;
+const RETRY_MS = 100;
 
 export function startCheckpoints(database, { assertPresent, onFailure }) {
 	const changeCount = database.prepare("select total_changes()").pluck();
 	let changesSeen = changeCount.get();
 	let changesMoved = null;
-	let isUrgent = false;
 
 	// Waiting here for a report or a backup to finish reading would stop every booking.
 	function tryNow() {
@@ -20,7 +18,6 @@ export function startCheckpoints(database, { assertPresent, onFailure }) {
 			assertPresent();
 			if (database.pragma("wal_checkpoint(truncate)")[0].busy) return false;
 			changesMoved = changeCount.get();
-			isUrgent = false;
 			return true;
 		} catch (error) {
 			onFailure(error);
@@ -32,15 +29,14 @@ export function startCheckpoints(database, { assertPresent, onFailure }) {
 
 	const timer = setInterval(() => {
 		const changes = changeCount.get();
-		if (isUrgent || (changes === changesSeen && changes !== changesMoved)) tryNow();
+		if (changes === changesSeen && changes !== changesMoved) tryNow();
 		changesSeen = changes;
 	}, IDLE_MS).unref();
 
 	return {
-		/** If a reader outlasts the retries, the timer finishes the job as soon as it lets go. */
-		async now() {
-			isUrgent = true;
-			for (let tries = 0; tries < RETRIES && isUrgent && !tryNow(); tries++) await pause(RETRY_MS);
+		/** Resolves once it is done, however long a reader stands in the way. */
+		async soon() {
+			while (database.open && !tryNow()) await pause(RETRY_MS);
 		},
 		stop: () => clearInterval(timer),
 	};

@@ -21,6 +21,3 @@ export async function assertHealthy(db) {
 	if (health) await db.connection().execute(async () => health.assertWritable());
 	await sql`select 1 from venues limit 1`.execute(db);
 }
-
-/** Clears SQLite's files of what was just deleted. PostgreSQL has no such call. */
-export const purgeDeleted = async (db) => adapterOf(db).checkpoints?.now();

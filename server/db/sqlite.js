@@ -1,6 +1,7 @@
 import Database from "better-sqlite3";
 import { CompiledQuery, SqliteAdapter, SqliteDialect, SqliteDriver } from "kysely";
 import { startCheckpoints } from "./checkpoints.js";
+import { leftoversIn } from "./leftovers.js";
 import { BUSY_TIMEOUT_MS, createOrFindBook, fileGuard, lockBook } from "./sqliteFile.js";
 import { watchHealth } from "./sqliteHealth.js";
 
@@ -77,12 +78,14 @@ function openLiveFile(file) {
 		const assertPresent = fileGuard(file);
 		const health = watchHealth(database, file);
 		const checkpoints = startCheckpoints(database, { assertPresent, onFailure: health.noteFailure });
+		const leftovers = leftoversIn(database, file);
 		function close() {
 			checkpoints.stop();
 			database.close();
+			leftovers.close();
 			lock.close();
 		}
-		return { database, assertPresent, health, checkpoints, close };
+		return { database, assertPresent, health, checkpoints, leftovers, close };
 	} catch (error) {
 		lock.close();
 		throw error;
@@ -111,7 +114,7 @@ const BEGIN = CompiledQuery.raw("begin immediate");
 
 export function sqliteDialect({ file, readonly = false }) {
 	const opened = readonly || file === IN_MEMORY ? openPlainly(file, readonly) : openLiveFile(file);
-	const { assertPresent, health, checkpoints } = opened;
+	const { assertPresent, health, checkpoints, leftovers } = opened;
 	const config = {
 		database: withStatementCache(opened),
 		onCreateConnection: health && reportFailuresTo(health),
@@ -134,6 +137,7 @@ export function sqliteDialect({ file, readonly = false }) {
 		assertPresent = assertPresent;
 		health = health;
 		checkpoints = checkpoints;
+		leftovers = leftovers;
 
 		// Without this a failed migration stays half applied.
 		get supportsTransactionalDdl() {

@@ -1,4 +1,4 @@
-import { purgeDeleted } from "../db/connect.js";
+import { purgeDeleted } from "../db/purge.js";
 import { all, inVenue, update } from "../db/rows.js";
 import { write } from "../db/write.js";
 import { bookingSearchKey } from "../reservations/store.js";
@@ -25,6 +25,11 @@ async function phonesEverUsed(ctx, card, bookings) {
 	return [...phones];
 }
 
+const PERSONAL = ["name", "guestName", "searchKey", "listReason", "note", "wishes", "text"];
+
+const personalTexts = (rows) => rows.flatMap((row) => PERSONAL.map((column) => row[column])).filter(Boolean);
+
+/** Returns the texts that it erased. */
 const eraseRows = (ctx, id) =>
 	write(ctx, async (ctx) => {
 		const { db, venue, now } = ctx;
@@ -32,6 +37,9 @@ const eraseRows = (ctx, id) =>
 		const theirBookings = db.selectFrom("reservations").where("guestId", "=", id);
 		const bookings = await all(theirBookings.selectAll());
 		const phones = await phonesEverUsed(ctx, card, bookings);
+
+		const notes = await all(db.selectFrom("guestNotes").select("text").where("guestId", "=", id));
+		const stored = await all(db.selectFrom("guests").selectAll().where("id", "=", id));
 
 		const theirEntries = inVenue(ctx, "waitEntries")
 			.select("id")
@@ -54,10 +62,10 @@ const eraseRows = (ctx, id) =>
 		}
 		await db.deleteFrom("guests").where("id", "=", id).execute();
 		ctx.log({ action: "delete", entity: "guest", id });
+		return [...phones, ...personalTexts([...stored, ...bookings, ...notes])];
 	});
 
 /** Removes everything personal. Dates, tables, sizes, statuses and partners stay, so no count changes. */
 export async function eraseGuest(ctx, id) {
-	await eraseRows(ctx, id);
-	await purgeDeleted(ctx.db);
+	await purgeDeleted(ctx.db, await eraseRows(ctx, id));
 }

@@ -1,0 +1,25 @@
+import { setTimeout as pause } from "node:timers/promises";
+import { adapterOf } from "./connect.js";
+
+const WAIT_MS = 5000;
+
+async function purge(db, texts) {
+	const { checkpoints, leftovers } = adapterOf(db);
+	await checkpoints.soon();
+	if (!(await leftovers.include(texts))) return;
+	await db.connection().execute(async () => leftovers.remove());
+	await checkpoints.soon();
+}
+
+/**
+ * Clears SQLite's files of the `texts` that were just deleted. PostgreSQL has no such call.
+ * If a long read is in the way, this returns and the work ends when the read does.
+ */
+export async function purgeDeleted(db, texts) {
+	if (!adapterOf(db).checkpoints) return;
+	const purging = purge(db, texts).catch((error) => {
+		adapterOf(db).health.noteFailure(error);
+		console.error(`Deleted data may remain in the database file: ${error.message}`);
+	});
+	await Promise.race([purging, pause(WAIT_MS, null, { ref: false })]);
+}
