@@ -10,7 +10,9 @@ import { getCalendars, getLocales } from "expo-localization";
 
 export const USUAL_HOURS = ["12:00", "23:00"];
 
-const byLabel = (a, b) => a.label.localeCompare(b.label);
+// The labels are English, so their order must not follow the phone's language.
+const sortKey = ({ label }) => label.normalize("NFD").replace(/\p{M}/gu, "").toLowerCase();
+const alphabetically = (a, b) => (sortKey(a) < sortKey(b) ? -1 : 1);
 
 // Many cities' zones count as deprecated links, Amsterdam and Oslo among them, and people look for those.
 export const zoneOptions = () =>
@@ -20,13 +22,13 @@ export const zoneOptions = () =>
 				name === "UTC" || /^(Africa|America|Asia|Atlantic|Australia|Europe|Indian|Pacific)\//.test(name),
 		)
 		.map((name) => ({ value: name, label: name.replace(/_/g, " ") }))
-		.sort(byLabel);
+		.sort(alphabetically);
 
 export const countryOptions = () =>
 	Object.values(getAllCountries())
 		.filter(({ id }) => isCountry(id))
 		.map(({ id, name }) => ({ value: id, label: name }))
-		.sort(byLabel);
+		.sort(alphabetically);
 
 export const countryOf = (timezone) => getCountryForTimezone(timezone)?.id;
 

@@ -6,6 +6,7 @@ import { MINUTE } from "./time.js";
 
 const labelOrder = new Intl.Collator("en", { numeric: true });
 
+/** For the server, which sends tables in this order: a phone's collator could give another. */
 export const byLabel = (a, b) => labelOrder.compare(a.label, b.label);
 
 export const tableNames = (tables) => tables.map(({ label }) => label).join(" + ");

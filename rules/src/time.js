@@ -21,16 +21,33 @@ const FORMER_ZONE_NAMES = {
 	"Europe/Kyiv": "Europe/Kiev",
 };
 
+const CLOCK_FACE = {
+	hourCycle: "h23",
+	year: "numeric",
+	month: "numeric",
+	day: "numeric",
+	hour: "numeric",
+	minute: "numeric",
+	second: "numeric",
+};
+
 // Asking Intl for an offset is slow, and clocks change only on a quarter hour.
 class RememberingZone extends IANAZone {
 	offsets = new Map();
+	clock = new Intl.DateTimeFormat("en-US", { ...CLOCK_FACE, timeZone: this.name });
+
+	// luxon would ask for labelled parts, which Hermes on iOS only guesses. Midnight can read as 24.
+	readOffset(instant) {
+		const [month, day, year, hour, minute, second] = this.clock.format(instant).match(/\d+/g);
+		// Some zones were once offset by odd seconds.
+		return Math.round((Date.UTC(year, month - 1, day, hour % 24, minute, second) - instant) / MINUTE);
+	}
 
 	offset(instant) {
 		const bucket = Math.floor(instant / OFFSET_BUCKET);
 		if (!this.offsets.has(bucket)) {
 			if (this.offsets.size >= MOST_REMEMBERED) this.offsets.clear();
-			// Some zones were once offset by odd seconds.
-			this.offsets.set(bucket, Math.round(super.offset(instant)));
+			this.offsets.set(bucket, this.readOffset(bucket * OFFSET_BUCKET));
 		}
 		return this.offsets.get(bucket);
 	}
@@ -92,7 +109,8 @@ export const addDays = (date, days) => toIso(Date.parse(date) + days * DAY).slic
 
 export const weekdayOf = (date) => WEEKDAYS[(new Date(date).getUTCDay() + 6) % 7];
 
-export const calendarDay = (date) => DateTime.fromISO(date, { zone: "utc", locale: "en-GB" });
+// For "en" luxon has its own names of months and days. Any other locale asks Intl, which fails on iOS.
+export const calendarDay = (date) => DateTime.fromISO(date, { zone: "utc", locale: "en" });
 
 export function monthOf(date, monthsLater = 0) {
 	const month = calendarDay(date).startOf("month").plus({ months: monthsLater });

@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { DateTime } from "luxon";
 import {
 	addDays,
 	instantAt,
@@ -57,4 +58,14 @@ test("only a named zone is a time zone", () => {
 	for (const name of ["Europe/Berlin", "Europe/Kyiv", "Asia/Kolkata", "UTC"])
 		assert.ok(isTimeZone(name), name);
 	for (const name of ["", "+01:00", "Berlin", "constructor", "toString"]) assert.ok(!isTimeZone(name), name);
+});
+
+test("every zone's wall time agrees with luxon's own reading", () => {
+	const instants = ["2027-01-06T23:00Z", "2027-03-28T01:00Z", "2199-07-01T12:44Z"];
+	for (const zone of Intl.supportedValuesOf("timeZone")) {
+		for (const instant of instants.map(Date.parse)) {
+			const local = DateTime.fromMillis(instant, { zone });
+			assert.deepEqual(wallClock(instant, zone), { date: local.toISODate(), time: local.toFormat("HH:mm") });
+		}
+	}
 });

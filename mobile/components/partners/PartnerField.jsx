@@ -8,7 +8,7 @@ import { Chip, Field, SearchField, Stack } from "../ui";
 const RECENT = 5;
 const MOST_FOUND = 12;
 
-const byLastUse = (a, b) => (b.lastUsedAt ?? "").localeCompare(a.lastUsedAt ?? "");
+const byLastUse = (a, b) => new Date(b.lastUsedAt ?? 0) - new Date(a.lastUsedAt ?? 0);
 
 export default function PartnerField({ value, onChange, error, offersArchived, label }) {
 	const { t } = useTranslation();

@@ -17,12 +17,14 @@ const oneLine = (text) =>
 		.trim();
 const paragraphs = (text) => tidy(text).replace(/\r\n?/g, "\n").trim();
 
+const withThousands = (number) => String(number).replace(/\B(?=(\d{3})+$)/g, ",");
+
 const storable = (clean, limit, missing) =>
 	z
 		.string(missing)
 		.refine((text) => !/[\0\p{Cs}]/u.test(text), "This holds a character that cannot be stored.")
 		.overwrite(clean)
-		.max(limit, `Use at most ${limit.toLocaleString("en")} characters.`);
+		.max(limit, `Use at most ${withThousands(limit)} characters.`);
 
 const blankAsNull = (schema) =>
 	schema
