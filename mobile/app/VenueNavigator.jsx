@@ -20,6 +20,9 @@ const HallEditor = lazy(() => import("../components/screens/manager/HallEditor")
 const FOR_ALL = { Home: HomeTabs, ReservationForm, GuestCard, Settings };
 const FOR_MANAGERS = { Calls, Statistics, Reports, PartnerReport, Partner, HallEditor };
 
+// Swiping back, which iOS 26 allows from anywhere, would take a drag away from its table.
+const OPTIONS = { HallEditor: { gestureEnabled: false, fullScreenGestureEnabled: false } };
+
 const incomingCall = <IncomingCall />;
 
 function Alongside() {
@@ -33,7 +36,7 @@ export default function VenueNavigator() {
 		<AlsoFloating value={incomingCall}>
 			<Navigation linking={linking} onStateChange={closeBooking} alongside={<Alongside />}>
 				{Object.entries(screens).map(([name, component]) => (
-					<Stack.Screen key={name} name={name} component={component} />
+					<Stack.Screen key={name} name={name} component={component} options={OPTIONS[name]} />
 				))}
 			</Navigation>
 		</AlsoFloating>

@@ -31,7 +31,7 @@ export default function DateField({ value, onChange, isClearable, ...field }) {
 			{...field}
 		>
 			{isOpen && (
-				<DateTimePicker {...picker} display="compact" themeVariant={theme.isDark ? "dark" : "light"} />
+				<DateTimePicker {...picker} display="inline" themeVariant={theme.isDark ? "dark" : "light"} />
 			)}
 			{isClearable && Boolean(value) && (
 				<Button kind="quiet" label={t("common.clear")} onPress={() => onChange("")} />
