@@ -63,7 +63,8 @@ async function request(method, url, { body, headers, timeoutMs, isFile }) {
 			},
 		});
 		const isJson = reply.status !== 304 && reply.headers.get("content-type")?.includes("json");
-		const bytes = isFile && reply.ok ? new Uint8Array(await reply.arrayBuffer()) : null;
+		const hasFile = isFile && reply.ok && reply.headers.has("content-disposition");
+		const bytes = hasFile ? new Uint8Array(await reply.arrayBuffer()) : null;
 		return { reply, bytes, json: isJson ? await reply.json() : null };
 	});
 	const { reply, json } = answer ?? {};
@@ -113,6 +114,9 @@ export async function getFile(path, query) {
 		timeoutMs: TIMEOUT_MS.report,
 		isFile: true,
 	});
+	// Android hands over a cut-off body as if it were whole, and compression removes Content-Length.
+	if (String(bytes.length) !== reply.headers.get("x-file-size"))
+		throw new ApiError({ code: "cut_off", message: t("export.cutOff") });
 	const [, name] = /filename="(.+)"/.exec(reply.headers.get("content-disposition"));
 	return { name, type: reply.headers.get("content-type").split(";")[0], bytes };
 }
