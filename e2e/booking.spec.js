@@ -174,7 +174,7 @@ test("seating at an occupied table offers to finish the other party or to move",
 	await button(page, "Move").click();
 	await expect(text(page, "2 guests · T1")).toBeVisible();
 	await button(dialog(page), "Seat").click();
-	await button(page, "Finish Slow Eater").click();
+	await button(dialog(page), "Finish Slow Eater").click();
 	await expect.poll(house.day).toMatchObject([{ status: "finished" }, { status: "seated" }]);
 });
 

@@ -3,10 +3,10 @@ import { DarkTheme, DefaultTheme, NavigationContainer, useIsFocused } from "@rea
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { Suspense } from "react";
 import { useTranslation } from "react-i18next";
-import { ErrorBoundary, FloatingLayer, Skeleton, TapShield } from "../components/ui";
-import { DialogHost } from "../components/ui/DialogWindow";
+import { ErrorBoundary, FloatingLayer, Question, Skeleton } from "../components/ui";
 import { InViewContext } from "../hooks/useIsInView";
 import { useTheme } from "../hooks/useTheme";
+import { useOverlayStore } from "../src/stores/useOverlayStore";
 
 export const Stack = createNativeStackNavigator();
 
@@ -24,27 +24,25 @@ export const screenLayout = ({ navigation, children }) => (
 	<ScreenScope navigation={navigation}>{children}</ScreenScope>
 );
 
-export default function Navigation({ linking, alongside, onStateChange, children }) {
+function FloatingOverScreens() {
+	const hasDialog = useOverlayStore(({ dialogIds }) => dialogIds.length > 0);
+	return !hasDialog && <FloatingLayer />;
+}
+
+export default function Navigation({ linking, alongside, children }) {
 	const { t } = useTranslation();
 	const theme = useTheme();
 	const base = theme.isDark ? DarkTheme : DefaultTheme;
 	const colors = { ...base.colors, background: theme.page, card: theme.card, primary: theme.accent };
 	const documentTitle = { formatter: () => t("app.name") };
 	return (
-		<NavigationContainer
-			theme={{ ...base, colors }}
-			linking={linking}
-			onStateChange={onStateChange}
-			documentTitle={documentTitle}
-		>
-			<DialogHost>
-				<Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={screenLayout}>
-					{children}
-				</Stack.Navigator>
-				{alongside}
-				<FloatingLayer />
-				<TapShield />
-			</DialogHost>
+		<NavigationContainer theme={{ ...base, colors }} linking={linking} documentTitle={documentTitle}>
+			<Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={screenLayout}>
+				{children}
+			</Stack.Navigator>
+			{alongside}
+			<Question />
+			<FloatingOverScreens />
 		</NavigationContainer>
 	);
 }

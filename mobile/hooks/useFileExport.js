@@ -1,4 +1,5 @@
 import { t } from "../src/config/i18n";
+import { withSystemSheet } from "../src/stores/useOverlayStore";
 import { usePreferencesStore } from "../src/stores/usePreferencesStore";
 import { saveFile } from "../utils/saveFile";
 import { useAction } from "./useAction";
@@ -6,5 +7,8 @@ import { useAction } from "./useAction";
 /** `run(format)` fetches a file with `fetchFile({ format, separator })` and hands it to the user. */
 export function useFileExport(fetchFile) {
 	const separator = usePreferencesStore((preferences) => preferences.separator);
-	return useAction(async (format) => saveFile(await fetchFile({ format, separator })), t("export.failed"));
+	return useAction(async (format) => {
+		const file = await fetchFile({ format, separator });
+		await withSystemSheet(() => saveFile(file));
+	}, t("export.failed"));
 }

@@ -1,7 +1,7 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useRef } from "react";
 import { t } from "../src/config/i18n";
-import { askFirst, showToast } from "../src/stores/useNoticeStore";
+import { askFirst, showToast } from "../src/stores/useOverlayStore";
 import { useSessionStore } from "../src/stores/useSessionStore";
 import { useUnloadGuard } from "./useUnloadGuard";
 

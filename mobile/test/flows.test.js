@@ -6,23 +6,9 @@ import { written } from "expo-file-system";
 import { getItemAsync } from "expo-secure-store";
 import { shareAsync } from "expo-sharing";
 import { Platform } from "react-native";
-import { everyDay, find, ok, openVenue, signIn, startApp, tap, type, withServer } from "./support/app";
+import { find, ok, openHouse, signIn, startApp, tap, type, withServer } from "./support/app";
 
 const server = withServer();
-
-async function openHouse(email) {
-	const house = await openVenue(server, { email, venue: { hours: everyDay(["00:00", "00:00"]) } });
-	const seatNow = (fields) =>
-		ok(
-			house.manager.post("/reservations", {
-				partySize: 2,
-				source: "walkin",
-				tableIds: [house.tables.T2],
-				...fields,
-			}),
-		);
-	return { ...house, seatNow, start: () => startApp({ server, client: house.manager }) };
-}
 
 test("a new manager names the server, signs in and creates the venue", async () => {
 	await startApp();
@@ -49,7 +35,7 @@ test("a new manager names the server, signs in and creates the venue", async () 
 });
 
 test("a partner's booking is taken, and its guest's birthday is set with the system's picker", async () => {
-	const house = await openHouse("booking@example.com");
+	const house = await openHouse(server, "booking@example.com");
 	await ok(house.manager.post("/partners", { name: "Hotel Astoria" }));
 	await house.start();
 	await tap("Add a booking");
@@ -81,7 +67,7 @@ test("a partner's booking is taken, and its guest's birthday is set with the sys
 });
 
 test("a walk-in is seated and finished on the floor plan", async () => {
-	const house = await openHouse("floor@example.com");
+	const house = await openHouse(server, "floor@example.com");
 	await house.start();
 	await tap("Floor Plan", "tab");
 	fireEvent(await screen.findByTestId("plan"), "layout", {
@@ -95,7 +81,7 @@ test("a walk-in is seated and finished on the floor plan", async () => {
 });
 
 test("a partner's file goes to the share sheet", async () => {
-	const house = await openHouse("reports@example.com");
+	const house = await openHouse(server, "reports@example.com");
 	const partner = await ok(house.manager.post("/partners", { name: "Hotel Astoria" }));
 	await house.seatNow({ source: "partner", partnerId: partner.id, seatNow: true, guestName: "Ada Example" });
 	await house.start();
@@ -114,7 +100,7 @@ test("a partner's file goes to the share sheet", async () => {
 });
 
 test("a call shows over the timeline, and losing the network disables Add", async () => {
-	const house = await openHouse("calls@example.com");
+	const house = await openHouse(server, "calls@example.com");
 	await house.seatNow({ guestName: "Ada Example", phone: "030 23125001" });
 	const { secret } = await ok(house.manager.put("/telephony/line"));
 	await house.start();

@@ -1,4 +1,5 @@
 // The open booking, over whichever screen opened it.
+import { useNavigation } from "@react-navigation/native";
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { refreshAll } from "../../hooks/useAction";
@@ -24,6 +25,15 @@ const STEPS = {
 	history: BookingHistory,
 };
 
+function useCloseWithScreen() {
+	const navigation = useNavigation();
+	useEffect(() => {
+		const screenKey = () => navigation.getCurrentRoute()?.key;
+		const openedOver = screenKey();
+		return navigation.addListener("state", () => screenKey() !== openedOver && closeBooking());
+	}, [navigation]);
+}
+
 function OpenBooking({ id, known, step }) {
 	const { t } = useTranslation();
 	const { venue } = useVenue();
@@ -32,6 +42,7 @@ function OpenBooking({ id, known, step }) {
 	// A copy loaded earlier can be older than what the list shows.
 	const booking = !query.data || known?.version > query.data.version ? known : query.data;
 	const isUnseen = booking?.createdBy === null && booking.seenAt === null;
+	useCloseWithScreen();
 
 	// If this fails the request stays counted, and opening it again retries.
 	useEffect(() => {
@@ -47,16 +58,19 @@ function OpenBooking({ id, known, step }) {
 	}
 	const Step = STEPS[step];
 	return (
-		<Dialog
-			title={partyName(booking)}
-			subtitle={joinFacts(formatDay(booking.serviceDate, "ccc d LLL yyyy"), formatSpan(booking, venue))}
-			onClose={closeBooking}
-		>
-			<BookingFacts booking={booking} />
-			<StatusButtons booking={booking} />
-			<BookingActions booking={booking} />
+		<>
+			{" "}
+			<Dialog
+				title={partyName(booking)}
+				subtitle={joinFacts(formatDay(booking.serviceDate, "ccc d LLL yyyy"), formatSpan(booking, venue))}
+				onClose={closeBooking}
+			>
+				<BookingFacts booking={booking} />
+				<StatusButtons booking={booking} />
+				<BookingActions booking={booking} />
+			</Dialog>
 			{Step && <Step booking={booking} onClose={() => showBookingStep(null)} />}
-		</Dialog>
+		</>
 	);
 }
 

@@ -5,7 +5,7 @@ import { STATUS_ICONS } from "../../constants/icons";
 import { useMoment } from "../../hooks/useMoment";
 import { useStatusMove } from "../../hooks/useStatusMove";
 import { useVenue } from "../../hooks/useVenue";
-import { ask } from "../../src/stores/useNoticeStore";
+import { ask } from "../../src/stores/useOverlayStore";
 import { closeBooking } from "../../src/stores/useOpenBookingStore";
 import { Button, Stack } from "../ui";
 

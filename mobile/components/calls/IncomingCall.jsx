@@ -7,8 +7,7 @@ import { RADIUS } from "../../constants/tokens";
 import { useIncomingCall } from "../../hooks/useIncomingCall";
 import { useStyles } from "../../hooks/useStyles";
 import { useVenue } from "../../hooks/useVenue";
-import { askForOverlay, useCallOverlayStore } from "../../src/stores/useCallOverlayStore";
-import { useLayerStore } from "../../src/stores/useLayerStore";
+import { askForOverlay, useOverlayStore } from "../../src/stores/useOverlayStore";
 import { callerName } from "../../utils/callerName";
 import { joinFacts } from "../../utils/format";
 import { Icon, IconButton, Stack, Text } from "../ui";
@@ -22,8 +21,8 @@ export default function IncomingCall() {
 	const styles = useStyles(stylesFor);
 	const { venue } = useVenue();
 	const { call, dismiss, take } = useIncomingCall();
-	const isAskedFor = useCallOverlayStore((overlay) => overlay.isAskedFor);
-	const isOverWork = useLayerStore(({ dialogIds, isFormShown }) => isFormShown || dialogIds.length > 0);
+	const isAskedFor = useOverlayStore((overlays) => overlays.isCallAskedFor);
+	const isOverWork = useOverlayStore(({ dialogIds, isFormShown }) => isFormShown || dialogIds.length > 0);
 	const [openedId, setOpenedId] = useState(null);
 	if (!call && !isAskedFor) return null;
 

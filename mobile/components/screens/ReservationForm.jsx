@@ -6,7 +6,7 @@ import { useTranslation } from "react-i18next";
 import { useMoment } from "../../hooks/useMoment";
 import { useVenue } from "../../hooks/useVenue";
 import { bookingQuery } from "../../services/reservations";
-import { showToast } from "../../src/stores/useNoticeStore";
+import { showToast } from "../../src/stores/useOverlayStore";
 import { openBooking } from "../../src/stores/useOpenBookingStore";
 import { newValues, valuesOf, valuesToBookAgain } from "../../utils/bookingForm";
 import { formatDay, formatTime, joinFacts, partyName } from "../../utils/format";
@@ -15,8 +15,6 @@ import { NotLoaded, Screen } from "../ui";
 
 // The form shows the others before saving, but cannot always know these in time.
 const LATE_WARNINGS = ["blacklisted", "duplicate_partner_ref"];
-
-const AFTER_NAVIGATION_MS = 300;
 
 function LoadedForm({ navigation, routeKey, params, original }) {
 	const { t } = useTranslation();
@@ -56,8 +54,8 @@ function LoadedForm({ navigation, routeKey, params, original }) {
 		if (tab === "DayBook")
 			navigation.popTo("Home", { screen: "DayBook", params: { date, focusAt: saved.startAt } });
 		else navigation.goBack();
-		// A past booking made again still needs its outcome. It opens once the change of screen is through.
-		if (params.againId && saved.endAt <= moment.now) setTimeout(openBooking, AFTER_NAVIGATION_MS, saved);
+		// A past booking made again still needs its outcome.
+		if (params.againId && saved.endAt <= moment.now) openBooking(saved);
 	}
 
 	return (

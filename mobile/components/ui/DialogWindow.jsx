@@ -1,44 +1,55 @@
-// Lifts a dialog above the screens as a plain view. On iOS a native Modal can stick, or never
-// appear, when two of them open or close at the same moment.
-import { useEffect, useEffectEvent, useId, useLayoutEffect } from "react";
-import { BackHandler, Keyboard, StyleSheet, View } from "react-native";
-import { create } from "zustand";
+// Shows its children over the screens while they stay where they are in the tree, so they keep
+// their contexts and their error boundary, and get their props in their owner's commit.
+import { useId, useLayoutEffect } from "react";
+import { Keyboard, Modal, Platform, StyleSheet, View } from "react-native";
+import { FullWindowOverlay } from "react-native-screens";
+import { stackDialog, useOverlayStore } from "../../src/stores/useOverlayStore";
+import FloatingLayer from "./FloatingLayer";
 
-const useLiftedStore = create(() => ({ windows: new Map() }));
-
-function changeWindows(change) {
-	const windows = new Map(useLiftedStore.getState().windows);
-	change(windows);
-	useLiftedStore.setState({ windows });
+// iOS cannot present and dismiss two modals at once. This is a plain view in the app's window.
+function IosWindow({ isOnTop, onClose, children }) {
+	const isSystemSheetShown = useOverlayStore((overlays) => overlays.isSystemSheetShown);
+	useLayoutEffect(() => void Keyboard.dismiss(), []);
+	if (isSystemSheetShown) return null;
+	return (
+		<FullWindowOverlay unstable_accessibilityContainerViewIsModal={isOnTop}>
+			{/* Like Modal, it keeps touches from whatever surrounds it in the tree. */}
+			<View style={styles.window} onStartShouldSetResponder={() => true} onAccessibilityEscape={onClose}>
+				{children}
+			</View>
+		</FullWindowOverlay>
+	);
 }
 
-export default function DialogWindow({ onClose, children }) {
+// Modal brings Android's Back, and in a browser the focus trap and Escape. There it would drop its
+// own role while it fades in or lies under another.
+const ModalWindow = ({ title, onClose, children }) => (
+	<Modal
+		transparent
+		statusBarTranslucent
+		navigationBarTranslucent
+		animationType="fade"
+		accessibilityRole="dialog"
+		aria-label={title}
+		onRequestClose={() => onClose()}
+	>
+		{children}
+	</Modal>
+);
+
+const Window = Platform.OS === "ios" ? IosWindow : ModalWindow;
+
+/** Windows stack in the order that they open. Two that can open together must be siblings, the upper last. */
+export default function DialogWindow({ title, onClose, children }) {
 	const id = useId();
-	const handleBack = useEffectEvent(onClose);
-
-	useLayoutEffect(() => {
-		Keyboard.dismiss();
-		return () => changeWindows((windows) => windows.delete(id));
-	}, [id]);
-	useLayoutEffect(() => changeWindows((windows) => windows.set(id, children)), [id, children]);
-	useEffect(() => {
-		const listener = BackHandler.addEventListener("hardwareBackPress", () => {
-			handleBack();
-			return true;
-		});
-		return () => listener.remove();
-	}, []);
-	return null;
+	const isOnTop = useOverlayStore(({ dialogIds }) => dialogIds.at(-1) === id);
+	useLayoutEffect(() => stackDialog(id), [id]);
+	return (
+		<Window title={title} isOnTop={isOnTop} onClose={onClose}>
+			{children}
+			{isOnTop && <FloatingLayer />}
+		</Window>
+	);
 }
 
-/** Draws the screens, and every lifted dialog over them. A screen reader meets only the topmost. */
-export function DialogHost({ children }) {
-	const windows = [...useLiftedStore((lifted) => lifted.windows)];
-	return [["screens", children], ...windows].map(([id, content], at) => (
-		<View key={id} aria-hidden={at < windows.length} collapsable={false} style={styles.window}>
-			{content}
-		</View>
-	));
-}
-
-const styles = StyleSheet.create({ window: { position: "absolute", inset: 0 } });
+const styles = StyleSheet.create({ window: { flex: 1 } });

@@ -1,18 +1,18 @@
 // Draws what `ask` asks. The system's alert does nothing in a browser.
 import { useTranslation } from "react-i18next";
-import { useNoticeStore } from "../../src/stores/useNoticeStore";
+import { useOverlayStore } from "../../src/stores/useOverlayStore";
 import Button from "./Button";
-import DialogFrame from "./DialogFrame";
+import Dialog from "./Dialog";
 import Stack from "./Stack";
 import Text from "./Text";
 
 export default function Question() {
 	const { t } = useTranslation();
-	const question = useNoticeStore((notices) => notices.question);
+	const question = useOverlayStore((overlays) => overlays.question);
 	if (!question) return null;
 	const { title, message, choices, answer } = question;
 	return (
-		<DialogFrame title={title} width={400} onClose={() => answer(null)}>
+		<Dialog title={title} width={400} onClose={() => answer(null)}>
 			{Boolean(message) && <Text>{message}</Text>}
 			<Stack gap={8}>
 				{choices.map(({ label, value, kind }) => (
@@ -20,6 +20,6 @@ export default function Question() {
 				))}
 				<Button kind="secondary" label={t("common.goBack")} onPress={() => answer(null)} />
 			</Stack>
-		</DialogFrame>
+		</Dialog>
 	);
 }

@@ -1,6 +1,6 @@
 // Stands beside a form's Save. It asks `question` first, and calls `onRemove` on a yes.
 import { useAction } from "../../hooks/useAction";
-import { askFirst } from "../../src/stores/useNoticeStore";
+import { askFirst } from "../../src/stores/useOverlayStore";
 import Button from "./Button";
 
 export default function RemoveButton({ label, question, message, failureTitle, onRemove }) {

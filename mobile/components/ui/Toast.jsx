@@ -2,14 +2,14 @@
 import { StyleSheet, View } from "react-native";
 import { RADIUS } from "../../constants/tokens";
 import { useStyles } from "../../hooks/useStyles";
-import { useNoticeStore } from "../../src/stores/useNoticeStore";
+import { useOverlayStore } from "../../src/stores/useOverlayStore";
 import Banner from "./Banner";
 
 const TONES = { success: "success", warning: "accent", error: "error" };
 
 export default function Toast() {
 	const styles = useStyles(stylesFor);
-	const toast = useNoticeStore((notices) => notices.toast);
+	const toast = useOverlayStore((overlays) => overlays.toast);
 	if (!toast) return null;
 	return (
 		<View style={styles.toast}>

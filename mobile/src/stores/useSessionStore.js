@@ -4,6 +4,7 @@ import { tokenStorage } from "../../utils/tokenStorage";
 import { restoreKeptData, wipeKeptData } from "../config/keptData";
 import { tick } from "./useClockStore";
 import { closeBooking } from "./useOpenBookingStore";
+import { clearOverlays } from "./useOverlayStore";
 import { serverAddress, setPreferences, usePreferencesStore } from "./usePreferencesStore";
 
 export const useSessionStore = create(() => ({ isRestored: false, token: null, hasJustCreatedVenue: false }));
@@ -28,6 +29,7 @@ export async function beginSession(token) {
 export async function endSession() {
 	useSessionStore.setState({ token: null });
 	closeBooking();
+	clearOverlays();
 	await Promise.all([tokenStorage.clear(), wipeKeptData()]);
 	forgetSavedFiles();
 }

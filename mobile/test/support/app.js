@@ -53,8 +53,19 @@ export async function tap(name, role = "button") {
 	fireEvent.press(screen.getAllByRole(role, { name }).at(-1));
 }
 
-export const type = async (label, text) =>
-	fireEvent.changeText(
-		(await screen.findAllByLabelText(label)).findLast((element) => element.type === "TextInput"),
-		text,
-	);
+export const findField = async (label) =>
+	(await screen.findAllByLabelText(label)).findLast((element) => /TextInput/.test(element.type));
+
+/** Sends what the phone's own field sends, so that React Native's TextInput does its part. */
+export async function type(label, text) {
+	const field = await findField(label);
+	fireEvent(field, "change", { nativeEvent: { text, eventCount: field.props.mostRecentEventCount + 1 } });
+}
+
+/** A venue that never closes, with `start` to open the app as its manager. */
+export async function openHouse(server, email) {
+	const house = await openVenue(server, { email, venue: { hours: everyDay(["00:00", "00:00"]) } });
+	const party = { partySize: 2, source: "walkin", tableIds: [house.tables.T2] };
+	const seatNow = (fields) => ok(house.manager.post("/reservations", { ...party, ...fields }));
+	return { ...house, seatNow, start: () => startApp({ server, client: house.manager }) };
+}

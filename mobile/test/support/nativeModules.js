@@ -46,3 +46,12 @@ jest.mock("expo-file-system", () => {
 	}
 	return { Directory: Entry, File: Entry, Paths: { cache: { uri: "file:///cache" } }, written };
 });
+
+// The presets replace TextInput with one that never corrects the phone's field.
+jest.mock("react-native/Libraries/Components/TextInput/TextInput", () =>
+	jest.requireActual("react-native/Libraries/Components/TextInput/TextInput"),
+);
+jest.mock("react-native/Libraries/ReactNative/RendererProxy", () => ({
+	...jest.requireActual("react-native/Libraries/ReactNative/RendererImplementation"),
+	dispatchCommand: jest.fn(),
+}));
