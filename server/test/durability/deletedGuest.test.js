@@ -59,7 +59,11 @@ test("stale copies, which SQLite leaves when it moves rows between pages, go too
 	for (const statement of statements) await sql.raw(statement).execute(db);
 	const { rows } = await sql`delete from people where id % 4 = 0 returning name`.execute(db);
 	const deleted = new Set(rows.map(({ name }) => /zeb\d+q/.exec(name)[0]));
-	const inFile = () => fs.readFileSync(fileOf(env), "latin1").match(/zeb\d+q/g).filter((name) => deleted.has(name));
+	const inFile = () =>
+		fs
+			.readFileSync(fileOf(env), "latin1")
+			.match(/zeb\d+q/g)
+			.filter((name) => deleted.has(name));
 
 	await purgeDeleted(db, []);
 	assert.notDeepEqual(inFile(), [], "SQLite no longer leaves stale copies");

@@ -4,7 +4,17 @@ import fs from "node:fs";
 import net from "node:net";
 import path from "node:path";
 import { after, test } from "node:test";
-import { assertBookIsSound, at, atEnd, bookingNumber, newFolder, openDatabase, runBackup, runCommand, startProcess } from "../durability/support.js";
+import {
+	assertBookIsSound,
+	at,
+	atEnd,
+	bookingNumber,
+	newFolder,
+	openDatabase,
+	runBackup,
+	runCommand,
+	startProcess,
+} from "../durability/support.js";
 import { ok, openVenue } from "../support/client.js";
 import { createDatabase, postgresPrograms, startCluster } from "../support/postgresCluster.js";
 
@@ -44,7 +54,10 @@ test("backup accepts every form of DATABASE_URL that the server does", async (t)
 		const db = await openDatabase(t, { DATABASE_URL });
 		assert.equal((await db.selectFrom("venues").select("id").execute()).length, 1);
 		const printed = await runCommand({ ...env, DATABASE_URL }, ["backup", newFolder(t)]);
-		assert.match(printed, /Checked: 1 venue, 0 bookings, 0 guests, from PostgreSQL database reservation_book_/);
+		assert.match(
+			printed,
+			/Checked: 1 venue, 0 bookings, 0 guests, from PostgreSQL database reservation_book_/,
+		);
 		assert.ok(!printed.includes(password));
 	}
 });
