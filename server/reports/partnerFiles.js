@@ -26,10 +26,22 @@ const rowsOf = (entries = []) =>
 		entry.packed ? JSON.parse(zlib.inflateRawSync(Buffer.from(entry.packed, "base64"))) : [entry],
 	);
 
+const packIfMany = (rows) => (rows.length < BATCH_ROWS ? rows : [...byMonth(rows)].map(pack));
+
 /** A batch of a report's rows, as entries of its snapshot. */
-export function snapshotEntries(batch) {
-	const rows = batch.map(snapshotRow);
-	return rows.length < BATCH_ROWS ? rows : [...byMonth(rows)].map(pack);
+export const snapshotEntries = (batch) => packIfMany(batch.map(snapshotRow));
+
+// The first release packed nothing, so this parses entry by entry. No value in them holds a bracket.
+async function readLargeSnapshot(file) {
+	const { text } = await first(file.select("snapshot as text"));
+	const [entries, rows] = [[], []];
+	for (const [json] of text.matchAll(/\[[^[\]{}]+\]|\{[^{}]+\}/g)) {
+		const entry = JSON.parse(json);
+		if (!entry.packed) rows.push(entry);
+		else entries.push(entry);
+		if (rows.length === BATCH_ROWS) entries.push(...packIfMany(rows.splice(0)));
+	}
+	return [...entries, ...rows];
 }
 
 function* rowsAsSent(sent, ids) {
@@ -75,9 +87,7 @@ export async function* filesMade({ db }, { partnerId, from, to }, snapshotNow) {
 	const listed = files.select(["seq", "at", "staffId", "format", ifSmall.as("snapshot")]);
 	const current = byMonth(snapshotNow);
 	for (const file of await all(listed.orderBy("seq", "desc"))) {
-		const { snapshot } = file.snapshot
-			? file
-			: await first(files.select("snapshot").where("seq", "=", file.seq));
+		const snapshot = file.snapshot ?? (await readLargeSnapshot(files.where("seq", "=", file.seq)));
 		const { at, staffId, format } = file;
 		yield { at: toIso(at), staffId, format, ...differences(byMonth(snapshot), current) };
 	}

@@ -4,6 +4,7 @@ import { after, test } from "node:test";
 import { addDays, DAY, HOUR } from "@reservation-book/rules";
 import { v7 as newId } from "uuid";
 import { connect } from "../db/connect.js";
+import { insert } from "../db/rows.js";
 import { atOneMoment } from "../reports/batches.js";
 import { bookingBatches } from "../reports/bookingRows.js";
 import { clientOf, ok } from "./support/client.js";
@@ -120,6 +121,16 @@ test("a large file is compared with the book, also when a booking has moved to a
 			[taken, dateOf(160), 2],
 		],
 	);
+});
+
+test("a large file that the first release remembered is still compared", async () => {
+	const { rows } = await ok(report("partner", "json", 10));
+	const snapshot = rows.map((row) => [row.id, row.date, row.time, row.partySize, row.covers, row.status]);
+	const file = { partnerId, fromDate: TODAY, toDate: dateOf(9), format: "csv", at: server.now };
+	await insert(server.db, "partnerFiles", { ...file, staffId: model.createdBy, snapshot });
+	await change(ids[1200], { partySize: 4 });
+	const [{ rowCount, added, changed, removed }] = (await ok(report("partner", "json", 10))).exports;
+	assert.deepEqual([rowCount, added, changed, removed], [2500, [], [ids[1200]], []]);
 });
 
 test("a campaign list of several batches holds each guest once", async () => {
