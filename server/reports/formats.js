@@ -41,12 +41,16 @@ async function writeList(out, parts) {
 	out.write("]");
 }
 
-async function writeFields(out, record, comma) {
-	for (const [key, value] of Object.entries(record)) {
-		out.write(`${comma}"${key}":${isGenerator(value) ? "" : JSON.stringify(value)}`);
-		if (isGenerator(value)) await writeList(out, value);
-		comma = ",";
+async function writeFields(out, record, opening) {
+	let text = opening;
+	for (const [at, [key, value]] of Object.entries(record).entries()) {
+		text += `${at === 0 ? "" : ","}"${key}":${isGenerator(value) ? "" : JSON.stringify(value)}`;
+		if (!isGenerator(value)) continue;
+		out.write(text);
+		text = "";
+		await writeList(out, value);
 	}
+	if (text) out.write(text);
 }
 
 async function writeRecord(out, record) {

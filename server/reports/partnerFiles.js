@@ -8,11 +8,13 @@ import { BATCH_ROWS } from "./batches.js";
 
 const SMALL_SNAPSHOT_BYTES = 20_000;
 
-const monthOfEntry = (entry) => entry.month ?? entry[1].slice(0, 7);
-
 function byMonth(entries) {
-	const months = new Map(entries.map((entry) => [monthOfEntry(entry), []]));
-	for (const entry of entries) months.get(monthOfEntry(entry)).push(entry);
+	const months = new Map();
+	for (const entry of entries) {
+		const month = entry.month ?? entry[1].slice(0, 7);
+		if (months.has(month)) months.get(month).push(entry);
+		else months.set(month, [entry]);
+	}
 	return months;
 }
 
@@ -21,10 +23,16 @@ const pack = ([month, rows]) => ({
 	packed: zlib.deflateRawSync(JSON.stringify(rows)).toString("base64"),
 });
 
-const rowsOf = (entries = []) =>
-	entries.flatMap((entry) =>
-		entry.packed ? JSON.parse(zlib.inflateRawSync(Buffer.from(entry.packed, "base64"))) : [entry],
-	);
+const unpack = ({ packed }) => JSON.parse(zlib.inflateRawSync(Buffer.from(packed, "base64")));
+
+function rowsOf(entries = []) {
+	const rows = [];
+	for (const entry of entries) {
+		if (entry.packed) rows.push(...unpack(entry));
+		else rows.push(entry);
+	}
+	return rows;
+}
 
 const packIfMany = (rows) => (rows.length < BATCH_ROWS ? rows : [...byMonth(rows)].map(pack));
 
