@@ -16,8 +16,10 @@ function prune(folder, newest) {
 	// A server that keeps failing at one migration must not push out every daily backup.
 	const repeats = older.filter(({ occasion }) => occasion !== DAILY && occasion === newest.occasion);
 	const surplus = older.filter((backup) => !repeats.includes(backup)).slice(KEPT - 1);
+	// A process that started together with this one keeps its own.
+	const staleRepeats = repeats.filter(({ at }) => at < newest.at - MINUTE);
 	const abandoned = backupsIn(folder, PARTIAL).filter(({ at }) => at < newest.at - HOUR);
-	for (const { file } of [...repeats, ...surplus, ...abandoned]) fs.rmSync(file, { force: true });
+	for (const { file } of [...staleRepeats, ...surplus, ...abandoned]) fs.rmSync(file, { force: true });
 }
 
 export function createBackups({ db, settings, clock = Date.now, output = console }) {

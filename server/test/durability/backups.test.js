@@ -111,7 +111,7 @@ test("an empty or damaged database gives no backup, and the last good one stays"
 	assert.deepEqual(fs.readdirSync(folder), []);
 });
 
-test("a migration waits for a backup, and one that keeps failing leaves only one", async (t) => {
+test("a migration waits for a backup, and one that is tried again replaces its earlier one", async (t) => {
 	const { settings, server, made } = await bookOnAClock(t);
 	await openVenue(server);
 	const upgrade = (up) =>
@@ -121,10 +121,10 @@ test("a migration waits for a backup, and one that keeps failing leaves only one
 	fs.writeFileSync(settings.backups.folder, "");
 	await assert.rejects(upgrade(renameVenue), /not upgraded, because its backup/);
 	fs.rmSync(settings.backups.folder);
-	await assert.rejects(
-		upgrade(() => Promise.reject(new Error("Broken"))),
-		/Broken/,
-	);
+	await backUp(settings.database, settings.backups.folder, {
+		at: Date.now() - HOUR,
+		occasion: "before-999-later",
+	});
 	await (await upgrade(renameVenue)).destroy();
 
 	assert.deepEqual(
