@@ -9,7 +9,6 @@ import Settings from "../components/screens/Settings";
 import { AlsoFloating } from "../components/ui/FloatingLayer";
 import { useKeptDays } from "../hooks/useKeptDays";
 import { useVenue } from "../hooks/useVenue";
-import { closeBooking } from "../src/stores/useOpenBookingStore";
 import HomeTabs from "./HomeTabs";
 import { linking } from "./linking";
 import Navigation, { Stack } from "./Navigation";
@@ -34,7 +33,7 @@ export default function VenueNavigator() {
 	const screens = { ...FOR_ALL, ...(useVenue().isManager && FOR_MANAGERS) };
 	return (
 		<AlsoFloating value={incomingCall}>
-			<Navigation linking={linking} onStateChange={closeBooking} alongside={<Alongside />}>
+			<Navigation linking={linking} alongside={<Alongside />}>
 				{Object.entries(screens).map(([name, component]) => (
 					<Stack.Screen key={name} name={name} component={component} options={OPTIONS[name]} />
 				))}

@@ -1,11 +1,11 @@
 // Exports on a bad connection. The server is real; what reaches the app is cut short as expo/fetch would.
-import { act, screen, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 import { written } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 import { Platform } from "react-native";
 import { get } from "../services/http";
-import { useNoticeStore } from "../src/stores/useNoticeStore";
-import { everyDay, find, ok, openVenue, startApp, tap, withServer } from "./support/app";
+import { useOverlayStore } from "../src/stores/useOverlayStore";
+import { find, ok, openHouse, tap, withServer } from "./support/app";
 
 const server = withServer();
 const CUT_OFF = Platform.select({ android: /^Only part of it arrived/, ios: /^The server did not answer/ });
@@ -34,18 +34,14 @@ beforeEach(() => {
 	change = null;
 	shareAsync.mockReset();
 	written.clear();
-	useNoticeStore.setState({ toast: null });
+	useOverlayStore.setState({ toast: null });
 });
 
 async function openPartnerReport(email) {
-	const { manager, tables } = await openVenue(server, {
-		email,
-		venue: { hours: everyDay(["00:00", "00:00"]) },
-	});
-	const partner = await ok(manager.post("/partners", { name: "Hotel Astoria" }));
-	const booking = { source: "partner", partnerId: partner.id, seatNow: true, partySize: 2 };
-	await ok(manager.post("/reservations", { ...booking, guestName: "Zoë Example", tableIds: [tables.T1] }));
-	await startApp({ server, client: manager });
+	const house = await openHouse(server, email);
+	const partner = await ok(house.manager.post("/partners", { name: "Hotel Astoria" }));
+	await house.seatNow({ source: "partner", partnerId: partner.id, seatNow: true, guestName: "Zoë Example" });
+	await house.start();
 	await tap("Menu", "tab");
 	await tap("Reports");
 	await tap("This month", "radio");
@@ -82,7 +78,8 @@ test("a wifi sign-in page is not taken for the file, nor half a reply for data",
 	expect(shareAsync).not.toHaveBeenCalled();
 
 	change = { path: /\/guests\?q=/, reply: cutOff };
-	await act(() => expect(get("/guests", { q: "zoe" })).rejects.toMatchObject({ code: "offline" }));
+	const search = get("/guests", { q: "zoe" }).catch((error) => error);
+	await waitFor(async () => expect(await search).toMatchObject({ code: "offline" }));
 });
 
 test("closing the share sheet is no error, and the file can be exported again", async () => {
