@@ -12,6 +12,8 @@ const PAGES_PER_LAYOUT_CACHE = 10;
 const INK = { text: "#0F172A", muted: "#475569", accent: "#B45309", rule: "#CBD5E1", band: "#F1F5F9" };
 
 export class Sheet {
+	#written = [];
+
 	constructor({ heading, period, landscape = false }) {
 		// The period goes first, because a long footer is cut short.
 		this.footer = legible(`${period} · ${heading}`);
@@ -90,9 +92,11 @@ export class Sheet {
 	#turnPage() {
 		const { doc } = this;
 		const drawing = doc.page.content;
-		doc.page.content = doc.ref();
+		doc.page.content = Object.assign(doc.ref(), { compress: false });
 		doc.page.dictionary.data.Contents = [drawing, doc.page.content];
 		drawing.end();
+		// Left unread, each page would keep zlib's whole work buffer.
+		this.#written.push(doc.read());
 		// PDFKit keeps the shape of every word for ever, and can only be told to keep none, which is slow.
 		if (doc.bufferedPageRange().count % PAGES_PER_LAYOUT_CACHE === 0) {
 			for (const name in FONTS) doc.font(name)._font.layoutCache = Object.create(null);
@@ -140,7 +144,7 @@ export class Sheet {
 		this.doc.y += 12;
 	}
 
-	finish() {
+	async finish() {
 		const { doc } = this;
 		const { count } = doc.bufferedPageRange();
 		for (let page = 0; page < count; page++) {
@@ -151,6 +155,6 @@ export class Sheet {
 			doc.text(number, MARGIN + this.width - doc.widthOfString(number), top, { lineBreak: false });
 		}
 		doc.end();
-		return buffer(doc);
+		return Buffer.concat([...this.#written, await buffer(doc)]);
 	}
 }
