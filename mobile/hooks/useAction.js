@@ -1,7 +1,7 @@
 import { useMutation } from "@tanstack/react-query";
 import { t } from "../src/config/i18n";
 import { queryClient } from "../src/config/queryClient";
-import { showToast } from "../src/stores/useNoticeStore";
+import { showToast } from "../src/stores/useOverlayStore";
 
 export const refreshAll = () => void queryClient.invalidateQueries();
 

@@ -4,7 +4,7 @@ import { useWatch } from "react-hook-form";
 import { ApiError } from "../services/http";
 import { createBooking, editBooking, readBooking } from "../services/reservations";
 import { t } from "../src/config/i18n";
-import { askFirst } from "../src/stores/useNoticeStore";
+import { askFirst } from "../src/stores/useOverlayStore";
 import {
 	bookingFormSchema,
 	createRequest,

@@ -1,6 +1,6 @@
 import { editVenue } from "../services/venue";
 import { t } from "../src/config/i18n";
-import { showToast } from "../src/stores/useNoticeStore";
+import { showToast } from "../src/stores/useOverlayStore";
 import { useSavingForm } from "./useSavingForm";
 import { useVenue } from "./useVenue";
 

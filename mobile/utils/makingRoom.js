@@ -1,6 +1,6 @@
 import { setStatus } from "../services/reservations";
 import { t } from "../src/config/i18n";
-import { ask } from "../src/stores/useNoticeStore";
+import { ask } from "../src/stores/useOverlayStore";
 import { partyName } from "./format";
 
 export const CHOSE_OTHER_TABLE = "otherTable";

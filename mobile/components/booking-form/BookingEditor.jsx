@@ -9,7 +9,7 @@ import { useLeaveGuard } from "../../hooks/useLeaveGuard";
 import { useMoment } from "../../hooks/useMoment";
 import { useScreenSize } from "../../hooks/useScreenSize";
 import { useVenue } from "../../hooks/useVenue";
-import { useLayerStore } from "../../src/stores/useLayerStore";
+import { useOverlayStore } from "../../src/stores/useOverlayStore";
 import { formatDay, formatTime, joinFacts } from "../../utils/format";
 import { PartySizeField, PhoneField, TableChooser } from "../bookings";
 import { SourceFields } from "../partners";
@@ -29,8 +29,8 @@ export default function BookingEditor({ booking, defaultValues, onSaved }) {
 
 	useEffect(() => {
 		if (!isInView) return;
-		useLayerStore.setState({ isFormShown: true });
-		return () => useLayerStore.setState({ isFormShown: false });
+		useOverlayStore.setState({ isFormShown: true });
+		return () => useOverlayStore.setState({ isFormShown: false });
 	}, [isInView]);
 
 	function handleSaved(result) {

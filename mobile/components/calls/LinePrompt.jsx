@@ -1,7 +1,7 @@
 // What stands in for calls while the venue has no phone line.
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { askForOverlay } from "../../src/stores/useCallOverlayStore";
+import { askForOverlay } from "../../src/stores/useOverlayStore";
 import { Banner, Button } from "../ui";
 
 export default function LinePrompt() {

@@ -11,7 +11,7 @@ import { useSavingForm } from "../../hooks/useSavingForm";
 import { useVenue } from "../../hooks/useVenue";
 import { ApiError } from "../../services/http";
 import { createBooking, readBooking } from "../../services/reservations";
-import { showToast } from "../../src/stores/useNoticeStore";
+import { showToast } from "../../src/stores/useOverlayStore";
 import { openBooking } from "../../src/stores/useOpenBookingStore";
 import { attributionOf, withPartnerRule } from "../../utils/bookingForm";
 import { formatPeople } from "../../utils/format";

@@ -6,7 +6,7 @@ import { useVenue } from "../../hooks/useVenue";
 import { backupsQuery } from "../../services/backups";
 import { deleteGuest } from "../../services/guests";
 import { queryClient } from "../../src/config/queryClient";
-import { askFirst, showToast } from "../../src/stores/useNoticeStore";
+import { askFirst, showToast } from "../../src/stores/useOverlayStore";
 import { cardName, formatMoment } from "../../utils/format";
 import { Button } from "../ui";
 

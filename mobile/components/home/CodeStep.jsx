@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { useAction } from "../../hooks/useAction";
 import { useSavingForm } from "../../hooks/useSavingForm";
 import { requestCode, verifyCode } from "../../services/account";
-import { showToast } from "../../src/stores/useNoticeStore";
+import { showToast } from "../../src/stores/useOverlayStore";
 import { beginSession } from "../../src/stores/useSessionStore";
 import { Banner, Bound, Button, Stack, TextField } from "../ui";
 

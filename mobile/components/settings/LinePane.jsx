@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { useAction } from "../../hooks/useAction";
 import { useVenue } from "../../hooks/useVenue";
 import { connectLine, disconnectLine } from "../../services/calls";
-import { askFirst } from "../../src/stores/useNoticeStore";
+import { askFirst } from "../../src/stores/useOverlayStore";
 import { publicAddress } from "../../utils/publicAddress";
 import { Banner, Button, Card, Page } from "../ui";
 import Copyable from "./Copyable";

@@ -13,7 +13,7 @@ import { useSavingForm } from "../../hooks/useSavingForm";
 import { useVenue } from "../../hooks/useVenue";
 import { ApiError } from "../../services/http";
 import { addToWaitlist } from "../../services/waitlist";
-import { showToast } from "../../src/stores/useNoticeStore";
+import { showToast } from "../../src/stores/useOverlayStore";
 import { attributionOf, withPartnerRule } from "../../utils/bookingForm";
 import { newId } from "../../utils/newId";
 import { PartySizeField, PhoneField } from "../bookings";

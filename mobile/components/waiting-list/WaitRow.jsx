@@ -5,7 +5,7 @@ import { useMoment } from "../../hooks/useMoment";
 import { useTheme } from "../../hooks/useTheme";
 import { useVenue } from "../../hooks/useVenue";
 import { removeFromWaitlist } from "../../services/waitlist";
-import { askFirst } from "../../src/stores/useNoticeStore";
+import { askFirst } from "../../src/stores/useOverlayStore";
 import { formatElapsed, formatPeople, formatTime, joinFacts, partyName } from "../../utils/format";
 import { Badge, Button, IconButton, ListRow, Stack } from "../ui";
 

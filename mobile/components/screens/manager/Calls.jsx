@@ -6,7 +6,7 @@ import { useMoment } from "../../../hooks/useMoment";
 import { usePagedList } from "../../../hooks/usePagedList";
 import { useVenue } from "../../../hooks/useVenue";
 import { callsQuery } from "../../../services/calls";
-import { askForOverlay } from "../../../src/stores/useCallOverlayStore";
+import { askForOverlay } from "../../../src/stores/useOverlayStore";
 import { DayStepper } from "../../calendar";
 import { CallRow, LinePrompt } from "../../calls";
 import { Button, EmptyState, List, Screen, Stack } from "../../ui";

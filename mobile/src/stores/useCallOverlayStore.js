@@ -1,1 +1,0 @@
-export { askForOverlay } from "./useOverlayStore";

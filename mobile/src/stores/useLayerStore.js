@@ -1,1 +1,0 @@
-export { pauseTaps, useOverlayStore as useLayerStore } from "./useOverlayStore";

@@ -1,1 +1,0 @@
-export { ask, askFirst, showToast } from "./useOverlayStore";
