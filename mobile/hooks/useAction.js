@@ -1,9 +1,7 @@
 import { useMutation } from "@tanstack/react-query";
 import { t } from "../src/config/i18n";
-import { queryClient } from "../src/config/queryClient";
+import { refreshAll } from "../src/config/queryClient";
 import { showToast } from "../src/stores/useOverlayStore";
-
-export const refreshAll = () => void queryClient.invalidateQueries();
 
 /** A write started by a tap. A failure is shown, and either way the screens are refreshed. */
 export function useAction(work, failureTitle = t("errors.notDone")) {

@@ -15,12 +15,10 @@ import {
 	visitOf,
 } from "../utils/bookingForm";
 import { formatDay } from "../utils/format";
-import { makingRoom } from "../utils/makingRoom";
 import { newId } from "../utils/newId";
-import { assertSeatable, tableJustTaken } from "../utils/seatingMessages";
 import { useMoment } from "./useMoment";
 import { useSavingForm } from "./useSavingForm";
-import { useSeating } from "./useSeating";
+import { assertSeatable, makingRoom, tableJustTaken, useSeating } from "./useSeating";
 import { useVenue } from "./useVenue";
 
 function nullUnlessOffline(error) {

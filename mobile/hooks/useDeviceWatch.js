@@ -2,9 +2,9 @@ import NetInfo from "@react-native-community/netinfo";
 import { focusManager } from "@tanstack/react-query";
 import { useEffect } from "react";
 import { AppState } from "react-native";
+import { refreshAll } from "../src/config/queryClient";
 import { tick } from "../src/stores/useClockStore";
 import { isOffline, useConnectionStore } from "../src/stores/useConnectionStore";
-import { refreshAll } from "./useAction";
 
 const TICK_MS = 1000;
 

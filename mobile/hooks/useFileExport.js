@@ -1,7 +1,7 @@
 import { t } from "../src/config/i18n";
+import { saveFile } from "../src/storage/saveFile";
 import { withSystemSheet } from "../src/stores/useOverlayStore";
 import { usePreferencesStore } from "../src/stores/usePreferencesStore";
-import { saveFile } from "../utils/saveFile";
 import { useAction } from "./useAction";
 
 /** `run(format)` fetches a file with `fetchFile({ format, separator })` and hands it to the user. */

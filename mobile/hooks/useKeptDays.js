@@ -1,8 +1,8 @@
 import { addDays, MINUTE } from "@reservation-book/rules";
 import { useEffect } from "react";
 import { aroundQuery, dayQuery } from "../services/reservations";
-import { forgetDaysBefore } from "../src/config/keptData";
 import { queryClient } from "../src/config/queryClient";
+import { forgetDaysBefore } from "../src/storage/keptData";
 import { useIsOffline } from "../src/stores/useConnectionStore";
 import { useMoment } from "./useMoment";
 

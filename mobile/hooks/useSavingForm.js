@@ -1,7 +1,7 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useRef, useState } from "react";
 import { useForm } from "react-hook-form";
-import { refreshAll } from "./useAction";
+import { refreshAll } from "../src/config/queryClient";
 
 const firstMessage = (errors) =>
 	typeof errors?.message === "string"

@@ -6,7 +6,11 @@ import {
 	takenSpansByTable,
 } from "@reservation-book/rules";
 import { useMemo } from "react";
-import { aroundQuery } from "../services/reservations";
+import { ApiError } from "../services/http";
+import { aroundQuery, setStatus } from "../services/reservations";
+import { t } from "../src/config/i18n";
+import { ask } from "../src/stores/useOverlayStore";
+import { formatSpan, partyName } from "../utils/format";
 import { useLiveQuery } from "./useLiveQuery";
 import { useMoment } from "./useMoment";
 import { useVenue } from "./useVenue";
@@ -64,4 +68,50 @@ export function useSeating({ id, date, visit: { startAt, endAt }, wishedEndAt, p
 		takenSpans,
 		wishedEndAt,
 	]);
+}
+
+export const clashMessage = (clashes, { venue, tableLabels }) =>
+	t("seating.overlap", {
+		bookings: clashes
+			.map((other) => `${partyName(other)} (${tableLabels(other.tableIds)}, ${formatSpan(other, venue)})`)
+			.join(", "),
+	});
+
+export const noRoomMessage = ({ partySize }) => t("seating.noRoom", { partySize });
+
+export const tableJustTaken = () => new ApiError({ message: t("seating.justTaken") });
+
+export function assertSeatable(seating, venueData) {
+	const refuse = (message) => {
+		throw new ApiError({ message });
+	};
+	if (seating.isAutomatic && seating.isLoaded && !seating.best) refuse(noRoomMessage(seating));
+	if (seating.problem) refuse(seating.problem.message);
+	if (seating.clashes.length > 0) refuse(clashMessage(seating.clashes, venueData));
+}
+
+export const CHOSE_OTHER_TABLE = "otherTable";
+
+/**
+ * Runs `seat`. If another party still sits there, offers to finish them and runs it again.
+ * Resolves to what `seat` returns, or else to CHOSE_OTHER_TABLE or null.
+ */
+export async function makingRoom(seat) {
+	try {
+		return await seat();
+	} catch (error) {
+		if (error.code !== "occupied") throw error;
+		const names = error.reservations.map(partyName).join(", ");
+		const choice = await ask({
+			title: t("occupied.title"),
+			message: error.message,
+			choices: [
+				{ value: "finish", kind: "primary", label: t("occupied.finish", { names }) },
+				{ value: CHOSE_OTHER_TABLE, kind: "secondary", label: t("occupied.otherTable") },
+			],
+		});
+		if (choice !== "finish") return choice;
+		for (const { id } of error.reservations) await setStatus(id, "finished");
+		return seat();
+	}
 }

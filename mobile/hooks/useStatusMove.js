@@ -6,9 +6,9 @@ import { queryClient } from "../src/config/queryClient";
 import { askFirst, pauseTaps } from "../src/stores/useOverlayStore";
 import { openBooking } from "../src/stores/useOpenBookingStore";
 import { formatDay, formatTime, partyName } from "../utils/format";
-import { CHOSE_OTHER_TABLE, makingRoom } from "../utils/makingRoom";
 import { useAction } from "./useAction";
 import { useMoment } from "./useMoment";
+import { CHOSE_OTHER_TABLE, makingRoom } from "./useSeating";
 import { useVenue } from "./useVenue";
 
 // A party that sits down early can take a table from one that is due before it.

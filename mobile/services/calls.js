@@ -1,5 +1,4 @@
-import { get, send } from "./http";
-import { pagedQuery } from "./pagedQuery";
+import { get, pagedQuery, send } from "./http";
 
 export const incomingQuery = { queryKey: ["incoming"], queryFn: () => get("/calls/incoming") };
 export const callsQuery = (filters) => pagedQuery(["calls", filters], "/calls", filters);

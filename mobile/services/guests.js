@@ -1,5 +1,4 @@
-import { get, getFile, getItems, send } from "./http";
-import { pagedQuery } from "./pagedQuery";
+import { get, getFile, getItems, pagedQuery, send } from "./http";
 
 export const tagsQuery = { queryKey: ["tags"], queryFn: () => getItems("/tags"), meta: { isKept: true } };
 export const guestsQuery = (filters) => pagedQuery(["guests", filters], "/guests", filters);

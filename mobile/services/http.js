@@ -103,8 +103,16 @@ export async function get(path, query, { read = (json) => json, timeoutMs = TIME
 export const getItems = (path, query, readItem = (item) => item) =>
 	get(path, query, { read: ({ items }) => items.map(readItem) });
 
-export const getPage = (path, query, readItem = (item) => item) =>
+const getPage = (path, query, readItem = (item) => item) =>
 	get(path, query, { read: ({ items, next }) => ({ items: items.map(readItem), next }) });
+
+/** Options for `usePagedList`. */
+export const pagedQuery = (queryKey, path, query, readItem) => ({
+	queryKey,
+	queryFn: ({ pageParam }) => getPage(path, { ...query, cursor: pageParam }, readItem),
+	initialPageParam: null,
+	getNextPageParam: ({ next }) => next,
+});
 
 export const send = async (method, path, body) =>
 	(await request(method, path, { body, timeoutMs: TIMEOUT_MS.write })).json;

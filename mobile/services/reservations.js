@@ -1,6 +1,5 @@
 import { queryClient } from "../src/config/queryClient";
-import { get, getItems, send } from "./http";
-import { pagedQuery } from "./pagedQuery";
+import { get, getItems, pagedQuery, send } from "./http";
 
 /** The rules count in milliseconds. */
 export const readBooking = (booking) => ({

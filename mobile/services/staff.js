@@ -1,5 +1,4 @@
-import { getItems, send } from "./http";
-import { pagedQuery } from "./pagedQuery";
+import { getItems, pagedQuery, send } from "./http";
 
 export const staffQuery = { queryKey: ["staff"], queryFn: () => getItems("/staff") };
 export const invitesQuery = { queryKey: ["invites"], queryFn: () => getItems("/invites") };

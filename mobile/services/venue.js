@@ -1,5 +1,6 @@
 import { queryClient } from "../src/config/queryClient";
-import { getItems, send } from "./http";
+import { serverAddress } from "../src/stores/usePreferencesStore";
+import { get, getItems, send } from "./http";
 
 export const hallsQuery = { queryKey: ["halls"], queryFn: () => getItems("/halls"), meta: { isKept: true } };
 export const tablesQuery = {
@@ -7,6 +8,7 @@ export const tablesQuery = {
 	queryFn: () => getItems("/tables"),
 	meta: { isKept: true },
 };
+export const backupsQuery = { queryKey: ["backups"], queryFn: () => get("/backups") };
 
 export const createVenue = (venue) => send("POST", "/venue", venue);
 export const editVenue = (changes) => send("PATCH", "/venue", changes);
@@ -19,3 +21,6 @@ export async function saveTables(items) {
 	await queryClient.cancelQueries(tablesQuery);
 	queryClient.setQueryData(tablesQuery.queryKey, saved.items);
 }
+
+/** Where the outside world finds a path: PUBLIC_URL if the server has one, else this device's way there. */
+export const publicAddress = (venue, path) => (venue.publicUrl ?? serverAddress()) + path;

@@ -43,6 +43,13 @@ export function partyName({ guestName, guestDeleted, phone, source }) {
 	return source === "walkin" ? t("source.walkin") : t("booking.noName");
 }
 
+/** A call's `title`, and its `number` when that is not the title already. */
+export function callerName({ partner, guestName, phone, guestDeleted }) {
+	const [name, number] = [partner?.name ?? guestName, phone && formatPhone(phone)];
+	if (guestDeleted) return { title: t("booking.deletedGuest") };
+	return name ? { title: name, number } : { title: number ?? t("call.unknown") };
+}
+
 export const cardName = ({ name, phone }) => name ?? formatPhone(phone);
 
 export const joinFacts = (...facts) => facts.filter(Boolean).join(" · ");

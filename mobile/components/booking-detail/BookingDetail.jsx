@@ -2,10 +2,10 @@
 import { useNavigation } from "@react-navigation/native";
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { refreshAll } from "../../hooks/useAction";
 import { useLiveQuery } from "../../hooks/useLiveQuery";
 import { useVenue } from "../../hooks/useVenue";
 import { bookingQuery, markSeen } from "../../services/reservations";
+import { refreshAll } from "../../src/config/queryClient";
 import { useIsOffline } from "../../src/stores/useConnectionStore";
 import { closeBooking, showBookingStep, useOpenBookingStore } from "../../src/stores/useOpenBookingStore";
 import { formatDay, formatSpan, joinFacts, partyName } from "../../utils/format";

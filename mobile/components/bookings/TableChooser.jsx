@@ -3,9 +3,9 @@ import { canJoin, occupantsOf, seatsOf, tableNames } from "@reservation-book/rul
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useMoment } from "../../hooks/useMoment";
+import { clashMessage, noRoomMessage } from "../../hooks/useSeating";
 import { useVenue } from "../../hooks/useVenue";
 import { partyName } from "../../utils/format";
-import { clashMessage, noRoomMessage } from "../../utils/seatingMessages";
 import { Banner, Button, Chip, Field, Stack } from "../ui";
 import TableTile from "./TableTile";
 

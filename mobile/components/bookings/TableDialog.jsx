@@ -2,10 +2,8 @@
 import { useWatch } from "react-hook-form";
 import { z } from "zod";
 import { useSavingForm } from "../../hooks/useSavingForm";
-import { useSeating } from "../../hooks/useSeating";
+import { assertSeatable, makingRoom, tableJustTaken, useSeating } from "../../hooks/useSeating";
 import { useVenue } from "../../hooks/useVenue";
-import { makingRoom } from "../../utils/makingRoom";
-import { assertSeatable, tableJustTaken } from "../../utils/seatingMessages";
 import { Bound, Dialog, SaveBar } from "../ui";
 import TableChooser from "./TableChooser";
 

@@ -3,8 +3,7 @@ import { useTranslation } from "react-i18next";
 import { useIsInView } from "../../hooks/useIsInView";
 import { useStaffNames } from "../../hooks/useStaffNames";
 import { useVenue } from "../../hooks/useVenue";
-import { callerName } from "../../utils/callerName";
-import { formatMoment, formatSeconds, formatTime, joinFacts } from "../../utils/format";
+import { callerName, formatMoment, formatSeconds, formatTime, joinFacts } from "../../utils/format";
 import { Icon, IconButton, ListRow, Text } from "../ui";
 import Recording from "./Recording";
 

@@ -2,7 +2,7 @@
 import { useTranslation } from "react-i18next";
 import { useFileExport } from "../../hooks/useFileExport";
 import { campaignFile } from "../../services/guests";
-import SeparatorChoice from "../reports/SeparatorChoice";
+import { SeparatorChoice } from "../files";
 import { Button, Dialog, Text } from "../ui";
 
 export default function CampaignDialog({ filters, counts, onClose }) {

@@ -5,8 +5,8 @@ import { StyleSheet, View } from "react-native";
 import { mayLeave, useLeaveGuard } from "../../hooks/useLeaveGuard";
 import { useScreenSize } from "../../hooks/useScreenSize";
 import { useVenue } from "../../hooks/useVenue";
+import { AccountCard } from "../home";
 import {
-	AccountPane,
 	ActivityPane,
 	BackupNotice,
 	LinePane,
@@ -18,6 +18,14 @@ import {
 	VenuePane,
 } from "../settings";
 import { ListRow, Page, Screen, Stack } from "../ui";
+
+function AccountPane() {
+	return (
+		<Page>
+			<AccountCard />
+		</Page>
+	);
+}
 
 const FOR_MANAGERS = [
 	{ name: "venue", icon: "restaurant-outline", Pane: VenuePane },

@@ -1,7 +1,7 @@
 // Shown until the venue has loaded for the first time on this device.
 import { useTranslation } from "react-i18next";
 import { SafeAreaView } from "react-native-safe-area-context";
-import { refreshAll } from "../../hooks/useAction";
+import { refreshAll } from "../../src/config/queryClient";
 import { SignOutButton } from "../home";
 import { Button, EmptyState, Skeleton } from "../ui";
 

@@ -2,7 +2,7 @@ import { MINUTE } from "@reservation-book/rules";
 import { useTranslation } from "react-i18next";
 import { useLiveQuery } from "../../hooks/useLiveQuery";
 import { useVenue } from "../../hooks/useVenue";
-import { backupsQuery } from "../../services/backups";
+import { backupsQuery } from "../../services/venue";
 import { formatMoment } from "../../utils/format";
 import { Banner } from "../ui";
 

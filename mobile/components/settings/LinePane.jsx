@@ -4,10 +4,9 @@ import { useTranslation } from "react-i18next";
 import { useAction } from "../../hooks/useAction";
 import { useVenue } from "../../hooks/useVenue";
 import { connectLine, disconnectLine } from "../../services/calls";
+import { publicAddress } from "../../services/venue";
 import { askFirst } from "../../src/stores/useOverlayStore";
-import { publicAddress } from "../../utils/publicAddress";
-import { Banner, Button, Card, Page } from "../ui";
-import Copyable from "./Copyable";
+import { Banner, Button, Card, Copyable, Page } from "../ui";
 
 const SAMPLE_EVENT = JSON.stringify({ externalId: "call-1", fromNumber: "+493023125001", direction: "in" });
 

@@ -3,9 +3,8 @@ import { useTranslation } from "react-i18next";
 import { Linking } from "react-native";
 import { useVenue } from "../../hooks/useVenue";
 import { useVenueSettings } from "../../hooks/useVenueSettings";
-import { publicAddress } from "../../utils/publicAddress";
-import { Bound, Button, Card, Stepper, Toggle } from "../ui";
-import Copyable from "./Copyable";
+import { publicAddress } from "../../services/venue";
+import { Bound, Button, Card, Copyable, Stepper, Toggle } from "../ui";
 import FormPane from "./FormPane";
 
 export default function OnlinePane({ onDirty }) {

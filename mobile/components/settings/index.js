@@ -1,4 +1,3 @@
-export { default as AccountPane } from "./AccountPane";
 export { default as ActivityPane } from "./ActivityPane";
 export { default as BackupNotice } from "./BackupNotice";
 export { default as LinePane } from "./LinePane";

@@ -1,9 +1,22 @@
 // Says that the app is offline, and how old the data of `queryKey` is.
+import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { useDataAge } from "../../hooks/useDataAge";
+import { POLL_MS } from "../../constants/tokens";
+import { queryClient } from "../../src/config/queryClient";
 import { formatElapsed } from "../../utils/format";
 import Banner from "./Banner";
+
+/** Milliseconds since a query last loaded, by the device's clock that stamped it. Null if it never did. */
+function useDataAge(queryKey) {
+	const [deviceNow, setDeviceNow] = useState(Date.now);
+	useEffect(() => {
+		const timer = setInterval(() => setDeviceNow(Date.now()), POLL_MS.book);
+		return () => clearInterval(timer);
+	}, []);
+	const loadedAt = queryKey && queryClient.getQueryState(queryKey)?.dataUpdatedAt;
+	return loadedAt ? deviceNow - loadedAt : null;
+}
 
 export default function OfflineBanner({ queryKey }) {
 	const { t } = useTranslation();

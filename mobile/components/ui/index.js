@@ -7,6 +7,7 @@ export { default as Card } from "./Card";
 export { default as Chip } from "./Chip";
 export { default as ChoiceField } from "./ChoiceField";
 export { default as Choices } from "./Choices";
+export { default as Copyable } from "./Copyable";
 export { default as DateField } from "./DateField";
 export { default as DetailsCard } from "./DetailsCard";
 export { default as Dialog } from "./Dialog";

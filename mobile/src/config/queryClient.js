@@ -8,3 +8,6 @@ export const queryClient = new QueryClient({
 		mutations: { networkMode: "always", retry: false, gcTime: 0 },
 	},
 });
+
+/** Reloads what is on screen, and marks the rest as old. */
+export const refreshAll = () => void queryClient.invalidateQueries();

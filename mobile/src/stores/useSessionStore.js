@@ -1,7 +1,7 @@
 import { create } from "zustand";
-import { forgetSavedFiles } from "../../utils/saveFile";
-import { tokenStorage } from "../../utils/tokenStorage";
-import { restoreKeptData, wipeKeptData } from "../config/keptData";
+import { restoreKeptData, wipeKeptData } from "../storage/keptData";
+import { forgetSavedFiles } from "../storage/saveFile";
+import { tokenStorage } from "../storage/tokenStorage";
 import { tick } from "./useClockStore";
 import { closeBooking } from "./useOpenBookingStore";
 import { clearOverlays } from "./useOverlayStore";

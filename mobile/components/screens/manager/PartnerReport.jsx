@@ -7,7 +7,8 @@ import { useVenue } from "../../../hooks/useVenue";
 import { reportQuery } from "../../../services/reports";
 import { formatPeriod } from "../../../utils/format";
 import { PeriodPicker } from "../../calendar";
-import { ExportButtons, FilesMade, ReportRow, SeparatorChoice, Totals, UnresolvedRow } from "../../reports";
+import { SeparatorChoice } from "../../files";
+import { ExportButtons, FilesMade, ReportRow, Totals, UnresolvedRow } from "../../reports";
 import { Banner, List, Screen, Stack, Text } from "../../ui";
 
 // The rest come up as these are settled.

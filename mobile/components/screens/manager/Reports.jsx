@@ -4,7 +4,8 @@ import { useTranslation } from "react-i18next";
 import { usePeriod } from "../../../hooks/usePeriod";
 import { formatPeriod } from "../../../utils/format";
 import { PeriodPicker } from "../../calendar";
-import { ExportButtons, PartnersOverview, SeparatorChoice } from "../../reports";
+import { SeparatorChoice } from "../../files";
+import { ExportButtons, PartnersOverview } from "../../reports";
 import { Card, Page, Screen, Segmented, Text } from "../../ui";
 
 export default function Reports() {

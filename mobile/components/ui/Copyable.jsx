@@ -1,7 +1,8 @@
 // Text that someone has to carry elsewhere: an address, a secret, a command.
 import { Platform, StyleSheet } from "react-native";
 import { useStyles } from "../../hooks/useStyles";
-import { Field, Text } from "../ui";
+import Field from "./Field";
+import Text from "./Text";
 import { inputStylesFor } from "../ui/inputStyles";
 
 export default function Copyable({ children, testID, ...field }) {

@@ -3,7 +3,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { DAY } from "@reservation-book/rules";
 import { experimental_createQueryPersister as createQueryPersister } from "@tanstack/react-query-persist-client";
-import { queryClient } from "./queryClient";
+import { queryClient } from "../config/queryClient";
 
 const REWRITE_UNCHANGED_MS = 30_000;
 const PREFIX = "kept";

@@ -1,3 +1,0 @@
-import { get } from "./http";
-
-export const backupsQuery = { queryKey: ["backups"], queryFn: () => get("/backups") };
