@@ -5,6 +5,7 @@ const project = (platform) => ({
 	roots: ["<rootDir>/test"],
 	testEnvironment: "<rootDir>/test/support/environment.js",
 	setupFiles: ["react-native-gesture-handler/jestSetup", "<rootDir>/test/support/nativeModules.js"],
+	setupFilesAfterEnv: ["<rootDir>/test/support/missing.js"],
 	// jest cannot run the import() of a lazy screen.
 	transform: {
 		"VenueNavigator\\.jsx$": [

@@ -9,9 +9,10 @@ import { shrinkFonts } from "./shrinkFonts.js";
 const ROOT = fileURLToPath(new URL("..", import.meta.url));
 const APP = path.join(ROOT, "mobile");
 const BUILD = path.join(APP, "dist");
+const CUT_FONTS = path.join(APP, "assets/cut-fonts");
 // Written last, so a build that was cut short counts as missing.
 const LAST_FILE = path.join(BUILD, "index.html.br");
-const NOT_SOURCES = ["node_modules", "dist", "dist-native", "test", "ios", "android", ".expo"];
+const NOT_SOURCES = ["node_modules", "dist", "dist-native", "cut-fonts", "test", "ios", "android", ".expo"];
 
 const modifiedAt = (file) => fs.statSync(file, { throwIfNoEntry: false })?.mtimeMs ?? 0;
 
@@ -40,9 +41,9 @@ const sources = [
 if (sources.some((file) => modifiedAt(file) > modifiedAt(LAST_FILE))) {
 	// Standard output is left to `npm pack`, whose callers read the file's name from it.
 	console.error("Building the web app. This takes about a minute.");
-	const env = { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" };
+	await shrinkFonts(CUT_FONTS);
+	const env = { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", CUT_FONTS };
 	execSync("npx expo export --platform web --output-dir dist", { cwd: APP, env, stdio: ["ignore", 2, 2] });
-	await shrinkFonts(filesIn(BUILD), sources);
 	filesIn(BUILD)
 		.filter((file) => /\.(js|ico)$/.test(file))
 		.forEach(compress);

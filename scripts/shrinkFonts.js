@@ -1,39 +1,33 @@
-// Cuts the web build's fonts down to what the app draws, which saves a quarter of the first load.
-import { createHash } from "node:crypto";
+// Cuts the fonts down to what the app draws, which saves a quarter of the web app's first load.
 import fs from "node:fs";
 import { createRequire } from "node:module";
 import path from "node:path";
 import { create as readFont } from "fontkit";
 import subsetFont from "subset-font";
 
-const GLYPHS = createRequire(import.meta.url)(
-	"@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/Ionicons.json",
-);
+const require = createRequire(new URL("../mobile/", import.meta.url));
+const ICONS = "@expo/vector-icons/build/vendor/react-native-vector-icons";
+const OPTIONS = { targetFormat: "woff2", keepFeatures: ["kern", "mark"], noHinting: true };
 
-/** Every icon whose name stands in the sources as a string. */
-function iconsNamedIn(sources) {
-	const code = sources
-		.filter((file) => /\.jsx?$/.test(file))
-		.map((file) => fs.readFileSync(file, "utf8"))
-		.join("\n");
-	return Object.keys(GLYPHS)
-		.filter((name) => code.includes(`"${name}"`))
-		.map((name) => GLYPHS[name]);
-}
-
-export async function shrinkFonts(built, sources) {
-	for (const font of built.filter((file) => file.endsWith(".ttf"))) {
-		const [name, whole] = [path.basename(font), fs.readFileSync(font)];
-		const kept = name.startsWith("Ionicons") ? iconsNamedIn(sources) : readFont(whole).characterSet;
-		const options = { targetFormat: "woff2", keepFeatures: ["kern", "mark"], noHinting: true };
-		const small = await subsetFont(whole, String.fromCodePoint(...kept), options);
-
-		// Browsers keep these files for a year, so the name has to follow the contents.
-		const newName = `${name.split(".")[0]}.${createHash("sha256").update(small).digest("hex").slice(0, 32)}.woff2`;
-		fs.writeFileSync(path.join(path.dirname(font), newName), small);
-		fs.rmSync(font);
-		for (const script of built.filter((file) => file.endsWith(".js"))) {
-			fs.writeFileSync(script, fs.readFileSync(script, "utf8").replaceAll(name, newName));
-		}
+/** Fills `folder` with files named after the ones that they replace, where metro.config.js finds them. */
+export async function shrinkFonts(folder) {
+	async function cut(font, keptOf) {
+		const whole = fs.readFileSync(require.resolve(font));
+		const small = await subsetFont(whole, String.fromCodePoint(...keptOf(whole)), OPTIONS);
+		fs.writeFileSync(path.join(folder, `${path.basename(font, ".ttf")}.woff2`), small);
 	}
+
+	const everyGlyph = require(`${ICONS}/glyphmaps/Ionicons.json`);
+	const names = require("./constants/iconNames.json");
+	const unknown = names.filter((name) => !(name in everyGlyph));
+	if (unknown.length > 0) throw new Error(`Ionicons has no icon named ${unknown.join(", ")}.`);
+	const glyphs = Object.fromEntries(names.map((name) => [name, everyGlyph[name]]));
+
+	fs.mkdirSync(folder, { recursive: true });
+	fs.writeFileSync(path.join(folder, "Ionicons.json"), JSON.stringify(glyphs));
+	await cut(`${ICONS}/Fonts/Ionicons.ttf`, () => Object.values(glyphs));
+	await cut(
+		"@expo-google-fonts/playfair-display/700Bold/PlayfairDisplay_700Bold.ttf",
+		(whole) => readFont(whole).characterSet,
+	);
 }
