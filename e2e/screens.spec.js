@@ -17,7 +17,8 @@ const smallTargets = (page) =>
 			.map((control) => control.ariaLabel ?? control.textContent),
 	);
 
-const untranslated = async (page) =>
+// A missing text is logged as an error, which the fixture catches. These are texts with a gap left in them.
+const unfilled = async (page) =>
 	(await page.locator("body").innerText()).match(/\{\{\w+\}\}|\bundefined\b|\bNaN\b/g) ?? [];
 
 async function seriousFaults(page) {
@@ -43,7 +44,7 @@ for (const [size, viewport] of Object.entries(SIZES)) {
 					const found = [
 						...(await seriousFaults(page)),
 						...(await smallTargets(page)),
-						...(await untranslated(page)),
+						...(await unfilled(page)),
 					];
 					faults.push(...found.map((fault) => `${name}: ${fault}`));
 				}

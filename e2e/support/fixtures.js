@@ -14,6 +14,16 @@ export const ADA = { guestName: "Ada Example", phone: "030 23125001" };
 // The browser itself reports every refused or failed request this way.
 const BROWSER_NOTICE = /^Failed to load resource/;
 
+/** Grows with each error that the app throws or logs. A missing text or icon is one. */
+function errorsOf(context) {
+	const errors = [];
+	context.on("weberror", (failure) => errors.push(failure.error().stack || failure.error().message));
+	context.on("console", (message) => {
+		if (message.type() === "error" && !BROWSER_NOTICE.test(message.text())) errors.push(message.text());
+	});
+	return errors;
+}
+
 export const test = base.extend({
 	startTime: [friday("17:00"), { option: true }],
 	venue: [{}, { option: true }],
@@ -25,11 +35,7 @@ export const test = base.extend({
 	},
 
 	context: async ({ context }, use) => {
-		const errors = [];
-		context.on("weberror", (failure) => errors.push(failure.error().stack || failure.error().message));
-		context.on("console", (message) => {
-			if (message.type() === "error" && !BROWSER_NOTICE.test(message.text())) errors.push(message.text());
-		});
+		const errors = errorsOf(context);
 		await use(context);
 		expect(errors).toEqual([]);
 	},
@@ -65,8 +71,10 @@ export const test = base.extend({
 	/** Another device, with its own storage. */
 	secondPage: async ({ browser, viewport }, use) => {
 		const context = await browser.newContext({ viewport });
+		const errors = errorsOf(context);
 		await use(await context.newPage());
 		await context.close();
+		expect(errors).toEqual([]);
 	},
 });
 

@@ -12,6 +12,11 @@ i18n.use(initReactI18next).init({
 	initAsync: false,
 	// React never reads text as markup.
 	interpolation: { escapeValue: false },
+	// The error fails any test that meets it.
+	parseMissingKeyHandler(key, defaultValue) {
+		if (defaultValue === undefined) console.error(`Missing text: ${key}`);
+		return defaultValue ?? key;
+	},
 });
 
 /** For code outside components. */
