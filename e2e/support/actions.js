@@ -37,3 +37,6 @@ export async function openFromMenu(page, entry) {
 	await tab(page, "Menu").click();
 	await button(page, entry).click();
 }
+
+export const close = (page) => button(dialog(page), "Close").click();
+export const back = (page) => button(page, "Back").click();

@@ -1,0 +1,15 @@
+import { back, button, close, heading, tab, text } from "../actions.js";
+
+export async function guests(page, look) {
+	await tab(page, "Guests").click();
+	await look("guests", button(page, /Anna Muster/));
+	await button(page, "Export").click();
+	await look("campaign", text(page, /consented/));
+	await close(page);
+	await button(page, /Anna Muster/).click();
+	await look("guest-card", text(page, "Sparkling water"));
+	await button(page, "Edit").click();
+	await look("guest-edit", heading(page, "Edit guest"));
+	await close(page);
+	await back(page);
+}
