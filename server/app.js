@@ -6,14 +6,15 @@ import swagger from "@fastify/swagger";
 import { LIMITS } from "@reservation-book/rules";
 import Fastify from "fastify";
 import { jsonSchemaTransform } from "fastify-type-provider-zod";
+import { GATES } from "./auth/gates.js";
 import { createMailer } from "./auth/mailer.js";
 import { createBackups } from "./backups/automatic.js";
+import { notFound } from "./base/refusals.js";
 import { bookingPage } from "./booking-page/page.js";
 import { assertHealthy } from "./db/connect.js";
 import { sendError } from "./http/errors.js";
 import { jsonBytes } from "./http/jsonBytes.js";
-import { notFound } from "./http/refusals.js";
-import { registerRoute, validatorCompiler } from "./http/router.js";
+import { describeAnswers, registerRoute, validatorCompiler } from "./http/router.js";
 import { webApp } from "./http/webApp.js";
 import { createReportRunner } from "./reports/runner.js";
 import { ROUTES } from "./routes.js";
@@ -26,6 +27,12 @@ function acceptEmptyJson(app) {
 	app.addContentTypeParser("application/json", { parseAs: "buffer" }, (request, bytes, done) =>
 		bytes.length === 0 ? done(null, undefined) : parse(request, bytes.toString(), done),
 	);
+}
+
+function describeRoute(input) {
+	const { schema, url } = jsonSchemaTransform(input);
+	const declaration = input.route.config?.declaration;
+	return { url, schema: declaration ? { ...schema, response: describeAnswers(declaration) } : schema };
 }
 
 export async function buildApp({
@@ -78,7 +85,7 @@ export async function buildApp({
 			info: { title: "Reservation Book", version: "1" },
 			components: { securitySchemes: { bearer: { type: "http", scheme: "bearer" } } },
 		},
-		transform: jsonSchemaTransform,
+		transform: describeRoute,
 	});
 
 	app.get("/health", { exposeHeadRoute: true }, async () => {
@@ -86,7 +93,7 @@ export async function buildApp({
 		return { status: "ok" };
 	});
 	app.get("/openapi.json", { schema: { hide: true } }, () => app.swagger());
-	for (const route of ROUTES) registerRoute(app, route);
+	for (const route of ROUTES) registerRoute(app, GATES, route);
 	await app.register(bookingPage);
 	await app.register(webApp);
 	return app;

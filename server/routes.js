@@ -8,14 +8,13 @@ import halls from "./halls/routes.js";
 import partners from "./partners/routes.js";
 import reports from "./reports/routes.js";
 import reservations from "./reservations/routes.js";
+import setup from "./setup/routes.js";
 import staff from "./staff/routes.js";
-import stats from "./stats/routes.js";
-import venue from "./venue/routes.js";
 import waitlist from "./waitlist/routes.js";
 
 export const ROUTES = [
 	auth,
-	venue,
+	setup,
 	staff,
 	halls,
 	reservations,
@@ -25,7 +24,6 @@ export const ROUTES = [
 	waitlist,
 	bookingPage,
 	calls,
-	stats,
 	activity,
 	backups,
 ].flat();

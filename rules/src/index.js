@@ -1,4 +1,5 @@
 export * from "./attribution.js";
+export * from "./bookingFields.js";
 export * from "./limits.js";
 export * from "./occupancy.js";
 export * from "./phones.js";
@@ -16,3 +17,4 @@ export * from "./status.js";
 export * from "./tableChoice.js";
 export * from "./time.js";
 export * from "./totals.js";
+export * from "./words.js";

@@ -1,9 +1,25 @@
-import { toIso } from "@reservation-book/rules";
+import { documentOf, instant, record, text } from "../base/shapes.js";
+import { requireOwn } from "../db/ownership.js";
 import { pageOf } from "../db/paging.js";
 import { all, inVenue } from "../db/rows.js";
-import { requireOwn } from "../db/ownership.js";
 
 const PAGE_SIZE = 100;
+
+export const HISTORY_ENTRY = record({
+	at: instant,
+	staffId: text,
+	action: text,
+	changes: documentOf("{field: {from, to}}"),
+});
+
+export const ACTIVITY_ENTRY = HISTORY_ENTRY.extend({
+	id: text,
+	venueId: text,
+	entity: text,
+	entityId: text,
+	serviceDate: text,
+	subject: text,
+});
 
 // Names are looked up when the log is read, so that a deleted guest's name is nowhere in it.
 const NAMED_IN = {
@@ -44,12 +60,7 @@ export async function listActivity(ctx, { from, to, staffId, cursor }) {
 	const order = { by: ["serviceDate", "seq"], direction: "desc" };
 	const { items, next } = await pageOf(query, { ...order, size: PAGE_SIZE, cursor });
 	const names = await namesOfSubjects(ctx, items);
-	const present = ({ seq, ...row }) => ({
-		...row,
-		at: toIso(row.at),
-		subject: names.get(row.entityId) ?? null,
-	});
-	return { items: items.map(present), next };
+	return { items: items.map((row) => ({ ...row, subject: names.get(row.entityId) ?? null })), next };
 }
 
 /** A booking's changes, oldest first. */
@@ -61,7 +72,5 @@ export async function historyOf({ db }, reservationId) {
 			.where("entityId", "=", reservationId)
 			.orderBy("seq"),
 	);
-	return rows
-		.filter(({ entity }) => entity === "reservation")
-		.map(({ entity, ...row }) => ({ ...row, at: toIso(row.at) }));
+	return rows.filter(({ entity }) => entity === "reservation");
 }

@@ -3,9 +3,9 @@
 import { randomInt } from "node:crypto";
 import { CODE_DIGITS, MINUTE } from "@reservation-book/rules";
 import { v7 as newId } from "uuid";
+import { Refusal } from "../base/refusals.js";
+import { hashOf } from "../base/secrets.js";
 import { all, insert } from "../db/rows.js";
-import { Refusal } from "../http/refusals.js";
-import { hashOf } from "../text.js";
 import { resumeSession, startSession } from "./sessions.js";
 import { mayBeMailed } from "./signUp.js";
 import { CLOCK_TOLERANCE, networkOf, refund, spend } from "./throttle.js";

@@ -1,13 +1,10 @@
 // Who may call a route. Each gate fills in the caller's part of `ctx`, or refuses.
-import { isManager, serviceDateOf } from "@reservation-book/rules";
-import { forbidden, Refusal } from "../http/refusals.js";
-import { hashOf } from "../text.js";
-import { venueWhere } from "../venue/venues.js";
+import { forbidden, Refusal, requireManager } from "../base/refusals.js";
+import { hashOf } from "../base/secrets.js";
+import { atVenue, venueWhere } from "../venue/venues.js";
 import { resumeSession } from "./sessions.js";
 
 const bearerOf = (authorization = "") => /^Bearer +(\S+)$/i.exec(authorization)?.[1] ?? "";
-
-export const atVenue = (venue, now) => ({ venue, today: serviceDateOf(now, venue) });
 
 async function signedIn(ctx, authorization) {
 	const session = await resumeSession(ctx, bearerOf(authorization));
@@ -18,10 +15,6 @@ async function signedIn(ctx, authorization) {
 async function staff(ctx, authorization) {
 	await signedIn(ctx, authorization);
 	if (!ctx.staff) throw forbidden("Set up a venue or accept an invite first.");
-}
-
-export function requireManager(ctx, what = "do this") {
-	if (!isManager(ctx.staff.role)) throw forbidden(`Only a manager can ${what}.`);
 }
 
 async function manager(ctx, authorization) {

@@ -1,4 +1,4 @@
-import { Refusal } from "../http/refusals.js";
+import { Refusal } from "../base/refusals.js";
 
 // The app waits 15 seconds for an answer, and should hear that the mail failed.
 const TIMEOUTS = { dnsTimeout: 3000, connectionTimeout: 5000, greetingTimeout: 5000, socketTimeout: 9000 };

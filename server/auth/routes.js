@@ -1,6 +1,8 @@
 import { codeCheckSchema, codeRequestSchema } from "@reservation-book/rules";
-import { invitesFor } from "../staff/invites.js";
-import { presentVenue } from "../venue/venues.js";
+import { flag, listOf, record, text } from "../base/shapes.js";
+import { invitesFor, RECEIVED_INVITE } from "../staff/invites.js";
+import { STAFF_MEMBER } from "../staff/members.js";
+import { describeVenue, VENUE } from "../venue/venues.js";
 import { sendCode, signIn } from "./codes.js";
 import { signOut } from "./sessions.js";
 import { isSignUpOpen } from "./signUp.js";
@@ -8,7 +10,7 @@ import { isSignUpOpen } from "./signUp.js";
 const describeCaller = async (ctx) => ({
 	email: ctx.account.email,
 	staff: ctx.staff,
-	venue: ctx.venue && presentVenue(ctx.venue, ctx.settings),
+	venue: ctx.venue && describeVenue(ctx.venue, ctx.settings),
 	invites: await invitesFor(ctx),
 	canCreateVenue: !ctx.staff && (await isSignUpOpen(ctx)),
 });
@@ -26,6 +28,7 @@ export default [
 		summary: "Exchange a code for a token",
 		access: "public",
 		body: codeCheckSchema,
+		reply: record({ token: text, staff: STAFF_MEMBER }),
 		run: (ctx, { body }) => signIn(ctx, body),
 	},
 	{ route: "POST /auth/logout", summary: "End this token", access: "signedIn", run: signOut },
@@ -33,6 +36,13 @@ export default [
 		route: "GET /me",
 		summary: "The caller, their venue and their invites",
 		access: "signedIn",
+		reply: record({
+			email: text,
+			staff: STAFF_MEMBER,
+			venue: VENUE,
+			invites: listOf(RECEIVED_INVITE),
+			canCreateVenue: flag,
+		}),
 		run: describeCaller,
 	},
 ];

@@ -1,6 +1,6 @@
 import { DAY, MINUTE } from "@reservation-book/rules";
+import { hashOf, newSecret } from "../base/secrets.js";
 import { insert, preparedFirst } from "../db/rows.js";
-import { hashOf, newSecret } from "../text.js";
 import { VENUE_COLUMNS } from "../venue/venues.js";
 
 const IDLE_LIFETIME = 30 * DAY;

@@ -2,8 +2,8 @@
 import { MINUTE } from "@reservation-book/rules";
 import ipaddr from "ipaddr.js";
 import { sql } from "kysely";
-import { Refusal } from "../http/refusals.js";
-import { hashOf } from "../text.js";
+import { Refusal } from "../base/refusals.js";
+import { hashOf } from "../base/secrets.js";
 
 /** A time further ahead than this was noted before the clock stepped back. */
 export const CLOCK_TOLERANCE = MINUTE;

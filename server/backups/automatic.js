@@ -2,7 +2,7 @@
 import { once } from "node:events";
 import fs from "node:fs";
 import { Worker } from "node:worker_threads";
-import { DAY, HOUR, MINUTE, toIso } from "@reservation-book/rules";
+import { DAY, HOUR, MINUTE } from "@reservation-book/rules";
 import { adapterOf } from "../db/connect.js";
 import { backupsIn, PARTIAL } from "./folder.js";
 
@@ -87,7 +87,7 @@ export function createBackups({ db, settings, clock = Date.now, output = console
 			return {
 				isAutomatic,
 				keptDays: isAutomatic ? KEPT : null,
-				lastAt: last ? toIso(last.at) : null,
+				lastAt: last?.at ?? null,
 				isOverdue: last ? !isWithin(OVERDUE_MS, last.at) : failedAt !== null,
 			};
 		},

@@ -14,7 +14,7 @@ import { Eta } from "eta";
 import { z } from "zod";
 import { prepareRefusal, refusalOfIssues } from "../http/errors.js";
 import { registerPageHeaders } from "../http/pageHeaders.js";
-import { found } from "../http/refusals.js";
+import { found } from "../base/refusals.js";
 import { atVenueBySlug, countRequest, lastOnlineDate, onlineSlots, requestTable } from "./requests.js";
 
 const FIELDS = [

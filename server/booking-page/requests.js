@@ -1,16 +1,15 @@
 // Online requests. Whatever rule refuses one, the answer is the same, so that it reveals nothing.
-import { addDays, MINUTE, serviceDateOf, toIso } from "@reservation-book/rules";
+import { addDays, MINUTE, serviceDateOf } from "@reservation-book/rules";
 import { v7 as newId } from "uuid";
-import { atVenue } from "../auth/gates.js";
+import { write } from "../activity/write.js";
 import { networkOf, spend } from "../auth/throttle.js";
+import { conflict, phoneOrRefuse } from "../base/refusals.js";
+import { cardWithPhone, linkCard, sortOutPhone } from "../cards/link.js";
 import { all, inVenue } from "../db/rows.js";
-import { write } from "../db/write.js";
-import { cardWithPhone, linkCard, sortOutPhone } from "../guests/link.js";
-import { conflict, phoneOrRefuse } from "../http/refusals.js";
+import { IS_ACTIVE, IS_ONLINE_REQUEST } from "../reservations/active.js";
 import { openSlots } from "../reservations/availability.js";
-import { IS_ACTIVE } from "../reservations/holds.js";
 import { insertBooking, newBooking } from "../reservations/store.js";
-import { venueWhere } from "../venue/venues.js";
+import { atVenue, venueWhere } from "../venue/venues.js";
 
 const MOST_UPCOMING_PER_PHONE = 3;
 
@@ -41,7 +40,7 @@ const upcomingRequestsOf = (ctx, phone) =>
 			.select(["startAt", "partySize"])
 			.where(IS_ACTIVE)
 			.where("startAt", ">", ctx.now)
-			.where("createdBy", "is", null)
+			.where(IS_ONLINE_REQUEST)
 			.where((eb) => eb("phone", "=", phone).or("contactPhone", "=", phone)),
 	);
 
@@ -81,5 +80,5 @@ export const countRequest = (ctx) =>
 export async function requestTable(ctx, request) {
 	const phone = phoneOrRefuse(request.phone, ctx.venue);
 	await write(ctx, (ctx) => placeRequest(ctx, { ...request, phone }));
-	return { status: "pending", startAt: toIso(request.startAt), partySize: request.partySize };
+	return { status: "pending", startAt: request.startAt, partySize: request.partySize };
 }

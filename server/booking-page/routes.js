@@ -3,12 +3,12 @@ import {
 	lineField,
 	onlineRequestSchema,
 	partySizeField,
-	toIso,
 	typedNumber,
 } from "@reservation-book/rules";
 import { z } from "zod";
+import { invalid } from "../base/refusals.js";
+import { instant, number, pagedList, record, text } from "../base/shapes.js";
 import { wholeList } from "../db/paging.js";
-import { invalid } from "../http/refusals.js";
 import { created } from "../http/router.js";
 import { atVenueBySlug, countRequest, onlineSlots, requestTable } from "./requests.js";
 
@@ -26,9 +26,9 @@ export default [
 		summary: "The times that a guest can ask for",
 		access: "public",
 		query: z.object({ venue: slugField, date: dateField, partySize: typedNumber(partySizeField) }),
+		reply: pagedList(record({ startAt: instant })),
 		async run(ctx, { query }) {
-			const slots = await onlineSlots(await atNamedVenue(ctx, query.venue), query);
-			return wholeList(slots.map(({ startAt }) => ({ startAt: toIso(startAt) })));
+			return wholeList(await onlineSlots(await atNamedVenue(ctx, query.venue), query));
 		},
 	},
 	{
@@ -36,6 +36,7 @@ export default [
 		summary: "Ask for a table",
 		access: "public",
 		body: onlineRequestSchema.extend({ venue: slugField }),
+		reply: record({ status: text, startAt: instant, partySize: number }),
 		async run(ctx, { body }) {
 			await countRequest(ctx);
 			return created(await requestTable(await atNamedVenue(ctx, body.venue), body));

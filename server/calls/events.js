@@ -1,11 +1,11 @@
 import { readPhone, serviceDateOf } from "@reservation-book/rules";
 import { v7 as newId } from "uuid";
+import { createRecord, editRecord } from "../activity/records.js";
+import { write } from "../activity/write.js";
+import { invalid } from "../base/refusals.js";
+import { hashOf, newSecret } from "../base/secrets.js";
 import { getOwn } from "../db/ownership.js";
-import { createRecord, editRecord } from "../db/records.js";
 import { first, inVenue, update } from "../db/rows.js";
-import { write } from "../db/write.js";
-import { invalid } from "../http/refusals.js";
-import { hashOf, newSecret } from "../text.js";
 import { readCallTime } from "./eventSchema.js";
 
 const SIP_USER = /\bsips?:([^@;>]+)/i;

@@ -1,15 +1,18 @@
 import { asPeriod, dateField, idField } from "@reservation-book/rules";
 import { z } from "zod";
+import { flag, pagedList, record, text } from "../base/shapes.js";
 import { cursorParam } from "../http/queries.js";
-import { getCall, incomingCalls, listCalls } from "./archive.js";
+import { ARCHIVED_CALL, listCalls } from "./archive.js";
 import { connectLine, disconnectLine, receiveCallEvent, takeCall } from "./events.js";
 import { callEventSchema } from "./eventSchema.js";
+import { getCall, INCOMING_CALL, incomingCalls } from "./incoming.js";
 
 export default [
 	{
 		route: "PUT /telephony/line",
 		summary: "Make a new line secret, shown once",
 		access: "manager",
+		reply: record({ secret: text }),
 		run: connectLine,
 	},
 	{ route: "DELETE /telephony/line", summary: "Disconnect the line", access: "manager", run: disconnectLine },
@@ -24,12 +27,14 @@ export default [
 		route: "GET /calls/incoming",
 		summary: "The calls to show right now",
 		access: "staff",
+		reply: pagedList(INCOMING_CALL).extend({ lineConfigured: flag }),
 		run: incomingCalls,
 	},
 	{
 		route: "POST /calls/:id/take",
 		summary: "Record who handled a call",
 		access: "staff",
+		reply: INCOMING_CALL,
 		async run(ctx, { id }) {
 			await takeCall(ctx, id);
 			return getCall(ctx, id);
@@ -43,6 +48,7 @@ export default [
 		query: asPeriod(
 			z.object({ from: dateField, to: dateField, guestId: idField, cursor: cursorParam }).partial(),
 		),
+		reply: pagedList(ARCHIVED_CALL),
 		run: (ctx, { query }) => listCalls(ctx, query),
 	},
 ];

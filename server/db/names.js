@@ -1,6 +1,8 @@
 import { nameKey } from "@reservation-book/rules";
-import { duplicate } from "../http/refusals.js";
+import { duplicate } from "../base/refusals.js";
 import { all, inVenue } from "./rows.js";
+
+export const byName = (a, b) => a.name.localeCompare(b.name, "en");
 
 /** Names are unique in a venue, ignoring case and extra spaces. Call it inside `write`. */
 export async function assertNameFree(ctx, table, { id, name }) {

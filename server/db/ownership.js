@@ -1,22 +1,10 @@
 // Every id that a caller sends must be of their own venue.
-import { found, invalid } from "../http/refusals.js";
+import { found, invalid } from "../base/refusals.js";
 import { preparedFirst } from "./rows.js";
-
-const NOUNS = {
-	calls: "call",
-	guests: "guest",
-	halls: "hall",
-	invites: "invite",
-	partners: "partner",
-	reservations: "booking",
-	staff: "staff member",
-	tables: "table",
-	tags: "tag",
-	waitEntries: "waiting list entry",
-};
+import { TABLES } from "./tables.js";
 
 const rowById = Object.fromEntries(
-	Object.keys(NOUNS).map((table) => [
+	Object.keys(TABLES).map((table) => [
 		table,
 		preparedFirst((db, { id }) => db.selectFrom(table).selectAll().where("id", "=", id)),
 	]),
@@ -28,12 +16,12 @@ async function findOwn({ db, venue }, table, id) {
 }
 
 /** For an id in the path. */
-export const getOwn = async (ctx, table, id) => found(await findOwn(ctx, table, id), NOUNS[table]);
+export const getOwn = async (ctx, table, id) => found(await findOwn(ctx, table, id), TABLES[table].noun);
 
 /** For an id in the body or query. */
 export async function requireOwn(ctx, table, id, field) {
 	const record = await findOwn(ctx, table, id);
-	if (!record) throw invalid(field, `This ${NOUNS[table]} does not exist.`);
+	if (!record) throw invalid(field, `This ${TABLES[table].noun} does not exist.`);
 	return record;
 }
 

@@ -1,5 +1,5 @@
 import { sql } from "kysely";
-import { invalid } from "../http/refusals.js";
+import { invalid } from "../base/refusals.js";
 import { all } from "./rows.js";
 
 const NUMBER_COLUMNS = ["seq", "startAt", "startedAt"];

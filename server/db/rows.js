@@ -2,49 +2,59 @@
 import { sql } from "kysely";
 import { isSqlite } from "./connect.js";
 import { prepared } from "./prepared.js";
+import { TABLES } from "./tables.js";
 
-const FLAGS = [
-	"active",
-	"combinable",
-	"archived",
-	"adConsent",
-	"onlineEnabled",
-	"guestDeleted",
-	"heldFromCard",
-];
-const JSON_COLUMNS = ["hours", "tableIds", "changes", "snapshot"];
-
-export function toRow(record) {
+export function toRow(table, record) {
+	const { flags, json } = TABLES[table] ?? {};
 	const row = {};
 	for (const column in record) {
 		const value = record[column];
 		if (value === undefined) continue;
-		if (typeof value === "boolean") row[column] = Number(value);
-		else row[column] = JSON_COLUMNS.includes(column) ? JSON.stringify(value) : value;
+		if (value !== null && json?.includes(column)) row[column] = JSON.stringify(value);
+		else if (typeof value !== "boolean") row[column] = value;
+		else if (flags?.includes(column)) row[column] = Number(value);
+		else throw new Error(`${table}.${column} is not listed as a flag`);
 	}
 	return row;
 }
 
-/** Converts the rows of one query in place. */
-function fromRows(rows) {
-	if (rows.length === 0) return rows;
-	const flags = FLAGS.filter((column) => column in rows[0]);
-	const documents = JSON_COLUMNS.filter((column) => column in rows[0]);
-	for (const row of rows) {
-		for (const column of flags) row[column] = row[column] === 1;
-		for (const column of documents) row[column] = JSON.parse(row[column]);
-	}
-	return rows;
+/** The tables that a query's operation node reads from. */
+function tablesIn(node) {
+	if (node.kind === "TableNode") return [TABLES[node.table.identifier.name] ?? {}];
+	if (node.kind === "AliasNode") return tablesIn(node.node);
+	return [...(node.from?.froms ?? []), ...(node.joins ?? []).map(({ table }) => table)].flatMap(tablesIn);
 }
 
-export const all = async (query) => fromRows(await query.execute());
+/** A function that converts a query's rows in place, as the tables that it reads declare. */
+function converterFor(query, [row]) {
+	const tables = tablesIn(query.toOperationNode());
+	const selected = (kind) =>
+		[...new Set(tables.flatMap((table) => table[kind] ?? []))].filter((column) => column in row);
+	const [flags, documents] = [selected("flags"), selected("json")];
+	return (rows) => {
+		for (const row of rows) {
+			for (const column of flags) row[column] = row[column] === 1;
+			for (const column of documents) row[column] = JSON.parse(row[column]);
+		}
+		return rows;
+	};
+}
+
+export async function all(query) {
+	const rows = await query.execute();
+	return rows.length === 0 ? rows : converterFor(query, rows)(rows);
+}
 
 export const first = async (query) => (await all(query))[0] ?? null;
 
 /** Like `all`, for a hot query that is built once: see `prepared`. */
 export function preparedAll(build) {
-	const run = prepared(build);
-	return async (db, values) => fromRows(await run(db, values));
+	let query, convert;
+	const run = prepared((db, slots) => (query = build(db, slots)));
+	return async (db, values) => {
+		const rows = await run(db, values);
+		return rows.length === 0 ? rows : (convert ??= converterFor(query, rows))(rows);
+	};
 }
 
 export function preparedFirst(build) {
@@ -55,7 +65,7 @@ export function preparedFirst(build) {
 const inserts = new Map();
 
 export async function insert(db, table, record) {
-	const row = toRow(record);
+	const row = toRow(table, record);
 	const columns = Object.keys(row);
 	const shape = `${table} ${columns}`;
 	if (!inserts.has(shape)) {
@@ -67,7 +77,7 @@ export async function insert(db, table, record) {
 }
 
 export async function update(db, table, id, changes) {
-	const row = toRow(changes);
+	const row = toRow(table, changes);
 	if (Object.keys(row).length > 0) await db.updateTable(table).set(row).where("id", "=", id).execute();
 }
 

@@ -1,13 +1,12 @@
 import { formatPhone } from "@reservation-book/rules";
-import { differences } from "../activity/record.js";
-import { requireManager } from "../auth/gates.js";
+import { differences } from "../activity/changes.js";
+import { write } from "../activity/write.js";
+import { duplicate, invalid, phoneOrRefuse, phonesOrRefuse, requireManager } from "../base/refusals.js";
+import { cardWithPhone } from "../cards/link.js";
+import { assertNoPartnerHas } from "../cards/partnerPhones.js";
+import { getCard } from "../cards/read.js";
+import { saveCard } from "../cards/store.js";
 import { requireOwn } from "../db/ownership.js";
-import { write } from "../db/write.js";
-import { duplicate, invalid, phoneOrRefuse, phonesOrRefuse } from "../http/refusals.js";
-import { assertNoPartnerHas } from "../partners/phones.js";
-import { getCard } from "./cards.js";
-import { cardWithPhone } from "./link.js";
-import { saveCard } from "./store.js";
 
 async function checkedPhones(ctx, card, typed) {
 	const phones = phonesOrRefuse(typed, ctx.venue);

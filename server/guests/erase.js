@@ -1,20 +1,13 @@
+import { blankFields, bookingFieldsWhere } from "@reservation-book/rules";
+import { write } from "../activity/write.js";
+import { cardWithPhone } from "../cards/link.js";
+import { getCard } from "../cards/read.js";
 import { purgeDeleted } from "../db/purge.js";
 import { all, inVenue, update } from "../db/rows.js";
-import { write } from "../db/write.js";
 import { bookingSearchKey } from "../reservations/store.js";
-import { getCard } from "./cards.js";
-import { cardWithPhone } from "./link.js";
 
-const BLANKED_BOOKING = {
-	guestId: null,
-	guestName: null,
-	phone: null,
-	note: null,
-	wishes: null,
-	adConsent: false,
-	requestHash: null,
-	guestDeleted: true,
-};
+const PERSONAL_FIELDS = bookingFieldsWhere(({ personal }) => personal);
+const BLANKED_BOOKING = { ...blankFields(PERSONAL_FIELDS), guestDeleted: true };
 
 // A number that the guest booked with is theirs too, unless it is on someone else's card by now.
 async function phonesEverUsed(ctx, card, bookings) {
@@ -25,7 +18,13 @@ async function phonesEverUsed(ctx, card, bookings) {
 	return [...phones];
 }
 
-const PERSONAL = ["name", "guestName", "searchKey", "listReason", "note", "wishes", "text"];
+const PERSONAL = [
+	...bookingFieldsWhere(({ personal, logged }) => personal && logged),
+	"searchKey",
+	"name",
+	"listReason",
+	"text",
+];
 
 const personalTexts = (rows) => rows.flatMap((row) => PERSONAL.map((column) => row[column])).filter(Boolean);
 

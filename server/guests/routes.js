@@ -1,28 +1,20 @@
 import {
-	choiceField,
 	guestEditSchema,
 	guestNoteSchema,
-	idField,
-	LIST_STATUSES,
 	optionalLineField,
 	tagSchema,
 	typedNumber,
 	wholeNumberField,
 } from "@reservation-book/rules";
-import { z } from "zod";
+import { number, pagedList, record } from "../base/shapes.js";
+import { CARD, countGuests, getCard, guestFilters, listGuests } from "../cards/read.js";
 import { wholeList } from "../db/paging.js";
-import { cursorParam, separatorParam } from "../http/queries.js";
+import { cursorParam } from "../http/queries.js";
 import { created } from "../http/router.js";
-import { exportCampaign } from "../reports/export.js";
-import { countGuests, getCard, listGuests } from "./cards.js";
 import { editGuest } from "./edit.js";
 import { eraseGuest } from "./erase.js";
-import { addNote, listNotes } from "./notes.js";
-import { createTag, deleteTag, editTag, listTags } from "./tags.js";
-
-const filters = z
-	.object({ q: optionalLineField, tagId: idField, listStatus: choiceField(LIST_STATUSES) })
-	.partial();
+import { addNote, listNotes, NOTE } from "./notes.js";
+import { createTag, deleteTag, editTag, listTags, TAG } from "./tags.js";
 
 export default [
 	{
@@ -30,11 +22,12 @@ export default [
 		summary: "Guest cards by name, searched and filtered",
 		access: "staff",
 		polled: true,
-		query: filters.extend({
+		query: guestFilters.extend({
 			phone: optionalLineField,
 			limit: typedNumber(wholeNumberField(1, 1000, "The limit")).default(50),
 			cursor: cursorParam,
 		}),
+		reply: pagedList(CARD),
 		run: (ctx, { query }) => listGuests(ctx, query),
 	},
 	{
@@ -42,22 +35,23 @@ export default [
 		summary: "How many guests a filter holds, and how many of them a campaign may reach",
 		access: "staff",
 		polled: true,
-		query: filters,
+		query: guestFilters,
+		reply: record({ guests: number, consenting: number }),
 		run: (ctx, { query }) => countGuests(ctx, query),
 	},
 	{
-		route: "GET /guests/export",
-		summary: "The consenting guests of a filter, as CSV",
-		access: "manager",
-		query: filters.extend({ separator: separatorParam }),
-		run: (ctx, { query }) => exportCampaign(ctx, query),
+		route: "GET /guests/:id",
+		summary: "One card",
+		access: "staff",
+		reply: CARD,
+		run: (ctx, { id }) => getCard(ctx, id),
 	},
-	{ route: "GET /guests/:id", summary: "One card", access: "staff", run: (ctx, { id }) => getCard(ctx, id) },
 	{
 		route: "PATCH /guests/:id",
 		summary: "Edit a card; its list status is for managers",
 		access: "staff",
 		body: guestEditSchema,
+		reply: CARD,
 		run: (ctx, { id, body }) => editGuest(ctx, id, body),
 	},
 	{
@@ -70,6 +64,7 @@ export default [
 		route: "GET /guests/:id/notes",
 		summary: "Preferences and wishes, newest first",
 		access: "staff",
+		reply: pagedList(NOTE),
 		run: async (ctx, { id }) => wholeList(await listNotes(ctx, id)),
 	},
 	{
@@ -77,6 +72,7 @@ export default [
 		summary: "Add a dated note",
 		access: "staff",
 		body: guestNoteSchema,
+		reply: NOTE,
 		async run(ctx, { id, body }) {
 			const { note, isNew } = await addNote(ctx, id, body);
 			return created(note, isNew);
@@ -87,6 +83,7 @@ export default [
 		summary: "Tags by name",
 		access: "staff",
 		polled: true,
+		reply: pagedList(TAG),
 		run: async (ctx) => wholeList(await listTags(ctx)),
 	},
 	{
@@ -94,6 +91,7 @@ export default [
 		summary: "Add a tag",
 		access: "manager",
 		body: tagSchema,
+		reply: TAG,
 		run: async (ctx, { body }) => created(await createTag(ctx, body)),
 	},
 	{
@@ -101,6 +99,7 @@ export default [
 		summary: "Rename or recolour a tag",
 		access: "manager",
 		body: tagSchema.partial(),
+		reply: TAG,
 		run: (ctx, { id, body }) => editTag(ctx, id, body),
 	},
 	{

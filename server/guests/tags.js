@@ -1,10 +1,12 @@
 import { v7 as newId } from "uuid";
-import { assertNameFree } from "../db/names.js";
+import { createRecord, deleteRecord, editRecord } from "../activity/records.js";
+import { write } from "../activity/write.js";
+import { record, text } from "../base/shapes.js";
+import { assertNameFree, byName } from "../db/names.js";
 import { getOwn } from "../db/ownership.js";
-import { createRecord, deleteRecord, editRecord } from "../db/records.js";
 import { all, inVenue } from "../db/rows.js";
-import { write } from "../db/write.js";
-import { byName } from "../text.js";
+
+export const TAG = record({ id: text, venueId: text, name: text, color: text });
 
 export const listTags = async (ctx) => (await all(inVenue(ctx, "tags").selectAll())).sort(byName);
 

@@ -1,8 +1,9 @@
+import { createRecord, editRecord } from "../activity/records.js";
+import { write } from "../activity/write.js";
 import { claimId, getOwn } from "../db/ownership.js";
-import { createRecord, editRecord } from "../db/records.js";
 import { all, inVenue } from "../db/rows.js";
-import { write } from "../db/write.js";
-import { changeTables, listTables } from "./tables.js";
+import { listTables } from "../venue/tables.js";
+import { changeTables } from "./tables.js";
 
 export const listHalls = (ctx) =>
 	all(inVenue(ctx, "halls").selectAll().where("active", "=", 1).orderBy("sortOrder").orderBy("id"));

@@ -1,39 +1,13 @@
-import { byLabel, LIMITS, nameKey, seatingProblem, tableSchema } from "@reservation-book/rules";
+import { LIMITS, nameBookings, nameKey, seatingProblem, tableSchema } from "@reservation-book/rules";
+import { createRecord, editRecord } from "../activity/records.js";
+import { write } from "../activity/write.js";
+import { conflict, duplicate, invalid } from "../base/refusals.js";
 import { claimId, requireOwn } from "../db/ownership.js";
-import { createRecord, editRecord } from "../db/records.js";
-import { preparedAll, preparedFirst } from "../db/rows.js";
-import { write } from "../db/write.js";
-import { conflict, duplicate, invalid } from "../http/refusals.js";
-import { bookingsNotEnded } from "../reservations/holds.js";
-import { nameBookings, presentBooking } from "../reservations/present.js";
+import { bookingsNotEnded } from "../reservations/active.js";
+import { inTheWay } from "../reservations/replies.js";
+import { listTables } from "../venue/tables.js";
 
 const NEW_TABLE = { minSeats: 1, shape: "square", x: 0, y: 0, w: 90, h: 90, combinable: false, active: true };
-const SEATING_COLUMNS = ["id", "hallId", "label", "minSeats", "maxSeats", "combinable", "active"];
-
-const tablesOfVenue = preparedAll((db, { venueId }) =>
-	db.selectFrom("tables").selectAll().where("venueId", "=", venueId),
-);
-
-const activeTablesOfVenue = preparedAll((db, { venueId }) =>
-	db.selectFrom("tables").select(SEATING_COLUMNS).where("venueId", "=", venueId).where("active", "=", 1),
-);
-
-const tableOfVenue = preparedFirst((db, { venueId, id }) =>
-	db.selectFrom("tables").select(SEATING_COLUMNS).where("id", "=", id).where("venueId", "=", venueId),
-);
-
-export const listTables = async ({ db, venue }) =>
-	(await tablesOfVenue(db, { venueId: venue.id })).sort(byLabel);
-
-export const activeTables = async ({ db, venue }) =>
-	(await activeTablesOfVenue(db, { venueId: venue.id })).sort(byLabel);
-
-export async function tablesByIds({ db, venue }, ids) {
-	const tables = [];
-	for (const id of ids) tables.push(await tableOfVenue(db, { venueId: venue.id, id }));
-	if (tables.includes(null)) throw invalid("tableIds", "This table does not exist.");
-	return tables;
-}
 
 async function merged(ctx, current, change, at) {
 	if (!current) await claimId(ctx, "tables", change.id, `items.${at}.id`);
@@ -66,10 +40,8 @@ async function assertNoBookingStranded(ctx, before, after) {
 		(booking) => !fitsIn(after, booking) && fitsIn(before, booking),
 	);
 	if (stranded.length === 0) return;
-	const names = nameBookings(stranded, ctx.venue, [...before.values()]);
-	throw conflict("in_use", `Move these bookings first: ${names}.`, {
-		reservations: stranded.map(presentBooking),
-	});
+	const names = nameBookings(stranded, ctx.venue, [...before.values()], { withDates: true });
+	throw conflict("in_use", `Move these bookings first: ${names}.`, inTheWay(ctx, stranded));
 }
 
 const seatsFewer = (was, is) =>

@@ -1,5 +1,5 @@
 import { isOverlapRefusal, isUniqueRefusal, storageProblem } from "../db/failures.js";
-import { conflict, Refusal } from "./refusals.js";
+import { conflict, Refusal } from "../base/refusals.js";
 
 export function refusalOfIssues(issues) {
 	const fields = {};

@@ -1,16 +1,19 @@
 // Turns route declarations into Fastify routes. A declaration has:
 //   route    "METHOD /path"
-//   access   a key of GATES, which runs before the body is read
+//   access   a key of the gates, which runs before the body is read
 //   query, body   zod schemas
+//   reply    the shape of its JSON reply, if it has one
+//   files    the formats of the files that it hands out, if any
 //   polled   true if the reply depends only on the venue's data, the role and today's date
 //   run      (ctx, { id, query, body }) → a record, an Answer, or nothing for 204
 import { idField } from "@reservation-book/rules";
-import { GATES } from "../auth/gates.js";
+import { notFound } from "../base/refusals.js";
+import { present } from "../base/shapes.js";
 import { refusalOfIssues } from "./errors.js";
-import { notFound } from "./refusals.js";
 
+// One with headers holds finished bytes. One without holds a record to present.
 class Answer {
-	constructor(status, body, headers = {}) {
+	constructor(status, body, headers = null) {
 		Object.assign(this, { status, body, headers });
 	}
 }
@@ -48,14 +51,26 @@ function idInPath({ id }) {
 	return data;
 }
 
-export function registerRoute(app, { route, access, summary, query, body, polled, run }) {
+/** A route's answers, for the OpenAPI document. */
+export function describeAnswers({ reply, files = [] }) {
+	const content = Object.fromEntries([
+		...(reply ? [["application/json", { schema: reply.schema }]] : []),
+		...files.map((format) => [FILE_TYPES[format], { schema: { type: "string", format: "binary" } }]),
+	]);
+	if (Object.keys(content).length === 0) return { 204: { type: "null", description: "Done" } };
+	return { "2xx": { description: "Fields marked x-access are for managers and owners", content } };
+}
+
+export function registerRoute(app, gates, declaration) {
+	const { route, access, summary, query, body, reply: shape, polled, run } = declaration;
 	const [method, url] = route.split(" ");
-	const admit = GATES[access];
+	const admit = gates[access];
 	if (!admit) throw new Error(`${route} must say who may call it`);
 
 	app.route({
 		method,
 		url,
+		config: { declaration },
 		schema: {
 			summary,
 			tags: [access],
@@ -74,8 +89,10 @@ export function registerRoute(app, { route, access, summary, query, body, polled
 			const input = { id: idInPath(request.params), query: request.query, body: request.body };
 			const result = await run(request.ctx, input);
 			if (result === undefined) return reply.code(204).send();
-			if (!(result instanceof Answer)) return result;
-			return reply.code(result.status).headers(result.headers).send(result.body);
+			const answer = result instanceof Answer ? result : new Answer(200, result);
+			if (answer.headers) return reply.code(answer.status).headers(answer.headers).send(answer.body);
+			if (!shape) throw new Error(`${route} must declare its reply`);
+			return reply.code(answer.status).send(present(request.ctx, shape, answer.body));
 		},
 	});
 }

@@ -2,7 +2,7 @@ import fs from "node:fs";
 import { fileURLToPath } from "node:url";
 import serveFiles from "@fastify/static";
 import { registerPageHeaders } from "./pageHeaders.js";
-import { notFound, Refusal } from "./refusals.js";
+import { notFound, Refusal } from "../base/refusals.js";
 
 const BUILD = fileURLToPath(new URL("../../mobile/dist/", import.meta.url));
 const HASHED_FILE = /^(_expo|assets)\//;

@@ -1,14 +1,13 @@
-import { isManager, toIso } from "@reservation-book/rules";
 import { sql } from "kysely";
 import { v7 as newId } from "uuid";
-import { differences, isEmpty } from "../activity/record.js";
-import { assertNameFree } from "../db/names.js";
-import { createRecord } from "../db/records.js";
+import { differences, isEmpty } from "../activity/changes.js";
+import { createRecord } from "../activity/records.js";
+import { write } from "../activity/write.js";
+import { found, phonesOrRefuse } from "../base/refusals.js";
+import { flag, instant, record, text, texts } from "../base/shapes.js";
+import { replacePhones } from "../cards/partnerPhones.js";
+import { assertNameFree, byName } from "../db/names.js";
 import { all, first, inVenue, update } from "../db/rows.js";
-import { write } from "../db/write.js";
-import { found, phonesOrRefuse } from "../http/refusals.js";
-import { byName } from "../text.js";
-import { replacePhones } from "./phones.js";
 
 const partnersQuery = (ctx) =>
 	inVenue(ctx, "partners")
@@ -19,23 +18,23 @@ const partnersQuery = (ctx) =>
 			sql`(select max("createdAt") from reservations where "partnerId" = partners.id)`.as("lastUsedAt"),
 		]);
 
-const present = ({ staff }, { commissionNote, ...partner }) => ({
-	...partner,
-	...(isManager(staff.role) && { commissionNote }),
-	phones: partner.phones?.split(",") ?? [],
-	lastUsedAt: toIso(partner.lastUsedAt),
-});
+export const PARTNER = record(
+	{ id: text, venueId: text, name: text, contact: text, archived: flag, phones: texts, lastUsedAt: instant },
+	{ commissionNote: text },
+);
+
+const withPhones = (partner) => ({ ...partner, phones: partner.phones?.split(",") ?? [] });
 
 export async function listPartners(ctx, { archived }) {
 	const partners = await all(partnersQuery(ctx));
 	return partners
 		.filter((partner) => archived === undefined || partner.archived === archived)
 		.sort(byName)
-		.map((partner) => present(ctx, partner));
+		.map(withPhones);
 }
 
 const getPartner = async (ctx, id) =>
-	present(ctx, found(await first(partnersQuery(ctx).where("id", "=", id)), "partner"));
+	withPhones(found(await first(partnersQuery(ctx).where("id", "=", id)), "partner"));
 
 export const createPartner = (ctx, { phones = [], archived = false, ...fields }) =>
 	write(ctx, async (ctx) => {

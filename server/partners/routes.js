@@ -1,9 +1,10 @@
 import { partnerSchema } from "@reservation-book/rules";
 import { z } from "zod";
+import { pagedList } from "../base/shapes.js";
 import { wholeList } from "../db/paging.js";
 import { flagParam } from "../http/queries.js";
 import { created } from "../http/router.js";
-import { createPartner, editPartner, listPartners } from "./partners.js";
+import { createPartner, editPartner, listPartners, PARTNER } from "./partners.js";
 
 export default [
 	{
@@ -12,6 +13,7 @@ export default [
 		access: "staff",
 		polled: true,
 		query: z.object({ archived: flagParam }),
+		reply: pagedList(PARTNER),
 		run: async (ctx, { query }) => wholeList(await listPartners(ctx, query)),
 	},
 	{
@@ -19,6 +21,7 @@ export default [
 		summary: "Add a partner",
 		access: "manager",
 		body: partnerSchema,
+		reply: PARTNER,
 		run: async (ctx, { body }) => created(await createPartner(ctx, body)),
 	},
 	{
@@ -26,6 +29,7 @@ export default [
 		summary: "Edit, archive or restore a partner",
 		access: "manager",
 		body: partnerSchema.partial(),
+		reply: PARTNER,
 		run: (ctx, { id, body }) => editPartner(ctx, id, body),
 	},
 ];

@@ -1,33 +1,41 @@
 // The rows that the partner report and the venue report share.
-import { coversOf, isUnresolved, LIMITS, toIso, wallClock } from "@reservation-book/rules";
+import {
+	bookingFieldsWhere,
+	coversOf,
+	guestLabel,
+	isOnlineRequest,
+	isUnresolved,
+	LIMITS,
+	SOURCE_WORDS,
+	toIso,
+	wallClock,
+} from "@reservation-book/rules";
 import { sql } from "kysely";
+import { invalid } from "../base/refusals.js";
 import { all, first, inVenue } from "../db/rows.js";
-import { invalid } from "../http/refusals.js";
-import { guestLabel } from "../reservations/present.js";
 import { inBatches } from "./batches.js";
 
-export const ONLINE_TAKER = "Online";
+export const ONLINE_TAKER = SOURCE_WORDS.online;
 
 export const PARTNER_COLUMNS = [
-	...["date", "time", "guestName", "partySize", "covers", "status", "partnerRef", "partner"],
-	...["takenBy", "createdAt", "id", "source", "partnerId", "startAt"],
+	"date",
+	"time",
+	"guestName",
+	"partySize",
+	"covers",
+	"status",
+	"partnerRef",
+	"partner",
+	"takenBy",
+	"createdAt",
+	"id",
+	"source",
+	"partnerId",
+	"startAt",
 ];
 
 // Phones, notes and wishes are never read, so no file can hold them.
-const READ = [
-	...[
-		"id",
-		"serviceDate",
-		"startAt",
-		"endAt",
-		"guestName",
-		"guestDeleted",
-		"partySize",
-		"arrivedSize",
-		"status",
-	],
-	...["source", "partnerId", "partnerRef", "createdBy", "createdAt", "tableIds"],
-];
+const READ = bookingFieldsWhere(({ counted }) => counted);
 
 export function bookingsIn(ctx, { from, to, partnerId }) {
 	const bookings = partnerId
@@ -72,7 +80,7 @@ export async function rowMaker(ctx) {
 		status: booking.status,
 		partnerRef: booking.partnerRef,
 		partner: partners.get(booking.partnerId) ?? null,
-		takenBy: staff.get(booking.createdBy) ?? ONLINE_TAKER,
+		takenBy: isOnlineRequest(booking) ? ONLINE_TAKER : staff.get(booking.createdBy),
 		createdAt: toIso(booking.createdAt),
 		id: booking.id,
 		source: booking.source,

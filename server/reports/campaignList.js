@@ -1,4 +1,4 @@
-import { CARD_COLUMNS, filteredGuests, MAY_BE_ADVERTISED_TO, presentCard } from "../guests/cards.js";
+import { CARD_COLUMNS, filteredGuests, MAY_BE_ADVERTISED_TO, cardOfRow } from "../cards/read.js";
 import { inBatches } from "./batches.js";
 import { namesIn } from "./bookingRows.js";
 
@@ -10,7 +10,7 @@ export async function campaignList(ctx, filters) {
 	const tagNames = await namesIn(ctx, "tags");
 	async function* batches() {
 		for await (const cards of inBatches(() => query, ["searchKey", "id"])) {
-			yield cards.map(presentCard).map((card) => ({
+			yield cards.map(cardOfRow).map((card) => ({
 				...card,
 				otherPhones: card.phones.slice(1).join(" "),
 				tags: card.tagIds.map((id) => tagNames.get(id)).join(", "),

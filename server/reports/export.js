@@ -2,10 +2,10 @@
 import { v7 as newId } from "uuid";
 import { requireOwn } from "../db/ownership.js";
 import { insert } from "../db/rows.js";
-import { write } from "../db/write.js";
-import { invalid } from "../http/refusals.js";
+import { write } from "../activity/write.js";
+import { invalid } from "../base/refusals.js";
 import { download, jsonText } from "../http/router.js";
-import { slugOf } from "../text.js";
+import { slugOf } from "../base/slugs.js";
 import { contentOf } from "./spool.js";
 
 const logExport = (ctx, details, { rowCount, snapshot }) =>

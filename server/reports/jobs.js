@@ -3,7 +3,7 @@ import { written } from "./formats.js";
 import { overviewReport } from "./overviewReport.js";
 import { partnerReport } from "./partnerReport.js";
 import { campaignList } from "./campaignList.js";
-import { statistics } from "../stats/statistics.js";
+import { statistics } from "./statistics.js";
 import { venueReport } from "./venueReport.js";
 
 export const JOBS = {

@@ -1,11 +1,19 @@
 import { outcomesOf, totalsOf } from "@reservation-book/rules";
+import { byName } from "../db/names.js";
 import { all, inVenue } from "../db/rows.js";
-import { byName } from "../text.js";
 import { groupedBookings } from "./bookingRows.js";
 
 const COLUMNS = [
-	...["partner", "bookings", "came", "noShows", "cancelled", "open", "unresolved", "covers"],
-	...["archived", "partnerId"],
+	"partner",
+	"bookings",
+	"came",
+	"noShows",
+	"cancelled",
+	"open",
+	"unresolved",
+	"covers",
+	"archived",
+	"partnerId",
 ];
 
 const withOutcomes = (totals) => ({ ...totals, ...outcomesOf(totals) });

@@ -1,7 +1,9 @@
-import { asPeriod, choiceField, dateField, idField } from "@reservation-book/rules";
+import { asPeriod, choiceField, dateField, idField, periodSchema } from "@reservation-book/rules";
 import { z } from "zod";
+import { guestFilters } from "../cards/read.js";
 import { separatorParam } from "../http/queries.js";
-import { exportReport } from "./export.js";
+import { exportCampaign, exportReport } from "./export.js";
+import { REPORT_PREVIEW, STATISTICS } from "./replies.js";
 
 export default [
 	{
@@ -18,6 +20,25 @@ export default [
 				separator: separatorParam,
 			}),
 		),
+		files: ["csv", "pdf"],
+		reply: REPORT_PREVIEW,
 		run: (ctx, { query }) => exportReport(ctx, query),
+	},
+	{
+		route: "GET /guests/export",
+		summary: "The consenting guests of a filter, as CSV",
+		access: "manager",
+		query: guestFilters.extend({ separator: separatorParam }),
+		files: ["csv"],
+		run: (ctx, { query }) => exportCampaign(ctx, query),
+	},
+	{
+		route: "GET /stats",
+		summary: "Totals and ratios for a period",
+		access: "manager",
+		polled: true,
+		query: periodSchema,
+		reply: STATISTICS,
+		run: (ctx, { query }) => ctx.reports.run("statistics", ctx, query),
 	},
 ];

@@ -2,7 +2,7 @@
 import { IN_MEMORY } from "../db/sqlite.js";
 import { StorageUnavailable } from "../db/failures.js";
 import { first } from "../db/rows.js";
-import { Refusal } from "../http/refusals.js";
+import { Refusal } from "../base/refusals.js";
 import { bookingsIn } from "./bookingRows.js";
 
 const IDLE_MS = 5 * 60_000;

@@ -1,5 +1,5 @@
 import { totalsOf } from "@reservation-book/rules";
-import { BREAKDOWNS, statisticsOf } from "../stats/statistics.js";
+import { BREAKDOWNS, statisticsOf } from "./statistics.js";
 import {
 	assertFitsFormat,
 	bookingBatches,

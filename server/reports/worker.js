@@ -1,7 +1,7 @@
 import { move, transferableSymbol, valueSymbol, workerData } from "piscina";
 import { connect } from "../db/connect.js";
 import { storageProblem } from "../db/failures.js";
-import { Refusal } from "../http/refusals.js";
+import { Refusal } from "../base/refusals.js";
 import { JOBS } from "./jobs.js";
 
 let db;

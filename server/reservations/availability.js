@@ -1,6 +1,6 @@
 import { slotsOn, slotsWithRoom } from "@reservation-book/rules";
-import { activeTables } from "../halls/tables.js";
-import { takenSpansOn } from "./holds.js";
+import { activeTables } from "../venue/tables.js";
+import { takenSpansOn } from "./active.js";
 
 /** Each of the date's slots that has room, with its best tables. `only` narrows the slots tried. */
 export async function openSlots(

@@ -2,19 +2,21 @@
 import {
 	clashesWith,
 	durationProblem,
-	NEEDS_PARTNER,
+	nameBookings,
 	occupantsOf,
 	occupies,
+	overlapMessage,
+	partnerProblem,
 	placementWarnings,
 	seatingProblem,
 } from "@reservation-book/rules";
 import { sql } from "kysely";
+import { conflict, invalid, refuseIf } from "../base/refusals.js";
 import { requireOwn } from "../db/ownership.js";
 import { first } from "../db/rows.js";
-import { tablesByIds } from "../halls/tables.js";
-import { conflict, invalid, refuseIf } from "../http/refusals.js";
-import { bookingsOnTables, occupyingBookings } from "./holds.js";
-import { nameBookings, presentBooking } from "./present.js";
+import { tablesByIds } from "../venue/tables.js";
+import { bookingsOnTables, occupyingBookings } from "./active.js";
+import { inTheWay } from "./replies.js";
 
 /** Tables that the party occupied already, as `before`, are not asked about again. */
 export async function assertTablesVacant(ctx, booking, before) {
@@ -24,9 +26,11 @@ export async function assertTablesVacant(ctx, booking, before) {
 	const occupants = occupantsOf({ id: booking.id, tableIds }, await occupyingBookings(ctx), ctx);
 	if (occupants.length === 0) return;
 	const names = nameBookings(occupants, ctx.venue, await tablesByIds(ctx, tableIds));
-	throw conflict("occupied", `Still seated: ${names}. Finish them or choose another table.`, {
-		reservations: occupants.map(presentBooking),
-	});
+	throw conflict(
+		"occupied",
+		`Still seated: ${names}. Finish them or choose another table.`,
+		inTheWay(ctx, occupants),
+	);
 }
 
 /** Returns the booking's tables. */
@@ -36,26 +40,16 @@ export async function assertPlaceable(ctx, booking, before) {
 	refuseIf(seatingProblem(booking.partySize, tables));
 	const clashes = clashesWith(booking, await bookingsOnTables(ctx, booking));
 	if (clashes.length > 0) {
-		throw conflict("overlap", `This overlaps ${nameBookings(clashes, ctx.venue, tables)}.`, {
-			reservations: clashes.map(presentBooking),
-		});
+		throw conflict("overlap", overlapMessage(clashes, ctx.venue, tables), inTheWay(ctx, clashes));
 	}
 	await assertTablesVacant(ctx, booking, before);
 	return tables;
 }
 
-export async function assertPartnerFits(
-	ctx,
-	{ source, partnerId, partnerRef },
-	{ mayBeArchived = false } = {},
-) {
-	if (source !== "partner") {
-		if (partnerId) throw invalid("partnerId", "Only a booking whose source is partner has a partner.");
-		if (partnerRef) throw invalid("partnerRef", "Only a booking whose source is partner has a reference.");
-		return;
-	}
-	if (!partnerId) throw invalid("partnerId", NEEDS_PARTNER);
-	const partner = await requireOwn(ctx, "partners", partnerId, "partnerId");
+export async function assertPartnerFits(ctx, booking, { mayBeArchived = false } = {}) {
+	refuseIf(partnerProblem(booking));
+	if (!booking.partnerId) return;
+	const partner = await requireOwn(ctx, "partners", booking.partnerId, "partnerId");
 	if (partner.archived && !mayBeArchived) {
 		throw invalid("partnerId", `${partner.name} is archived. A manager can restore it in Settings.`);
 	}
@@ -79,7 +73,7 @@ const isReferenceRepeated = async ({ db }, { id, partnerId, partnerRef }) =>
 
 /** The booking as a save answers it. `tables` is given when its place was checked. */
 export const withWarnings = async (ctx, booking, { tables, card }) => ({
-	...presentBooking(booking),
+	...booking,
 	warnings: [
 		...(tables ? placementWarnings(booking, tables, ctx) : []),
 		...(card?.listStatus === "black" ? ["blacklisted"] : []),

@@ -1,13 +1,14 @@
 import { hasArrived, isActive, MINUTE, NEEDS_NAME_OR_PHONE, needsNameOrPhone } from "@reservation-book/rules";
 import { v7 as newId } from "uuid";
+import { write } from "../activity/write.js";
+import { conflict, invalid, phoneOrRefuse } from "../base/refusals.js";
+import { hashOf } from "../base/secrets.js";
+import { cardWithPhone, linkCard, sortOutPhone } from "../cards/link.js";
 import { claimId, requireOwn } from "../db/ownership.js";
-import { write } from "../db/write.js";
-import { cardWithPhone, linkCard, sortOutPhone } from "../guests/link.js";
-import { tablesByIds } from "../halls/tables.js";
-import { conflict, invalid, phoneOrRefuse } from "../http/refusals.js";
-import { hashOf } from "../text.js";
+import { tablesByIds } from "../venue/tables.js";
 import { assertPartnerFits, assertPlaceable, withWarnings } from "./checks.js";
-import { presentBooking } from "./present.js";
+import { finishParties } from "./moves.js";
+import { asSaved } from "./replies.js";
 import { insertBooking, newBooking } from "./store.js";
 
 // Spelled one way, so that a repeat is known however it was typed and whenever it comes.
@@ -37,9 +38,7 @@ const fingerprintOf = (request) =>
 
 async function repeatOf(ctx, saved, requestHash) {
 	if (saved.requestHash !== requestHash) {
-		throw conflict("duplicate", "This booking was saved already, with other details.", {
-			reservation: presentBooking(saved),
-		});
+		throw conflict("duplicate", "This booking was saved already, with other details.", asSaved(ctx, saved));
 	}
 	const tables = await tablesByIds(ctx, saved.tableIds);
 	const card = saved.phone && (await cardWithPhone(ctx, saved.phone));
@@ -55,6 +54,7 @@ async function standsInFor(ctx, id, { partnerId, serviceDate }) {
 
 /** Call it inside `write`. */
 export async function takeBooking(ctx, input, { mayBeArchived = false } = {}) {
+	await finishParties(ctx, input.finishIds);
 	const request = readRequest(ctx, input);
 	const requestHash = fingerprintOf(request);
 	const saved = input.id && (await claimId(ctx, "reservations", input.id));

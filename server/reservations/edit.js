@@ -7,13 +7,14 @@ import {
 	needsNameOrPhone,
 	serviceDateOf,
 } from "@reservation-book/rules";
-import { differences, isEmpty } from "../activity/record.js";
+import { differences, isEmpty } from "../activity/changes.js";
+import { write } from "../activity/write.js";
+import { conflict, forbidden, invalid, phoneOrRefuse } from "../base/refusals.js";
+import { cardWithPhone, linkCard, sortOutPhone } from "../cards/link.js";
 import { getOwn, requireOwn } from "../db/ownership.js";
-import { write } from "../db/write.js";
-import { cardWithPhone, linkCard, sortOutPhone } from "../guests/link.js";
-import { conflict, forbidden, invalid, phoneOrRefuse } from "../http/refusals.js";
 import { assertPartnerFits, assertPlaceable, withWarnings } from "./checks.js";
-import { presentBooking } from "./present.js";
+import { finishParties } from "./moves.js";
+import { asSaved } from "./replies.js";
 import { updateBooking } from "./store.js";
 
 const isSameSet = (a, b) => a.length === b.length && a.every((item) => b.includes(item));
@@ -59,15 +60,18 @@ async function relinkGuest(ctx, current, next) {
 	return { guestDeleted, guestId: card?.id ?? null, guestName: next.guestName ?? card?.name ?? null };
 }
 
-export const editBooking = (ctx, id, { version, ...fields }) =>
+export const editBooking = (ctx, id, { version, finishIds, ...fields }) =>
 	write(ctx, async (ctx) => {
+		await finishParties(ctx, finishIds);
 		const current = await getOwn(ctx, "reservations", id);
 		const changes = differences(current, await wantedValues(ctx, current, fields));
 		if (isEmpty(changes)) return withWarnings(ctx, current, {});
 		if (version !== undefined && version !== current.version) {
-			throw conflict("stale", "Someone else has changed this booking. Check it, then save again.", {
-				reservation: presentBooking(current),
-			});
+			throw conflict(
+				"stale",
+				"Someone else has changed this booking. Check it, then save again.",
+				asSaved(ctx, current),
+			);
 		}
 
 		const changed = Object.keys(changes);

@@ -1,13 +1,14 @@
 import { isManager } from "@reservation-book/rules";
 import { sql } from "kysely";
 import { historyOf } from "../activity/log.js";
+import { invalid } from "../base/refusals.js";
 import { getOwn, requireOwn } from "../db/ownership.js";
 import { pageOf, wholeList } from "../db/paging.js";
 import { all, inVenue } from "../db/rows.js";
 import { searchBySeq } from "../db/search.js";
-import { invalid } from "../http/refusals.js";
+import { IS_ONLINE_REQUEST } from "./active.js";
 import { hasReference } from "./checks.js";
-import { BOOKING_COLUMNS, presentBooking } from "./present.js";
+import { BOOKING_COLUMNS } from "./replies.js";
 
 const IN_TIME_ORDER = { by: ["serviceDate", "startAt", "id"], size: 1000 };
 const LATEST_FIRST = { by: ["startAt", "id"], direction: "desc", size: 50 };
@@ -36,18 +37,17 @@ export async function listBookings(ctx, filters) {
 	}
 	if (from) query = query.where("serviceDate", ">=", from);
 	if (to) query = query.where("serviceDate", "<=", to);
-	if (unseen) query = query.where("createdBy", "is", null).where("seenAt", "is", null);
+	if (unseen) query = query.where(IS_ONLINE_REQUEST).where("seenAt", "is", null);
 	if (partnerRef) query = query.where(hasReference(partnerRef));
 
 	const isOneDay = order === IN_TIME_ORDER && from === to;
-	const { items, next } = isOneDay
+	return isOneDay
 		? wholeList(await all(query.orderBy("serviceDate").orderBy("startAt").orderBy("id")))
-		: await pageOf(query, { ...order, cursor });
-	return { items: items.map(presentBooking), next };
+		: pageOf(query, { ...order, cursor });
 }
 
 export async function getBooking(ctx, id) {
-	const booking = presentBooking(await getOwn(ctx, "reservations", id));
+	const booking = await getOwn(ctx, "reservations", id);
 	return isManager(ctx.staff.role) ? { ...booking, history: await historyOf(ctx, id) } : booking;
 }
 

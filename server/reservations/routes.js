@@ -1,4 +1,5 @@
 import {
+	advanceSchema,
 	asPeriod,
 	bookingCreateSchema,
 	bookingEditSchema,
@@ -12,20 +13,20 @@ import {
 	SOURCES,
 	statusChangeSchema,
 	STATUSES,
-	toIso,
 	typedNumber,
 } from "@reservation-book/rules";
 import { z } from "zod";
+import { instant, number, pagedList, record, text, texts } from "../base/shapes.js";
 import { wholeList } from "../db/paging.js";
 import { cursorParam, flagParam } from "../http/queries.js";
 import { created } from "../http/router.js";
+import { bookingsAround } from "./active.js";
 import { openSlots } from "./availability.js";
 import { createBooking } from "./create.js";
 import { editBooking } from "./edit.js";
-import { bookingsAround } from "./holds.js";
 import { countByDay, getBooking, listBookings } from "./lists.js";
-import { presentBooking } from "./present.js";
-import { changeStatus, markSeen, reopenBooking } from "./status.js";
+import { BOOKING, BOOKING_WITH_HISTORY, SAVED_BOOKING } from "./replies.js";
+import { advanceBooking, changeStatus, markSeen, reopenBooking } from "./status.js";
 
 const listFilters = z.object({
 	from: dateField,
@@ -47,6 +48,7 @@ export default [
 		access: "staff",
 		polled: true,
 		query: asPeriod(listFilters.partial()),
+		reply: pagedList(BOOKING),
 		run: (ctx, { query }) => listBookings(ctx, query),
 	},
 	{
@@ -55,6 +57,7 @@ export default [
 		access: "staff",
 		polled: true,
 		query: asPeriod(z.object({ from: dateField, to: dateField }), 1),
+		reply: pagedList(record({ date: text, bookings: number })),
 		run: async (ctx, { query }) => wholeList(await countByDay(ctx, query)),
 	},
 	{
@@ -63,12 +66,14 @@ export default [
 		access: "staff",
 		polled: true,
 		query: z.object({ date: dateField }),
-		run: async (ctx, { query }) => wholeList((await bookingsAround(ctx, query.date)).map(presentBooking)),
+		reply: pagedList(BOOKING),
+		run: async (ctx, { query }) => wholeList(await bookingsAround(ctx, query.date)),
 	},
 	{
 		route: "GET /reservations/:id",
 		summary: "One booking; for a manager, with its history",
 		access: "staff",
+		reply: BOOKING_WITH_HISTORY,
 		run: (ctx, { id }) => getBooking(ctx, id),
 	},
 	{
@@ -76,6 +81,7 @@ export default [
 		summary: "Take a booking, or seat a party now",
 		access: "staff",
 		body: bookingCreateSchema,
+		reply: SAVED_BOOKING,
 		async run(ctx, { body }) {
 			const { booking, isNew } = await createBooking(ctx, body);
 			return created(booking, isNew);
@@ -86,6 +92,7 @@ export default [
 		summary: "Edit or move a booking, or correct its attribution",
 		access: "staff",
 		body: bookingEditSchema,
+		reply: SAVED_BOOKING,
 		run: (ctx, { id, body }) => editBooking(ctx, id, body),
 	},
 	{
@@ -93,19 +100,30 @@ export default [
 		summary: "Confirm, seat, finish, cancel or record a no-show",
 		access: "staff",
 		body: statusChangeSchema,
+		reply: BOOKING,
 		run: (ctx, { id, body }) => changeStatus(ctx, id, body),
+	},
+	{
+		route: "POST /reservations/:id/advance",
+		summary: "Take a booking to a status through each step on the way, all or none",
+		access: "staff",
+		body: advanceSchema,
+		reply: BOOKING,
+		run: (ctx, { id, body }) => advanceBooking(ctx, id, body),
 	},
 	{
 		route: "POST /reservations/:id/reopen",
 		summary: "Reopen a finished, cancelled or no-show booking",
 		access: "manager",
 		body: reopenSchema,
+		reply: BOOKING,
 		run: (ctx, { id, body }) => reopenBooking(ctx, id, body),
 	},
 	{
 		route: "POST /reservations/:id/seen",
 		summary: "Note that staff have opened a booking",
 		access: "staff",
+		reply: BOOKING,
 		run: (ctx, { id }) => markSeen(ctx, id),
 	},
 	{
@@ -117,9 +135,7 @@ export default [
 			partySize: typedNumber(partySizeField),
 			durationMin: typedNumber(durationField).optional(),
 		}),
-		async run(ctx, { query }) {
-			const slots = await openSlots(ctx, query);
-			return wholeList(slots.map(({ startAt, tableIds }) => ({ startAt: toIso(startAt), tableIds })));
-		},
+		reply: pagedList(record({ startAt: instant, tableIds: texts })),
+		run: async (ctx, { query }) => wholeList(await openSlots(ctx, query)),
 	},
 ];

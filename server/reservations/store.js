@@ -1,30 +1,16 @@
 // Saving a booking with its activity row. Call these inside `write`.
-import { searchKey, serviceDateOf } from "@reservation-book/rules";
+import {
+	blankFields,
+	BOOKING_FIELDS,
+	bookingFieldsWhere,
+	searchKey,
+	serviceDateOf,
+} from "@reservation-book/rules";
 import { insert, update } from "../db/rows.js";
 
-const BLANK = {
-	guestId: null,
-	guestName: null,
-	phone: null,
-	contactPhone: null,
-	guestDeleted: false,
-	arrivedSize: null,
-	partnerId: null,
-	partnerRef: null,
-	note: null,
-	wishes: null,
-	heldFromCard: false,
-	adConsent: false,
-	seenAt: null,
-	closedAt: null,
-	requestHash: null,
-	version: 1,
-};
+const BLANK = { ...blankFields(Object.keys(BOOKING_FIELDS)), version: 1 };
 
-const LOGGED_FIELDS = [
-	...["guestName", "phone", "contactPhone", "partySize", "arrivedSize", "startAt", "endAt", "tableIds"],
-	...["source", "partnerId", "partnerRef", "status", "note", "wishes"],
-];
+const LOGGED_FIELDS = bookingFieldsWhere(({ logged }) => logged);
 
 const logged = (fields) => Object.fromEntries(LOGGED_FIELDS.map((field) => [field, fields[field]]));
 

@@ -1,26 +1,28 @@
-import { DAY, toIso } from "@reservation-book/rules";
+import { DAY } from "@reservation-book/rules";
 import { v7 as newId } from "uuid";
-import { atVenue } from "../auth/gates.js";
+import { createRecord, deleteRecord, editRecord } from "../activity/records.js";
+import { write } from "../activity/write.js";
+import { duplicate, found } from "../base/refusals.js";
+import { instant, record, text } from "../base/shapes.js";
 import { getOwn } from "../db/ownership.js";
-import { createRecord, deleteRecord, editRecord } from "../db/records.js";
 import { all, first, inVenue } from "../db/rows.js";
-import { write } from "../db/write.js";
-import { duplicate, found } from "../http/refusals.js";
-import { venueWhere } from "../venue/venues.js";
+import { atVenue, venueWhere } from "../venue/venues.js";
 import { assertNotActiveAnywhere, getStaffMember, staffQuery } from "./members.js";
 
 const INVITE_LIFETIME = 7 * DAY;
 
-const present = (invite) => ({ ...invite, expiresAt: toIso(invite.expiresAt) });
+const OFFER = record({ id: text, venueId: text, email: text, name: text, role: text, expiresAt: instant });
+export const SENT_INVITE = OFFER.extend({ invitedBy: text });
+export const RECEIVED_INVITE = OFFER.extend({ venueName: text });
 
 export async function listInvites(ctx) {
 	const open = inVenue(ctx, "invites").selectAll().where("expiresAt", ">", ctx.now).orderBy("id");
-	return (await all(open)).map(present);
+	return all(open);
 }
 
 /** The open invites addressed to the caller. */
 export async function invitesFor({ db, account, now }) {
-	const invites = await all(
+	return all(
 		db
 			.selectFrom("invites")
 			.innerJoin("venues", "venues.id", "invites.venueId")
@@ -36,7 +38,6 @@ export async function invitesFor({ db, account, now }) {
 			.where("email", "=", account.email)
 			.where("expiresAt", ">", now),
 	);
-	return invites.map(present);
 }
 
 /** A second invite to an address replaces the first. */
@@ -49,8 +50,8 @@ export const invite = (ctx, fields) =>
 			.where("venueId", "=", ctx.venue.id)
 			.where("email", "=", fields.email)
 			.execute();
-		const record = { id: newId(), ...fields, invitedBy: ctx.staff.id, expiresAt: ctx.now + INVITE_LIFETIME };
-		return present(await createRecord(ctx, "invites", record));
+		const offer = { id: newId(), ...fields, invitedBy: ctx.staff.id, expiresAt: ctx.now + INVITE_LIFETIME };
+		return createRecord(ctx, "invites", offer);
 	});
 
 export const withdrawInvite = (ctx, id) =>

@@ -1,9 +1,20 @@
 import { isManager, MANAGER_ROLES } from "@reservation-book/rules";
+import { editRecord } from "../activity/records.js";
+import { write } from "../activity/write.js";
+import { conflict } from "../base/refusals.js";
+import { flag, record, text } from "../base/shapes.js";
 import { getOwn } from "../db/ownership.js";
-import { editRecord } from "../db/records.js";
 import { all, first, inVenue } from "../db/rows.js";
-import { write } from "../db/write.js";
-import { conflict } from "../http/refusals.js";
+
+export const STAFF_MEMBER = record({
+	id: text,
+	venueId: text,
+	authUserId: text,
+	email: text,
+	name: text,
+	role: text,
+	active: flag,
+});
 
 export const staffQuery = (ctx) =>
 	inVenue(ctx, "staff")

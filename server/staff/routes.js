@@ -1,8 +1,9 @@
 import { inviteSchema, staffEditSchema } from "@reservation-book/rules";
+import { pagedList } from "../base/shapes.js";
 import { wholeList } from "../db/paging.js";
 import { created } from "../http/router.js";
-import { acceptInvite, invite, listInvites, withdrawInvite } from "./invites.js";
-import { editStaffMember, listStaff } from "./members.js";
+import { acceptInvite, invite, listInvites, SENT_INVITE, withdrawInvite } from "./invites.js";
+import { editStaffMember, listStaff, STAFF_MEMBER } from "./members.js";
 
 export default [
 	{
@@ -10,6 +11,7 @@ export default [
 		summary: "Staff, former members included",
 		access: "manager",
 		polled: true,
+		reply: pagedList(STAFF_MEMBER),
 		run: async (ctx) => wholeList(await listStaff(ctx)),
 	},
 	{
@@ -17,12 +19,14 @@ export default [
 		summary: "Rename, change the role of, or deactivate a staff member",
 		access: "manager",
 		body: staffEditSchema,
+		reply: STAFF_MEMBER,
 		run: (ctx, { id, body }) => editStaffMember(ctx, id, body),
 	},
 	{
 		route: "GET /invites",
 		summary: "Open invites",
 		access: "manager",
+		reply: pagedList(SENT_INVITE),
 		run: async (ctx) => wholeList(await listInvites(ctx)),
 	},
 	{
@@ -30,6 +34,7 @@ export default [
 		summary: "Invite someone by e-mail address",
 		access: "manager",
 		body: inviteSchema,
+		reply: SENT_INVITE,
 		run: async (ctx, { body }) => created(await invite(ctx, body)),
 	},
 	{
@@ -42,6 +47,7 @@ export default [
 		route: "POST /invites/:id/accept",
 		summary: "Join the venue that invited the caller",
 		access: "signedIn",
+		reply: STAFF_MEMBER,
 		run: (ctx, { id }) => acceptInvite(ctx, id),
 	},
 ];

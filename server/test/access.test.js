@@ -3,7 +3,7 @@ import { test } from "node:test";
 import { clientOf, ok } from "./support/client.js";
 import { dumpDatabase } from "./support/dump.js";
 import { pluck } from "./support/expect.js";
-import { furnish, SAMPLED_ROUTES } from "./support/routeSamples.js";
+import { asHostess, furnish, SAMPLED_ROUTES } from "./support/routeSamples.js";
 import { startApp, TODAY } from "./support/testApp.js";
 
 const server = await startApp();
@@ -66,9 +66,9 @@ test("a hostess gets 403 from every manager's route, and from no other", async (
 		403,
 	);
 	for (const { route, sample, send } of staffRoutes.filter(isForHostess)) {
-		const { body, ...request } = sample(values);
-		const { listReason, ...allowed } = body ?? {};
-		assert.notEqual((await send(hostess, { ...request, body: body && allowed })).status, 403, route);
+		const own = await furnish(server);
+		const { status, body } = await send(own.hostess, asHostess(sample(own.values)));
+		assert.ok(status < 300, `${route}: ${status} ${body.message}`);
 	}
 });
 
@@ -105,16 +105,16 @@ test("no read shows another venue's records, though its guests have the same pho
 	const [other, own] = [await furnish(server, "Foreign"), await furnish(server)];
 	const period = `from=${TODAY}&to=${TODAY}`;
 	const unfiltered = [
-		...[
-			"/guests",
-			"/guests?q=guest",
-			"/guests?q=gu",
-			"/guests?q=5001",
-			"/guests/export",
-			"/calls",
-			"/activity",
-		],
-		...[`/reservations?${period}`, "/reservations?q=guest", `/reservations?${period}&partnerRef=V-1`],
+		"/guests",
+		"/guests?q=guest",
+		"/guests?q=gu",
+		"/guests?q=5001",
+		"/guests/export",
+		"/calls",
+		"/activity",
+		`/reservations?${period}`,
+		"/reservations?q=guest",
+		`/reservations?${period}&partnerRef=V-1`,
 		...["venue", "partners"].map((type) => `/reports?type=${type}&${period}&format=csv`),
 	];
 	const replies = [];
@@ -131,20 +131,21 @@ test("no read shows another venue's records, though its guests have the same pho
 });
 
 test("no write touches another venue, even when the body names it", async () => {
-	const [other, own] = [await furnish(server, "Foreign"), await furnish(server)];
+	const other = await furnish(server, "Foreign");
 	const traces = new RegExp([other.venue.id, other.values.guest].join("|"));
 	const theirRows = async () =>
 		Object.values(await dumpDatabase(server.db))
 			.flat()
 			.filter((row) => traces.test(row));
 	const before = await theirRows();
-	const writes = guarded.filter(({ method }) => method !== "GET");
-	for (const { access, sample, send } of writes.toSorted(
-		(a, b) => (a.method === "DELETE") - (b.method === "DELETE"),
-	)) {
+	for (const { route, access, sample, send } of guarded.filter(({ method }) => method !== "GET")) {
+		const own = await furnish(server);
 		const request = sample(own.values);
-		await send(own.callers[access], { ...request, body: { ...request.body, venueId: other.venue.id } });
+		const { status, body } = await send(own.callers[access], {
+			...request,
+			body: { ...request.body, venueId: other.venue.id },
+		});
+		assert.ok(status < 300, `${route}: ${status} ${body.message}`);
+		assert.deepEqual(await theirRows(), before, route);
 	}
-	assert.deepEqual(await own.list("/guests?q=renamed"), []);
-	assert.deepEqual(await theirRows(), before);
 });

@@ -1,15 +1,28 @@
-import { toIso } from "@reservation-book/rules";
 import { v7 as newId } from "uuid";
-import { differences, isEmpty } from "../activity/record.js";
+import { differences, isEmpty } from "../activity/changes.js";
+import { createRecord, editRecord } from "../activity/records.js";
+import { write } from "../activity/write.js";
+import { conflict, phoneOrRefuse } from "../base/refusals.js";
+import { instant, number, present, record, text } from "../base/shapes.js";
 import { claimId, getOwn } from "../db/ownership.js";
-import { createRecord, editRecord } from "../db/records.js";
 import { all, inVenue } from "../db/rows.js";
-import { write } from "../db/write.js";
-import { conflict, phoneOrRefuse } from "../http/refusals.js";
 import { assertPartnerFits } from "../reservations/checks.js";
 import { takeBooking } from "../reservations/create.js";
 
-const present = (entry) => ({ ...entry, wantedAt: toIso(entry.wantedAt), addedAt: toIso(entry.addedAt) });
+export const WAIT_ENTRY = record({
+	id: text,
+	venueId: text,
+	guestName: text,
+	phone: text,
+	partySize: number,
+	wantedAt: instant,
+	source: text,
+	partnerId: text,
+	addedAt: instant,
+	serviceDate: text,
+	state: text,
+	reservationId: text,
+});
 
 const noLongerWaiting = ({ guestName, state }) =>
 	conflict(
@@ -19,23 +32,23 @@ const noLongerWaiting = ({ guestName, state }) =>
 
 export async function listWaiting(ctx) {
 	const today = inVenue(ctx, "waitEntries").selectAll().where("serviceDate", "=", ctx.today);
-	return (await all(today.where("state", "=", "waiting").orderBy("addedAt").orderBy("id"))).map(present);
+	return all(today.where("state", "=", "waiting").orderBy("addedAt").orderBy("id"));
 }
 
 export const addToWaitlist = (ctx, { id = newId(), phone, wantedAt = null, partnerId = null, ...rest }) =>
 	write(ctx, async (ctx) => {
 		const fields = { ...rest, phone: phoneOrRefuse(phone, ctx.venue) ?? null, wantedAt, partnerId };
 		const saved = await claimId(ctx, "waitEntries", id);
-		if (saved && isEmpty(differences(saved, fields))) return { entry: present(saved), isNew: false };
+		if (saved && isEmpty(differences(saved, fields))) return { entry: saved, isNew: false };
 		if (saved) {
 			throw conflict("duplicate", "This party is on the list already, with other details.", {
-				entry: present(saved),
+				entry: present(ctx, WAIT_ENTRY, saved),
 			});
 		}
 		await assertPartnerFits(ctx, fields);
 		const start = { addedAt: ctx.now, serviceDate: ctx.today, state: "waiting", reservationId: null };
 		return {
-			entry: present(await createRecord(ctx, "waitEntries", { id, ...fields, ...start })),
+			entry: await createRecord(ctx, "waitEntries", { id, ...fields, ...start }),
 			isNew: true,
 		};
 	});
@@ -47,10 +60,10 @@ export const removeFromWaitlist = (ctx, id) =>
 		await editRecord(ctx, "waitEntries", entry, { state: "removed" }, "delete");
 	});
 
-export const seatFromWaitlist = (ctx, id, { tableIds, reservationId, endAt }) =>
+export const seatFromWaitlist = (ctx, id, { tableIds, reservationId, endAt, finishIds }) =>
 	write(ctx, async (ctx) => {
 		const entry = await getOwn(ctx, "waitEntries", id);
-		if (entry.reservationId === reservationId) return present(entry);
+		if (entry.reservationId === reservationId) return entry;
 		if (entry.state !== "waiting") throw noLongerWaiting(entry);
 		if (await claimId(ctx, "reservations", reservationId, "reservationId")) {
 			throw conflict("duplicate", "Another booking has this id. Make a new one.");
@@ -60,8 +73,8 @@ export const seatFromWaitlist = (ctx, id, { tableIds, reservationId, endAt }) =>
 		// The partner sent them before it was archived.
 		await takeBooking(
 			ctx,
-			{ id: reservationId, ...party, tableIds, endAt, seatNow: true },
+			{ id: reservationId, ...party, tableIds, endAt, finishIds, seatNow: true },
 			{ mayBeArchived: true },
 		);
-		return present(await editRecord(ctx, "waitEntries", entry, { state: "seated", reservationId }, "status"));
+		return editRecord(ctx, "waitEntries", entry, { state: "seated", reservationId }, "status");
 	});

@@ -1,7 +1,8 @@
 import { waitEntrySchema, waitSeatSchema } from "@reservation-book/rules";
+import { pagedList } from "../base/shapes.js";
 import { wholeList } from "../db/paging.js";
 import { created } from "../http/router.js";
-import { addToWaitlist, listWaiting, removeFromWaitlist, seatFromWaitlist } from "./entries.js";
+import { addToWaitlist, listWaiting, removeFromWaitlist, seatFromWaitlist, WAIT_ENTRY } from "./entries.js";
 
 export default [
 	{
@@ -9,6 +10,7 @@ export default [
 		summary: "The parties waiting today",
 		access: "staff",
 		polled: true,
+		reply: pagedList(WAIT_ENTRY),
 		run: async (ctx) => wholeList(await listWaiting(ctx)),
 	},
 	{
@@ -16,6 +18,7 @@ export default [
 		summary: "Add a party to the waiting list",
 		access: "staff",
 		body: waitEntrySchema,
+		reply: WAIT_ENTRY,
 		async run(ctx, { body }) {
 			const { entry, isNew } = await addToWaitlist(ctx, body);
 			return created(entry, isNew);
@@ -32,6 +35,7 @@ export default [
 		summary: "Seat a waiting party and close its entry",
 		access: "staff",
 		body: waitSeatSchema,
+		reply: WAIT_ENTRY,
 		run: (ctx, { id, body }) => seatFromWaitlist(ctx, id, body),
 	},
 ];

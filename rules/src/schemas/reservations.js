@@ -16,15 +16,16 @@ import {
 } from "./fields.js";
 
 export const NEEDS_NAME_OR_PHONE = "Enter a name or a phone number.";
-export const NEEDS_PARTNER = "Choose the partner.";
 
 /** A walk-in stands at the door, so nobody needs to find the booking by name. */
 export const needsNameOrPhone = ({ source, seatNow }) => source !== "walkin" && !seatNow;
 
 const tableIds = idListField(LIMITS.activeTables).min(1, "Choose a table.");
+/** Seated parties to finish first, in the same transaction. */
+const finishIds = idListField(LIMITS.activeTables).optional();
 const arrivedSize = partySizeField.nullable().optional();
 
-export const bookingFields = {
+export const bookingInputs = {
 	guestName: optionalLineField,
 	phone: optionalLineField,
 	partySize: partySizeField,
@@ -36,7 +37,7 @@ export const bookingFields = {
 };
 
 export const bookingCreateSchema = z.object({
-	...bookingFields,
+	...bookingInputs,
 	id: idField.optional(),
 	tableIds,
 	startAt: instantField.nullable().optional(),
@@ -44,22 +45,26 @@ export const bookingCreateSchema = z.object({
 	durationMin: durationField.optional(),
 	seatNow: flagField.optional(),
 	againOf: idField.optional(),
+	finishIds,
 });
 
 export const bookingEditSchema = z
 	.object({
-		...bookingFields,
+		...bookingInputs,
 		tableIds,
 		startAt: instantField,
 		endAt: instantField,
 		arrivedSize,
+		finishIds,
 		version: z.int("The version is a whole number."),
 	})
 	.partial();
 
 export const statusChangeSchema = z.object({ status: choiceField(STATUSES), arrivedSize });
 
-export const reopenSchema = z.object({ status: choiceField(["confirmed", "seated"]) });
+export const advanceSchema = z.object({ status: choiceField(STATUSES), finishIds });
+
+export const reopenSchema = z.object({ status: choiceField(["confirmed", "seated"]), finishIds });
 
 export const waitEntrySchema = z.object({
 	id: idField.optional(),
@@ -67,14 +72,15 @@ export const waitEntrySchema = z.object({
 	phone: optionalLineField,
 	partySize: partySizeField,
 	wantedAt: instantField.nullable().optional(),
-	source: bookingFields.source.default("walkin"),
-	partnerId: bookingFields.partnerId,
+	source: bookingInputs.source.default("walkin"),
+	partnerId: bookingInputs.partnerId,
 });
 
 export const waitSeatSchema = z.object({
 	tableIds,
 	reservationId: idField,
 	endAt: instantField.optional(),
+	finishIds,
 });
 
 export const onlineRequestSchema = z.object({

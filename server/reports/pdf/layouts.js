@@ -1,16 +1,6 @@
-import { calendarDay, outcomesOf, wallClock } from "@reservation-book/rules";
+import { calendarDay, outcomesOf, SOURCE_WORDS, STATUS_WORDS, wallClock } from "@reservation-book/rules";
 import { needsSpelling } from "./fonts.js";
 import { Sheet } from "./sheet.js";
-
-const STATUS_WORDS = {
-	pending: "Pending",
-	confirmed: "Confirmed",
-	seated: "Seated",
-	finished: "Finished",
-	cancelled: "Cancelled",
-	noshow: "No-show",
-};
-const SOURCE_WORDS = { phone: "Phone", walkin: "Walk-in", online: "Online", partner: "Partner" };
 
 const COUNTING_RULE =
 	"How this is counted: each reservation appears once, in whatever status, on its service date. A table after " +

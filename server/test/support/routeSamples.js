@@ -42,6 +42,7 @@ export async function furnish(server, mark = "Own") {
 		booking: booking.id,
 		guest: booking.guestId,
 		cancelled: (await place.pass(await book({ ...named, at: "15:00" }), "cancelled")).id,
+		gone: (await place.pass(await book({ ...named, at: "2027-03-01 15:00" }), "seated", "finished")).id,
 		note: await make(`/guests/${booking.guestId}/notes`, { kind: "other", text: `${mark} Note` }),
 		tag: await make("/tags", { name: `${mark} Tag`, color: "#000" }),
 		entry: await make("/waitlist", { ...named, partySize: 2 }),
@@ -70,6 +71,7 @@ const period = { from: TODAY, to: TODAY };
 const plain = () => ({});
 const guestFilters = (v) => ({ q: "guest", tagId: v.tag, listStatus: "none" });
 const partyOf = (v) => ({ ...BEN, partySize: 2, source: "partner", partnerId: v.partner });
+const finishing = (v) => ({ finishIds: [v.gone] });
 const visitOf = (v) => ({
 	tableIds: [v.table],
 	startAt: berlin(`${addDays(TODAY, v.serial)} 19:00`),
@@ -127,14 +129,25 @@ const SAMPLES = {
 	"GET /reservations/around": () => ({ query: { date: TODAY } }),
 	"GET /reservations/:id": (v) => ({ id: v.booking }),
 	"POST /reservations": (v) => ({
-		body: { id: v.newBooking, ...partyOf(v), ...visitOf(v), partnerRef: "V-2", seatNow: false },
+		body: {
+			id: v.newBooking,
+			...partyOf(v),
+			...visitOf(v),
+			partnerRef: "V-2",
+			seatNow: false,
+			...finishing(v),
+		},
 	}),
 	"PATCH /reservations/:id": (v) => ({
 		id: v.booking,
-		body: { ...partyOf(v), ...visitOf(v), arrivedSize: 3 },
+		body: { ...partyOf(v), ...visitOf(v), arrivedSize: 3, ...finishing(v) },
 	}),
 	"POST /reservations/:id/status": (v) => ({ id: v.booking, body: { status: "seated", arrivedSize: 3 } }),
-	"POST /reservations/:id/reopen": (v) => ({ id: v.cancelled, body: { status: "confirmed" } }),
+	"POST /reservations/:id/advance": (v) => ({ id: v.booking, body: { status: "finished", ...finishing(v) } }),
+	"POST /reservations/:id/reopen": (v) => ({
+		id: v.cancelled,
+		body: { status: "confirmed", ...finishing(v) },
+	}),
 	"POST /reservations/:id/seen": (v) => ({ id: v.booking }),
 	"GET /availability": () => ({ query: { date: TODAY, partySize: "2", durationMin: "60" } }),
 	"GET /guests": (v) => ({ query: { ...guestFilters(v), phone: ADA.phone, limit: "5", cursor: "" } }),
@@ -166,7 +179,7 @@ const SAMPLES = {
 	"DELETE /waitlist/:id": (v) => ({ id: v.entry }),
 	"POST /waitlist/:id/seat": (v) => ({
 		id: v.entry,
-		body: { tableIds: [v.table], reservationId: v.newBooking, endAt: berlin("13:00") },
+		body: { tableIds: [v.table], reservationId: v.newBooking, endAt: berlin("13:00"), ...finishing(v) },
 	}),
 	"GET /public/availability": (v) => ({ query: { venue: v.slug, date: TODAY, partySize: "2" } }),
 	"POST /public/bookings": (v) => ({
@@ -211,3 +224,9 @@ export const SAMPLED_ROUTES = ROUTES.map((declaration) => {
 	};
 	return { ...declaration, method, path, sample, send };
 });
+
+/** A sample without the inputs that are for managers. */
+export function asHostess({ body, ...request }) {
+	const { listReason, ...allowed } = body ?? {};
+	return { ...request, body: body && allowed };
+}

@@ -1,4 +1,3 @@
-import { createHash, randomBytes } from "node:crypto";
 import anyAscii from "any-ascii";
 
 const SLUG_LENGTH = 60;
@@ -11,9 +10,3 @@ export const slugOf = (name, fallback) =>
 		.replace(/[^a-z0-9]+/g, "-")
 		.slice(0, SLUG_LENGTH)
 		.replace(/^-|-$/g, "") || fallback;
-
-export const newSecret = () => randomBytes(32).toString("base64url");
-
-export const hashOf = (text) => createHash("sha256").update(text).digest("base64url");
-
-export const byName = (a, b) => a.name.localeCompare(b.name, "en");

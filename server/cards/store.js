@@ -1,6 +1,6 @@
-import { differences, isEmpty } from "../activity/record.js";
+import { differences, isEmpty } from "../activity/changes.js";
 import { insert, update } from "../db/rows.js";
-import { cardSearchKey } from "./cards.js";
+import { cardSearchKey } from "./read.js";
 
 /** Saves what differs from the card, with its activity row. Call it inside `write`. */
 export async function saveCard(ctx, card, wanted) {

@@ -1,6 +1,6 @@
 import { formatPhone } from "@reservation-book/rules";
 import { insert, preparedFirst } from "../db/rows.js";
-import { duplicate } from "../http/refusals.js";
+import { duplicate } from "../base/refusals.js";
 
 const partnerByPhone = preparedFirst((db, { venueId, phone }) =>
 	db

@@ -1,18 +1,12 @@
 import { isDeepStrictEqual } from "node:util";
-import { toIso } from "@reservation-book/rules";
+import { bookingFieldsWhere, toIso, venueEditSchema } from "@reservation-book/rules";
 import { v7 as newId } from "uuid";
 
 // Only these fields keep their values in the log. The rest could say something about a guest.
 const VALUES_KEPT = {
-	reservation: [
-		...["partySize", "arrivedSize", "startAt", "endAt", "serviceDate", "tableIds", "status"],
-		...["source", "partnerId", "partnerRef"],
-	],
+	reservation: bookingFieldsWhere(({ logged }) => logged === "value"),
 	waitEntry: ["partySize", "wantedAt", "source", "partnerId", "state", "reservationId"],
-	venue: [
-		...["name", "timezone", "country", "hours", "defaultDurationMin", "slotStepMin"],
-		...["onlineEnabled", "onlineMaxParty", "onlineDaysAhead"],
-	],
+	venue: Object.keys(venueEditSchema.shape),
 	staff: ["name", "role", "active"],
 	invite: ["name", "role"],
 	hall: ["name", "sortOrder"],
@@ -23,7 +17,7 @@ const VALUES_KEPT = {
 	call: ["direction", "durationSec"],
 };
 
-const INSTANTS = ["startAt", "endAt", "wantedAt"];
+const INSTANTS = [...bookingFieldsWhere(({ type }) => type === "instant"), "wantedAt"];
 
 /** The fields of `wanted` that were given and differ from `current`. */
 export const differences = (current, wanted) =>

@@ -2,7 +2,7 @@
 import { DAY, LIMITS, MINUTE, occupies, serviceDaySpan, takenSpansByTable } from "@reservation-book/rules";
 import { sql } from "kysely";
 import { preparedAll } from "../db/rows.js";
-import { BOOKING_COLUMNS } from "./present.js";
+import { BOOKING_COLUMNS } from "./replies.js";
 
 const LONGEST_VISIT = LIMITS.maxDurationMin * MINUTE;
 // A party seated on today's service date cannot have ended longer ago than this.
@@ -12,6 +12,7 @@ const SPAN_COLUMNS = ["id", "startAt", "endAt", "tableIds", "status", "serviceDa
 
 // Written as in the partial indexes, or the database would not use them.
 export const IS_ACTIVE = sql`status in ('pending', 'confirmed', 'seated')`;
+export const IS_ONLINE_REQUEST = sql`"createdBy" is null`;
 const IS_SEATED = sql`status = 'seated'`;
 
 function readerOf(columns) {

@@ -1,11 +1,20 @@
 // Reading guest cards. Counters are derived from the bookings, so they cannot drift.
-import { searchKey, toIso, VISIT_STATUSES } from "@reservation-book/rules";
+import {
+	choiceField,
+	idField,
+	LIST_STATUSES,
+	optionalLineField,
+	searchKey,
+	VISIT_STATUSES,
+} from "@reservation-book/rules";
 import { sql } from "kysely";
+import { z } from "zod";
+import { found, phoneOrRefuse } from "../base/refusals.js";
+import { flag, instant, number, record, text, texts } from "../base/shapes.js";
 import { requireOwn } from "../db/ownership.js";
 import { pageOf } from "../db/paging.js";
 import { first, inVenue, isAmong, preparedAll, preparedFirst } from "../db/rows.js";
 import { searchIn } from "../db/search.js";
-import { found, phoneOrRefuse } from "../http/refusals.js";
 
 // The key also orders the list, where nameless cards go last.
 export const cardSearchKey = (name, phones) => searchKey([name ?? "~"], phones);
@@ -14,7 +23,14 @@ const bookingsThatAre = (statuses) => sql`(select count(*) from reservations
 	where "guestId" = guests.id and status in (${sql.join(statuses.map((status) => sql.lit(status)))}))`;
 
 export const CARD_COLUMNS = [
-	...["id", "venueId", "name", "birthday", "listStatus", "listReason", "adConsent", "createdAt"],
+	"id",
+	"venueId",
+	"name",
+	"birthday",
+	"listStatus",
+	"listReason",
+	"adConsent",
+	"createdAt",
 	sql`(select string_agg(phone, ',' order by position) from "guestPhones" where "guestId" = guests.id)`.as(
 		"phones",
 	),
@@ -26,14 +42,30 @@ export const CARD_COLUMNS = [
 	bookingsThatAre(["cancelled"]).as("cancels"),
 ];
 
-export function presentCard({ tags, ...row }) {
+export const CARD = record({
+	id: text,
+	venueId: text,
+	name: text,
+	phone: text,
+	phones: texts,
+	birthday: text,
+	listStatus: text,
+	listReason: text,
+	adConsent: flag,
+	tagIds: texts,
+	visits: number,
+	noShows: number,
+	cancels: number,
+	createdAt: instant,
+});
+
+export function cardOfRow({ tags, ...row }) {
 	const phones = row.phones.split(",");
 	return {
 		...row,
 		phone: phones[0],
 		phones,
 		tagIds: tags?.split(",") ?? [],
-		createdAt: toIso(row.createdAt),
 	};
 }
 
@@ -52,10 +84,14 @@ const cardsByIds = preparedAll((db, { ids }) =>
 
 export async function findCard({ db, venue }, id) {
 	const row = await cardById(db, { id, venueId: venue.id });
-	return row && presentCard(row);
+	return row && cardOfRow(row);
 }
 
 export const getCard = async (ctx, id) => found(await findCard(ctx, id), "guest");
+
+export const guestFilters = z
+	.object({ q: optionalLineField, tagId: idField, listStatus: choiceField(LIST_STATUSES) })
+	.partial();
 
 export async function filteredGuests(ctx, { q, tagId, listStatus }) {
 	let query = q ? searchIn(ctx, "guests", q) : inVenue(ctx, "guests");
@@ -83,7 +119,7 @@ export async function listGuests(ctx, { phone, limit, cursor, ...filters }) {
 	const { items, next } = await pageOf(query.select(by), { by, size: limit, cursor });
 	// Counters are worked out for the page alone, not for every match.
 	const cards = await cardsByIds(ctx.db, { ids: JSON.stringify(items.map(({ id }) => id)) });
-	return { items: cards.map(presentCard), next };
+	return { items: cards.map(cardOfRow), next };
 }
 
 export const MAY_BE_ADVERTISED_TO = sql`"adConsent" = 1 and "listStatus" <> 'black'`;

@@ -1,13 +1,12 @@
 import { randomBytes } from "node:crypto";
 import { v7 as newId } from "uuid";
-import { atVenue } from "../auth/gates.js";
+import { createRecord, editRecord } from "../activity/records.js";
+import { write } from "../activity/write.js";
 import { isSignUpOpen } from "../auth/signUp.js";
-import { createRecord, editRecord } from "../db/records.js";
+import { conflict, forbidden } from "../base/refusals.js";
+import { slugOf } from "../base/slugs.js";
 import { insert } from "../db/rows.js";
-import { write } from "../db/write.js";
-import { conflict, forbidden } from "../http/refusals.js";
-import { slugOf } from "../text.js";
-import { presentVenue, venueWhere } from "./venues.js";
+import { atVenue, describeVenue, venueWhere } from "../venue/venues.js";
 
 const ONLINE_DEFAULTS = { onlineEnabled: false, onlineMaxParty: 8, onlineDaysAhead: 60 };
 
@@ -34,12 +33,12 @@ export async function createVenue(ctx, { managerName, ...fields }) {
 		ctx.log({ action: "create", entity: "venue", id: venue.id, after: fields });
 		await createRecord(ctx, "staff", manager);
 	});
-	return presentVenue(venue, ctx.settings);
+	return describeVenue(venue, ctx.settings);
 }
 
 export const editVenue = (ctx, { managerName, ...fields }) =>
 	write(ctx, async (ctx) => {
 		if (managerName) await editRecord(ctx, "staff", ctx.staff, { name: managerName });
 		const current = await venueWhere(ctx.db, "id", ctx.venue.id);
-		return presentVenue(await editRecord(ctx, "venues", current, fields), ctx.settings);
+		return describeVenue(await editRecord(ctx, "venues", current, fields), ctx.settings);
 	});

@@ -1,8 +1,8 @@
 // How bookings build guest cards. Call the writing functions inside `write`.
 import { v7 as newId } from "uuid";
 import { insert, preparedFirst } from "../db/rows.js";
-import { partnerWithPhone } from "../partners/phones.js";
-import { cardSearchKey, getCard } from "./cards.js";
+import { partnerWithPhone } from "./partnerPhones.js";
+import { cardSearchKey, getCard } from "./read.js";
 import { saveCard } from "./store.js";
 
 const cardByPhone = preparedFirst((db, { venueId, phone }) =>

@@ -1,6 +1,7 @@
 import { venueEditSchema, venueSetupSchema } from "@reservation-book/rules";
 import { created } from "../http/router.js";
-import { createVenue, editVenue } from "./setup.js";
+import { VENUE } from "../venue/venues.js";
+import { createVenue, editVenue } from "./venue.js";
 
 export default [
 	{
@@ -8,6 +9,7 @@ export default [
 		summary: "Create a venue and become its manager",
 		access: "signedIn",
 		body: venueSetupSchema,
+		reply: VENUE,
 		run: async (ctx, { body }) => created(await createVenue(ctx, body)),
 	},
 	{
@@ -15,6 +17,7 @@ export default [
 		summary: "Change the venue's details, hours or online rules",
 		access: "manager",
 		body: venueEditSchema,
+		reply: VENUE,
 		run: (ctx, { body }) => editVenue(ctx, body),
 	},
 ];

@@ -1,4 +1,4 @@
-import { readPhone } from "@reservation-book/rules";
+import { isManager, readPhone } from "@reservation-book/rules";
 
 /** An answer of no, with a message that a hostess can act on. `details` go into the reply. */
 export class Refusal extends Error {
@@ -17,6 +17,10 @@ export const duplicate = (field, message, details) =>
 	conflict("duplicate", message, { fields: { [field]: message }, ...details });
 
 export const forbidden = (message) => new Refusal(403, "forbidden", message);
+
+export function requireManager({ staff }, what = "do this") {
+	if (!isManager(staff.role)) throw forbidden(`Only a manager can ${what}.`);
+}
 
 export const notFound = (what) => new Refusal(404, "not_found", `This ${what} does not exist.`);
 

@@ -1,7 +1,7 @@
 import { outcomesOf, totalsOf } from "@reservation-book/rules";
 import { sql } from "kysely";
 import { first, inVenue } from "../db/rows.js";
-import { bookingsIn, groupedBookings, namesIn, ONLINE_TAKER } from "../reports/bookingRows.js";
+import { bookingsIn, groupedBookings, namesIn, ONLINE_TAKER } from "./bookingRows.js";
 
 export const BREAKDOWNS = ["source", "createdBy"];
 

@@ -1,0 +1,27 @@
+// What the code needs to know about each table.
+//   noun     how a message names a record that a caller's id stands for
+//   entity   its name in the activity log
+//   flags    columns stored as 0 or 1
+//   json     columns stored as JSON text
+import { bookingFieldsWhere } from "@reservation-book/rules";
+
+export const TABLES = {
+	activity: { json: ["changes"] },
+	calls: { noun: "call", entity: "call", flags: ["guestDeleted"] },
+	guests: { noun: "guest", entity: "guest", flags: ["adConsent"] },
+	halls: { noun: "hall", entity: "hall", flags: ["active"] },
+	invites: { noun: "invite", entity: "invite" },
+	partnerFiles: { json: ["snapshot"] },
+	partners: { noun: "partner", entity: "partner", flags: ["archived"] },
+	reservations: {
+		noun: "booking",
+		entity: "reservation",
+		flags: bookingFieldsWhere(({ type }) => type === "flag"),
+		json: bookingFieldsWhere(({ type }) => type === "ids"),
+	},
+	staff: { noun: "staff member", entity: "staff", flags: ["active"] },
+	tables: { noun: "table", entity: "table", flags: ["active", "combinable"] },
+	tags: { noun: "tag", entity: "tag" },
+	venues: { entity: "venue", flags: ["onlineEnabled"], json: ["hours"] },
+	waitEntries: { noun: "waiting list entry", entity: "waitEntry" },
+};

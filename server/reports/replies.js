@@ -1,0 +1,60 @@
+// The reports' previews are written piece by piece in their own thread, so a test holds them to these shapes.
+import { STATUSES } from "@reservation-book/rules";
+import { flag, listOf, number, record, text, texts } from "../base/shapes.js";
+
+const counts = (...names) => Object.fromEntries(names.map((name) => [name, number]));
+
+const TOTALS = record({
+	...counts("bookings", "covers", "unresolved"),
+	byStatus: record(counts(...STATUSES)),
+});
+const OUTCOMES = TOTALS.extend(counts("came", "noShows", "cancelled", "open"));
+
+export const STATISTICS = record({
+	...counts("covers", "bookings", "noShowRate", "averagePartySize", "turnover"),
+	bySource: listOf(record({ source: text, ...counts("bookings", "covers") })),
+	byStaff: listOf(record({ staffId: text, name: text, ...counts("bookings", "covers") })),
+});
+
+const ROW_AS_SENT = record({
+	id: text,
+	date: text,
+	time: text,
+	partySize: number,
+	covers: number,
+	status: text,
+});
+
+const BOOKING_ROW = ROW_AS_SENT.extend({
+	guestName: text,
+	partnerRef: text,
+	partner: text,
+	takenBy: text,
+	createdAt: text,
+	source: text,
+	partnerId: text,
+	startAt: text,
+	unresolved: flag,
+});
+
+const FILE_MADE = record({
+	at: text,
+	staffId: text,
+	format: text,
+	rowCount: number,
+	added: texts,
+	changed: texts,
+	removed: texts,
+	sentAs: listOf(ROW_AS_SENT),
+});
+
+const PREVIEWS = [
+	record({ rows: listOf(BOOKING_ROW), totals: TOTALS, exports: listOf(FILE_MADE) }),
+	record({
+		rows: listOf(OUTCOMES.extend({ partnerId: text, partner: text, archived: flag })),
+		totals: OUTCOMES,
+	}),
+	record({ rows: listOf(BOOKING_ROW.extend({ tables: text })), totals: TOTALS, stats: STATISTICS }),
+];
+
+export const REPORT_PREVIEW = { schema: { anyOf: PREVIEWS.map(({ schema }) => schema) } };

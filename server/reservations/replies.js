@@ -1,0 +1,26 @@
+import { BOOKING_FIELDS, bookingFieldsWhere } from "@reservation-book/rules";
+import { HISTORY_ENTRY } from "../activity/log.js";
+import { flag, instant, listOf, number, present, record, text, texts } from "../base/shapes.js";
+
+const SHAPES = { text, number, flag, instant, ids: texts };
+
+const shownTo = (role) =>
+	Object.fromEntries(
+		bookingFieldsWhere(({ shown }) => shown === role).map((name) => [
+			name,
+			SHAPES[BOOKING_FIELDS[name].type],
+		]),
+	);
+
+/** What lists read. The other columns are the server's own. */
+export const BOOKING_COLUMNS = bookingFieldsWhere(({ shown }) => shown);
+
+export const BOOKING = record(shownTo("staff"), shownTo("manager"));
+export const SAVED_BOOKING = BOOKING.extend({ warnings: texts });
+export const BOOKING_WITH_HISTORY = BOOKING.extend({}, { history: listOf(HISTORY_ENTRY) });
+
+/** A refusal's details: the booking as it is saved. */
+export const asSaved = (ctx, booking) => ({ reservation: present(ctx, BOOKING, booking) });
+
+/** A refusal's details: the bookings that stand in the way. */
+export const inTheWay = (ctx, bookings) => ({ reservations: present(ctx, listOf(BOOKING), bookings) });
