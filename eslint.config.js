@@ -7,6 +7,27 @@ import globals from "globals";
 const unusedNames = { "no-unused-vars": ["error", { ignoreRestSiblings: true }] };
 
 // Lowest first.
+const SERVER_LAYERS = [
+	"base",
+	"db",
+	"http",
+	"activity",
+	"venue",
+	"staff",
+	"auth",
+	"cards",
+	"reservations",
+	"halls",
+	"setup",
+	"guests",
+	"partners",
+	"waitlist",
+	"calls",
+	"booking-page",
+	"reports",
+	"backups",
+	"demo",
+];
 const APP_LAYERS = [
 	"assets",
 	"constants",
@@ -95,6 +116,7 @@ export default defineConfig([
 	{ files: ["**/*.js"], ignores: ["mobile/**", "rules/src/**"], languageOptions: { globals: globals.node } },
 	{ files: ["e2e/**", "bench/**"], languageOptions: { globals: globals.browser } },
 	{ files: ["mobile/**/*.{js,jsx}"], extends: [expo], rules: unusedNames },
+	dependingOneWay("server", SERVER_LAYERS),
 	dependingOneWay("mobile", APP_LAYERS),
 	utilsWriteNothing,
 	{

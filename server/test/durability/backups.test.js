@@ -103,7 +103,7 @@ test("an empty or damaged database gives no backup, and the last good one stays"
 	await assert.rejects(runCommand(env, ["backup", folder]), /is damaged/);
 	await runAt(FIRST_START + 2 * DAY);
 	assert.equal(made().length, 1);
-	assert.deepEqual([backups.status().lastAt, backups.status().isOverdue], [toIso(FIRST_START), true]);
+	assert.deepEqual([backups.status().lastAt, backups.status().isOverdue], [FIRST_START, true]);
 
 	const emptied = { DATA_DIR: newFolder(t) };
 	fs.writeFileSync(fileOf(emptied), "");
