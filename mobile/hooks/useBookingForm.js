@@ -72,12 +72,12 @@ export function useBookingForm({ booking, defaultValues, onSaved }) {
 	}
 
 	// An edit that got no answer may have been applied. Sending it again tells what to compare with.
-	async function sendEdit(checked) {
+	async function sendEdit(checked, finishIds) {
 		const replayed =
 			unansweredEdit.current && (await editBooking(id, unansweredEdit.current).catch(nullUnlessOffline));
 		const base = replayed?.version === saved.version + 1 ? replayed : saved;
 		setSaved(base);
-		unansweredEdit.current = editRequest(checked, seating, base);
+		unansweredEdit.current = { ...editRequest(checked, seating, base), finishIds };
 		return editBooking(id, unansweredEdit.current).catch((error) => {
 			if (error.code !== "offline") unansweredEdit.current = null;
 			throw error;
@@ -89,8 +89,10 @@ export function useBookingForm({ booking, defaultValues, onSaved }) {
 		assertSeatable(seating, venueData);
 		if (isNow && values.date !== today && !(await mayDropDate(values.date))) return;
 		try {
-			const result = await makingRoom(() =>
-				saved ? sendEdit(checked) : createBooking({ id, ...createRequest(checked, seating) }),
+			const result = await makingRoom((finishIds) =>
+				saved
+					? sendEdit(checked, finishIds)
+					: createBooking({ id, ...createRequest(checked, seating), finishIds }),
 			);
 			if (result?.id) onSaved(result);
 		} catch (error) {

@@ -2,15 +2,16 @@ import {
 	bestTables,
 	clashesWith,
 	freeTables,
+	overlapMessage,
 	seatingProblem,
 	takenSpansByTable,
 } from "@reservation-book/rules";
 import { useMemo } from "react";
 import { ApiError } from "../services/http";
-import { aroundQuery, setStatus } from "../services/reservations";
+import { aroundQuery } from "../services/reservations";
 import { t } from "../src/config/i18n";
 import { ask } from "../src/stores/useOverlayStore";
-import { formatSpan, partyName } from "../utils/format";
+import { partyName } from "../utils/format";
 import { useLiveQuery } from "./useLiveQuery";
 import { useMoment } from "./useMoment";
 import { useVenue } from "./useVenue";
@@ -70,31 +71,24 @@ export function useSeating({ id, date, visit: { startAt, endAt }, wishedEndAt, p
 	]);
 }
 
-export const clashMessage = (clashes, { venue, tableLabels }) =>
-	t("seating.overlap", {
-		bookings: clashes
-			.map((other) => `${partyName(other)} (${tableLabels(other.tableIds)}, ${formatSpan(other, venue)})`)
-			.join(", "),
-	});
-
 export const noRoomMessage = ({ partySize }) => t("seating.noRoom", { partySize });
 
 export const tableJustTaken = () => new ApiError({ message: t("seating.justTaken") });
 
-export function assertSeatable(seating, venueData) {
+export function assertSeatable(seating, { venue, tables }) {
 	const refuse = (message) => {
 		throw new ApiError({ message });
 	};
 	if (seating.isAutomatic && seating.isLoaded && !seating.best) refuse(noRoomMessage(seating));
 	if (seating.problem) refuse(seating.problem.message);
-	if (seating.clashes.length > 0) refuse(clashMessage(seating.clashes, venueData));
+	if (seating.clashes.length > 0) refuse(overlapMessage(seating.clashes, venue, tables));
 }
 
 export const CHOSE_OTHER_TABLE = "otherTable";
 
 /**
- * Runs `seat`. If another party still sits there, offers to finish them and runs it again.
- * Resolves to what `seat` returns, or else to CHOSE_OTHER_TABLE or null.
+ * Runs `seat()`. If another party still sits there, offers to finish them with `seat(finishIds)`,
+ * which the server does whole or not at all. Resolves to what `seat` returns, CHOSE_OTHER_TABLE or null.
  */
 export async function makingRoom(seat) {
 	try {
@@ -110,8 +104,6 @@ export async function makingRoom(seat) {
 				{ value: CHOSE_OTHER_TABLE, kind: "secondary", label: t("occupied.otherTable") },
 			],
 		});
-		if (choice !== "finish") return choice;
-		for (const { id } of error.reservations) await setStatus(id, "finished");
-		return seat();
+		return choice === "finish" ? seat(error.reservations.map(({ id }) => id)) : choice;
 	}
 }

@@ -1,10 +1,10 @@
-import { clashesWith, movesTo } from "@reservation-book/rules";
+import { clashesWith } from "@reservation-book/rules";
 import { POLL_MS } from "../constants/tokens";
-import { aroundQuery, reopenBooking, setStatus } from "../services/reservations";
+import { advanceBooking, aroundQuery, reopenBooking } from "../services/reservations";
 import { t } from "../src/config/i18n";
 import { queryClient } from "../src/config/queryClient";
 import { askFirst, pauseTaps } from "../src/stores/useOverlayStore";
-import { openBooking } from "../src/stores/useOpenBookingStore";
+import { openBooking, openBookingById } from "../src/stores/useOpenBookingStore";
 import { formatDay, formatTime, partyName } from "../utils/format";
 import { useAction } from "./useAction";
 import { useMoment } from "./useMoment";
@@ -48,7 +48,7 @@ function questionBefore(booking, status, moment, venue) {
 }
 
 /**
- * `run({ booking, status })` takes a booking to a status through each step on the way.
+ * `run({ booking, status })` takes a booking to a status in one request, whatever steps lie between.
  * `isSure` skips the question, `isReopening` starts from a final status, and `onDone` follows success.
  */
 export function useStatusMove() {
@@ -58,13 +58,14 @@ export function useStatusMove() {
 		const question = !isSure && (await questionBefore(booking, status, moment, venue));
 		if (question && !(await askFirst(question))) return;
 
-		let current = booking;
-		const outcome = await makingRoom(async () => {
-			if (isReopening) current = await reopenBooking(booking.id, status);
-			for (const step of movesTo(current, status)) current = await setStatus(booking.id, step);
-		});
+		const move = isReopening ? reopenBooking : advanceBooking;
+		const outcome = await makingRoom((finishIds) => move(booking.id, { status, finishIds }));
 		pauseTaps();
-		if (outcome === CHOSE_OTHER_TABLE) openBooking(current, isReopening ? null : "move");
-		else if (current.status === status) onDone?.();
+		if (outcome?.status === status) onDone?.();
+		if (outcome !== CHOSE_OTHER_TABLE) return;
+		const step = isReopening ? null : "move";
+		// A report's row is too little of a booking to show.
+		if (booking.tableIds) openBooking(booking, step);
+		else openBookingById(booking.id, step);
 	});
 }

@@ -1,13 +1,15 @@
+import { bookingFieldsWhere } from "@reservation-book/rules";
 import { queryClient } from "../src/config/queryClient";
 import { get, getItems, pagedQuery, send } from "./http";
 
+const INSTANTS = bookingFieldsWhere(({ type, shown }) => shown && type === "instant");
+
 /** The rules count in milliseconds. */
-export const readBooking = (booking) => ({
-	...booking,
-	startAt: Date.parse(booking.startAt),
-	endAt: Date.parse(booking.endAt),
-	closedAt: booking.closedAt && Date.parse(booking.closedAt),
-});
+export function readBooking(sent) {
+	const booking = { ...sent };
+	for (const field of INSTANTS) booking[field] &&= Date.parse(booking[field]);
+	return booking;
+}
 
 const listQuery = (key, path, query, isKept = false) => ({
 	queryKey: ["bookings", ...key],
@@ -50,6 +52,6 @@ async function saving(method, path, body) {
 
 export const createBooking = (booking) => saving("POST", "/reservations", booking);
 export const editBooking = (id, changes) => saving("PATCH", `/reservations/${id}`, changes);
-export const setStatus = (id, status) => saving("POST", `/reservations/${id}/status`, { status });
-export const reopenBooking = (id, status) => saving("POST", `/reservations/${id}/reopen`, { status });
+export const advanceBooking = (id, move) => saving("POST", `/reservations/${id}/advance`, move);
+export const reopenBooking = (id, move) => saving("POST", `/reservations/${id}/reopen`, move);
 export const markSeen = (id) => saving("POST", `/reservations/${id}/seen`);

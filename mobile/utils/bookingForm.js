@@ -1,41 +1,38 @@
 // Between a booking and the form that makes or edits it.
 import {
 	addDays,
-	bookingFields,
+	bookingInputs,
 	dateField,
 	durationField,
 	instantOnServiceDate,
 	LIMITS,
 	MINUTE,
 	NEEDS_NAME_OR_PHONE,
-	NEEDS_PARTNER,
 	needsNameOrPhone,
 	phoneFieldFor,
 	readTimeOfDay,
 	slotsOn,
 	toIso,
 	WEEKDAYS,
+	withPartnerRule,
 } from "@reservation-book/rules";
 import { z } from "zod";
 import { formatTime } from "./format";
 
 const USUAL_TIME = "19:00";
-const TEXT_FIELDS = ["guestName", "phone", "partnerRef", "note", "wishes"];
-const PLAIN_FIELDS = [...TEXT_FIELDS, "partySize", "source", "partnerId"];
+const PLAIN_FIELDS = Object.keys(bookingInputs);
+
+// A field that is typed reads "" as no value, and its input cannot hold null.
+const blankOf = (field) => (bookingInputs[field].safeParse("").success ? "" : null);
+const BLANK_VALUES = Object.fromEntries(PLAIN_FIELDS.map((field) => [field, blankOf(field)]));
 
 /** Staff may book right up to closing time. */
 export const startsOn = (date, venue) => slotsOn(date, venue, LIMITS.minDurationMin);
 
-export const withPartnerRule = (schema) =>
-	schema.refine(({ source, partnerId }) => source !== "partner" || partnerId, {
-		path: ["partnerId"],
-		error: NEEDS_PARTNER,
-	});
-
 export const bookingFormSchema = (venue, saved) =>
 	withPartnerRule(
 		z.looseObject({
-			...bookingFields,
+			...bookingInputs,
 			phone: phoneFieldFor(venue.country),
 			date: dateField,
 			durationMin: durationField,
@@ -50,9 +47,7 @@ export const bookingFormSchema = (venue, saved) =>
 	);
 
 export const valuesOf = (booking, venue) => ({
-	...Object.fromEntries(
-		PLAIN_FIELDS.map((field) => [field, booking[field] ?? (TEXT_FIELDS.includes(field) ? "" : null)]),
-	),
+	...Object.fromEntries(PLAIN_FIELDS.map((field) => [field, booking[field] ?? BLANK_VALUES[field]])),
 	date: booking.serviceDate,
 	time: formatTime(booking.startAt, venue),
 	durationMin: Math.round((booking.endAt - booking.startAt) / MINUTE),
@@ -76,7 +71,7 @@ function suggestedStart(wanted, venue, { now, today }) {
 export function newValues({ date: given, time, tableId, phone = "", partnerId = null }, venue, moment) {
 	const date = dateField.safeParse(given).data ?? moment.today;
 	return {
-		...Object.fromEntries(TEXT_FIELDS.map((field) => [field, ""])),
+		...BLANK_VALUES,
 		phone,
 		partySize: 2,
 		...(time ? { date, time } : suggestedStart(date, venue, moment)),

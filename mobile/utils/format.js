@@ -38,7 +38,7 @@ export function formatElapsed(milliseconds) {
 export const formatPeople = (count) => t("common.people", { count });
 
 export function partyName({ guestName, guestDeleted, phone, source }) {
-	if (guestDeleted) return t("booking.deletedGuest");
+	if (guestDeleted) return t("deletedGuest");
 	if (guestName || phone) return guestName ?? formatPhone(phone);
 	return source === "walkin" ? t("source.walkin") : t("booking.noName");
 }
@@ -46,7 +46,7 @@ export function partyName({ guestName, guestDeleted, phone, source }) {
 /** A call's `title`, and its `number` when that is not the title already. */
 export function callerName({ partner, guestName, phone, guestDeleted }) {
 	const [name, number] = [partner?.name ?? guestName, phone && formatPhone(phone)];
-	if (guestDeleted) return { title: t("booking.deletedGuest") };
+	if (guestDeleted) return { title: t("deletedGuest") };
 	return name ? { title: name, number } : { title: number ?? t("call.unknown") };
 }
 

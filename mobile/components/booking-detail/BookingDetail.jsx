@@ -1,5 +1,6 @@
 // The open booking, over whichever screen opened it.
 import { useNavigation } from "@react-navigation/native";
+import { isOnlineRequest } from "@reservation-book/rules";
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { useLiveQuery } from "../../hooks/useLiveQuery";
@@ -41,7 +42,7 @@ function OpenBooking({ id, known, step }) {
 	const query = useLiveQuery(bookingQuery(id));
 	// A copy loaded earlier can be older than what the list shows.
 	const booking = !query.data || known?.version > query.data.version ? known : query.data;
-	const isUnseen = booking?.createdBy === null && booking.seenAt === null;
+	const isUnseen = booking?.seenAt === null && isOnlineRequest(booking);
 	useCloseWithScreen();
 
 	// If this fails the request stays counted, and opening it again retries.

@@ -15,7 +15,7 @@ export default function MoveTableDialog({ booking, onClose }) {
 			subtitle={joinFacts(partyName(booking), formatPeople(partySize), formatSpan(booking, venue))}
 			party={{ id, date: serviceDate, visit: booking, partySize, chosenIds: booking.tableIds }}
 			saveLabel={t("booking.moveHere")}
-			save={({ tableIds }) => edit({ tableIds })}
+			save={({ tableIds }, finishIds) => edit({ tableIds, finishIds })}
 			onClose={onClose}
 		/>
 	);

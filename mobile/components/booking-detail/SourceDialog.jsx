@@ -1,17 +1,17 @@
 // Corrects who sent a booking, in any status, without touching its time or tables.
-import { bookingFields } from "@reservation-book/rules";
+import { bookingInputs, withPartnerRule } from "@reservation-book/rules";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 import { useBookingEdit } from "../../hooks/useBookingEdit";
 import { useSavingForm } from "../../hooks/useSavingForm";
 import { useVenue } from "../../hooks/useVenue";
-import { attributionOf, withPartnerRule } from "../../utils/bookingForm";
+import { attributionOf } from "../../utils/bookingForm";
 import { partyName } from "../../utils/format";
 import { SourceFields } from "../partners";
 import { FormDialog } from "../ui";
 
 const schema = withPartnerRule(
-	z.object(bookingFields).pick({ source: true, partnerId: true, partnerRef: true }),
+	z.object(bookingInputs).pick({ source: true, partnerId: true, partnerRef: true }),
 );
 
 const fieldsOf = ({ source, partnerId, partnerRef }) => ({ source, partnerId, partnerRef: partnerRef ?? "" });

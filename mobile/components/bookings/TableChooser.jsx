@@ -1,9 +1,9 @@
 // Draws a `useSeating`: free tables first, taken ones last, and whatever stands in the way.
-import { canJoin, occupantsOf, seatsOf, tableNames } from "@reservation-book/rules";
+import { canJoin, occupantsOf, overlapMessage, seatsOf, tableNames } from "@reservation-book/rules";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useMoment } from "../../hooks/useMoment";
-import { clashMessage, noRoomMessage } from "../../hooks/useSeating";
+import { noRoomMessage } from "../../hooks/useSeating";
 import { useVenue } from "../../hooks/useVenue";
 import { partyName } from "../../utils/format";
 import { Banner, Button, Chip, Field, Stack } from "../ui";
@@ -43,7 +43,7 @@ export default function TableChooser({ seating, error, onChange }) {
 		moment,
 	);
 	const obstacle =
-		(clashes.length > 0 && clashMessage(clashes, venueData)) ||
+		(clashes.length > 0 && overlapMessage(clashes, venueData.venue, venueData.tables)) ||
 		(tables.length > 0 && problem?.message) ||
 		(stillSeated.length > 0 && t("seating.stillSeated", { names: stillSeated.map(partyName).join(", ") })) ||
 		(seating.isLoaded && tables.length === 0 && noRoomMessage(seating));

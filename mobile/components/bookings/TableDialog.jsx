@@ -1,4 +1,4 @@
-// Asks for a party's tables, then calls `save(seating)`.
+// Asks for a party's tables, then calls `save(seating, finishIds)`.
 import { useWatch } from "react-hook-form";
 import { z } from "zod";
 import { useSavingForm } from "../../hooks/useSavingForm";
@@ -24,7 +24,7 @@ export default function TableDialog({ party, saveLabel, explain, save, onClose, 
 
 	async function trySeating() {
 		assertSeatable(seating, venueData);
-		const result = await makingRoom(() => save(seating)).catch((error) => {
+		const result = await makingRoom((finishIds) => save(seating, finishIds)).catch((error) => {
 			throw error.code === "overlap" ? tableJustTaken() : error;
 		});
 		if (result?.id) onClose();

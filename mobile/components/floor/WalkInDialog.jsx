@@ -1,5 +1,5 @@
 // Seats a party at once: tapping its size is the save.
-import { bookingFields, phoneFieldFor, toIso } from "@reservation-book/rules";
+import { bookingInputs, phoneFieldFor, toIso, withPartnerRule } from "@reservation-book/rules";
 import { useState } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -14,7 +14,7 @@ import { ApiError } from "../../services/http";
 import { createBooking, readBooking } from "../../services/reservations";
 import { showToast } from "../../src/stores/useOverlayStore";
 import { openBooking } from "../../src/stores/useOpenBookingStore";
-import { attributionOf, withPartnerRule } from "../../utils/bookingForm";
+import { attributionOf } from "../../utils/bookingForm";
 import { formatPeople } from "../../utils/format";
 import { newId } from "../../utils/newId";
 import { roomForWalkIn } from "../../utils/walkIn";
@@ -53,7 +53,7 @@ export default function WalkInDialog({ table, bookings, onClose }) {
 			endAt: toIso(room.endAt ?? null),
 		};
 		try {
-			const saved = await makingRoom(() => createBooking(party));
+			const saved = await makingRoom((finishIds) => createBooking({ ...party, finishIds }));
 			onClose();
 			if (saved?.warnings?.includes("blacklisted")) showToast("warning", t("warning.blacklisted"));
 		} catch (error) {
@@ -67,7 +67,7 @@ export default function WalkInDialog({ table, bookings, onClose }) {
 	}
 
 	const saving = useSavingForm({
-		schema: withPartnerRule(z.object({ ...bookingFields, phone: phoneFieldFor(venue.country) })),
+		schema: withPartnerRule(z.object({ ...bookingInputs, phone: phoneFieldFor(venue.country) })),
 		defaultValues: {
 			phone: "",
 			partySize: Math.min(table.maxSeats, MOST_SIZE_BUTTONS + 1),

@@ -4,6 +4,7 @@ import {
 	timeOfDayField,
 	toIso,
 	waitEntrySchema,
+	withPartnerRule,
 } from "@reservation-book/rules";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -14,7 +15,7 @@ import { useVenue } from "../../hooks/useVenue";
 import { ApiError } from "../../services/http";
 import { addToWaitlist } from "../../services/waitlist";
 import { showToast } from "../../src/stores/useOverlayStore";
-import { attributionOf, withPartnerRule } from "../../utils/bookingForm";
+import { attributionOf } from "../../utils/bookingForm";
 import { newId } from "../../utils/newId";
 import { PartySizeField, PhoneField } from "../bookings";
 import { SourceFields } from "../partners";

@@ -25,12 +25,13 @@ export default function SeatWaitingDialog({ entry, onClose }) {
 		wishedEndAt: now + venue.defaultDurationMin * MINUTE,
 	};
 
-	function seat(seating) {
+	function seat(seating, finishIds) {
 		const { endAt } = roomOf(seating);
 		return seatFromWaitlist(entry.id, {
 			reservationId,
 			tableIds: seating.tableIds,
 			endAt: endAt && toIso(endAt),
+			finishIds,
 		});
 	}
 

@@ -15,7 +15,7 @@ export default function WaitRow({ entry, onSeat }) {
 	const { venue, partnerName } = useVenue();
 	const { now } = useMoment();
 	const { partySize, phone, wantedAt, addedAt, partnerId } = entry;
-	const name = entry.guestName ?? t("booking.deletedGuest");
+	const name = entry.guestName ?? t("deletedGuest");
 
 	const remove = useAction(async () => {
 		if (await askFirst({ title: t("common.askRemove", { name }), label: t("common.remove") }))

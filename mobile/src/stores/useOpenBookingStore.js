@@ -6,7 +6,8 @@ export const useOpenBookingStore = create(() => ({ id: null, known: undefined, s
 export const openBooking = (booking, step = null) =>
 	useOpenBookingStore.setState({ id: booking.id, known: booking, step });
 
-export const openBookingById = (id) => useOpenBookingStore.setState({ id, known: undefined, step: null });
+export const openBookingById = (id, step = null) =>
+	useOpenBookingStore.setState({ id, known: undefined, step });
 
 export const showBookingStep = (step) => useOpenBookingStore.setState({ step });
 

@@ -1,4 +1,5 @@
 // A file for each area of the app. A top-level key belongs to one of them.
+import { DELETED_GUEST, SOURCE_WORDS, STATUS_WORDS } from "@reservation-book/rules";
 import account from "./account.json";
 import bookings from "./bookings.json";
 import calls from "./calls.json";
@@ -21,4 +22,8 @@ export default {
 	...partners,
 	...settings,
 	...venue,
+	// The server prints these in its files too.
+	status: STATUS_WORDS,
+	source: SOURCE_WORDS,
+	deletedGuest: DELETED_GUEST,
 };
