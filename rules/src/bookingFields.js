@@ -34,6 +34,8 @@ export const BOOKING_FIELDS = {
 	partnerId:    field("text",    "staff", "value", NO,      YES,    YES),
 	partnerRef:   field("text",    "staff", "value", NO,      YES,    YES),
 	status:       field("text",    "staff", "value", NO,      YES,    NO),
+	replacedBy:   field("text",    "staff", "value", NO,      YES,    NO),
+	billAmount:   field("number",  "manager", "value", NO,    YES,    YES),
 	note:         field("text",    "staff", "name",  YES,     NO,     NO),
 	wishes:       field("text",    "staff", "name",  YES,     NO,     NO),
 	seenAt:       field("instant", "staff", NO,      NO,      NO,     NO),

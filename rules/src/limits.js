@@ -7,6 +7,7 @@ export const LIMITS = {
 	phonesPerRecord: 20,
 	minDurationMin: 15,
 	maxDurationMin: 480,
+	money: 100_000_000_000,
 	periodYears: 5,
 	pdfRows: 20_000,
 };

@@ -19,7 +19,17 @@ export const hasArrived = ({ status }) => VISIT_STATUSES.includes(status);
 
 export const isUnresolved = (booking, now) => isActive(booking) && booking.endAt <= now;
 
-export const coversOf = (booking) => (hasArrived(booking) ? (booking.arrivedSize ?? booking.partySize) : 0);
+export const OUTCOMES = ["came", "noshow", "cancelled", "open", "replaced"];
+
+/** What a booking counts as, everywhere. A status is final, but a head count of 0 or a replacement overrules it. */
+export function outcomeOf(booking) {
+	if (booking.replacedBy) return "replaced";
+	if (hasArrived(booking)) return booking.arrivedSize === 0 ? "noshow" : "came";
+	return isActive(booking) ? "open" : booking.status;
+}
+
+export const coversOf = (booking) =>
+	outcomeOf(booking) === "came" ? (booking.arrivedSize ?? booking.partySize) : 0;
 
 export function allowedMoves(booking, now) {
 	const isLate = now >= booking.startAt + NO_SHOW_AFTER_MIN * MINUTE;

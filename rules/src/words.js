@@ -11,6 +11,14 @@ export const STATUS_WORDS = {
 	noshow: "No-show",
 };
 
+export const OUTCOME_WORDS = {
+	came: "Came",
+	noshow: STATUS_WORDS.noshow,
+	cancelled: STATUS_WORDS.cancelled,
+	open: "Open",
+	replaced: "Replaced",
+};
+
 export const SOURCE_WORDS = { phone: "Phone", walkin: "Walk-in", online: "Online", partner: "Partner" };
 
 export const DELETED_GUEST = "Deleted guest";

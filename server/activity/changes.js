@@ -5,7 +5,7 @@ import { v7 as newId } from "uuid";
 // Only these fields keep their values in the log. The rest could say something about a guest.
 const VALUES_KEPT = {
 	reservation: bookingFieldsWhere(({ logged }) => logged === "value"),
-	waitEntry: ["partySize", "wantedAt", "source", "partnerId", "state", "reservationId"],
+	waitEntry: ["partySize", "wantedAt", "source", "partnerId", "partnerRef", "state", "reservationId"],
 	venue: Object.keys(venueEditSchema.shape),
 	staff: ["name", "role", "active"],
 	invite: ["name", "role"],
@@ -13,6 +13,7 @@ const VALUES_KEPT = {
 	table: ["label", "hallId", "minSeats", "maxSeats", "shape", "combinable", "active"],
 	tag: ["name", "color"],
 	partner: ["name", "archived"],
+	terms: ["partnerId", "from", "perBooking", "perCover", "percent"],
 	report: ["type", "format", "from", "to", "partnerId", "rows"],
 	call: ["direction", "durationSec"],
 };

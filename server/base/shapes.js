@@ -15,6 +15,9 @@ export const documentOf = (description) => plain({ type: "object", additionalPro
 /** A field that some replies leave out. */
 export const optional = (shape) => ({ ...shape, isOptional: true });
 
+/** A field that is worked out from the rest of its record. */
+export const derived = (shape, derive) => ({ ...shape, derive });
+
 export const listOf = (item) => ({
 	schema: { type: "array", items: item.schema },
 	reader(forManager) {
@@ -31,8 +34,9 @@ function missing(name) {
 
 // Written out as one object literal, since a loop over the names would slow a day's list.
 function compile(fields, forManager) {
-	const readers = Object.values(fields).map((shape) => shape.reader(forManager));
-	const lines = Object.entries(fields).map(([name, { isOptional }], at) => {
+	const readers = Object.values(fields).map((shape) => shape.derive ?? shape.reader(forManager));
+	const lines = Object.entries(fields).map(([name, { isOptional, derive }], at) => {
+		if (derive) return `${name}: readers[${at}](record)`;
 		const absent = isOptional ? "undefined" : `missing("${name}")`;
 		const present = readers[at] ? `value === null ? null : readers[${at}](value)` : "value";
 		return `${name}: (value = record.${name}) === undefined ? ${absent} : ${present}`;

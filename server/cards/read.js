@@ -1,12 +1,5 @@
 // Reading guest cards. Counters are derived from the bookings, so they cannot drift.
-import {
-	choiceField,
-	idField,
-	LIST_STATUSES,
-	optionalLineField,
-	searchKey,
-	VISIT_STATUSES,
-} from "@reservation-book/rules";
+import { choiceField, idField, LIST_STATUSES, optionalLineField, searchKey } from "@reservation-book/rules";
 import { sql } from "kysely";
 import { z } from "zod";
 import { found, phoneOrRefuse } from "../base/refusals.js";
@@ -19,8 +12,15 @@ import { searchIn } from "../db/search.js";
 // The key also orders the list, where nameless cards go last.
 export const cardSearchKey = (name, phones) => searchKey([name ?? "~"], phones);
 
-const bookingsThatAre = (statuses) => sql`(select count(*) from reservations
-	where "guestId" = guests.id and status in (${sql.join(statuses.map((status) => sql.lit(status)))}))`;
+/** `outcomeOf` as conditions on a row, for the counters. */
+export const HAS_OUTCOME = {
+	came: sql`status in ('seated', 'finished') and coalesce("arrivedSize", 1) > 0 and "replacedBy" is null`,
+	noshow: sql`(status = 'noshow' or (status in ('seated', 'finished') and "arrivedSize" = 0)) and "replacedBy" is null`,
+	cancelled: sql`status = 'cancelled' and "replacedBy" is null`,
+};
+
+const bookingsThat = (outcome) =>
+	sql`(select count(*) from reservations where "guestId" = guests.id and ${HAS_OUTCOME[outcome]})`;
 
 export const CARD_COLUMNS = [
 	"id",
@@ -37,9 +37,9 @@ export const CARD_COLUMNS = [
 	sql`(select string_agg("tagId", ',' order by "tagId") from "guestTags" where "guestId" = guests.id)`.as(
 		"tags",
 	),
-	bookingsThatAre(VISIT_STATUSES).as("visits"),
-	bookingsThatAre(["noshow"]).as("noShows"),
-	bookingsThatAre(["cancelled"]).as("cancels"),
+	bookingsThat("came").as("visits"),
+	bookingsThat("noshow").as("noShows"),
+	bookingsThat("cancelled").as("cancels"),
 ];
 
 export const CARD = record({

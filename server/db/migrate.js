@@ -2,10 +2,12 @@ import { Migrator } from "kysely";
 import { adapterOf, connect, isSqlite } from "./connect.js";
 import * as firstRelease from "./migrations/001-first-release.js";
 import * as signInCodes from "./migrations/002-sign-in-codes.js";
+import * as partnerMoney from "./migrations/003-partner-money.js";
 
 export const MIGRATIONS = {
 	"001-first-release": firstRelease,
 	"002-sign-in-codes": signInCodes,
+	"003-partner-money": partnerMoney,
 };
 
 export async function migrate(db, migrations = MIGRATIONS) {

@@ -12,6 +12,7 @@ export const TABLES = {
 	halls: { noun: "hall", entity: "hall", flags: ["active"] },
 	invites: { noun: "invite", entity: "invite" },
 	partnerFiles: { json: ["snapshot"] },
+	partnerTerms: { noun: "set of terms", entity: "terms" },
 	partners: { noun: "partner", entity: "partner", flags: ["archived"] },
 	reservations: {
 		noun: "booking",

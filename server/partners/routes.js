@@ -1,10 +1,11 @@
-import { partnerSchema } from "@reservation-book/rules";
+import { partnerSchema, termsSchema } from "@reservation-book/rules";
 import { z } from "zod";
 import { pagedList } from "../base/shapes.js";
 import { wholeList } from "../db/paging.js";
 import { flagParam } from "../http/queries.js";
 import { created } from "../http/router.js";
 import { createPartner, editPartner, listPartners, PARTNER } from "./partners.js";
+import { listTerms, removeTerms, setTerms, TERMS } from "./terms.js";
 
 export default [
 	{
@@ -31,5 +32,30 @@ export default [
 		body: partnerSchema.partial(),
 		reply: PARTNER,
 		run: (ctx, { id, body }) => editPartner(ctx, id, body),
+	},
+	{
+		route: "GET /partners/:id/terms",
+		summary: "A partner's terms, oldest first",
+		access: "manager",
+		polled: true,
+		reply: pagedList(TERMS),
+		run: async (ctx, { id }) => wholeList(await listTerms(ctx, id)),
+	},
+	{
+		route: "POST /partners/:id/terms",
+		summary: "Set a partner's terms from a service date on",
+		access: "manager",
+		body: termsSchema,
+		reply: TERMS,
+		async run(ctx, { id, body }) {
+			const { terms, isNew } = await setTerms(ctx, id, body);
+			return created(terms, isNew);
+		},
+	},
+	{
+		route: "DELETE /terms/:id",
+		summary: "Remove terms that were set by mistake",
+		access: "manager",
+		run: (ctx, { id }) => removeTerms(ctx, id),
 	},
 ];

@@ -1,11 +1,14 @@
 // The rows that the partner report and the venue report share.
 import {
 	bookingFieldsWhere,
+	Commission,
 	coversOf,
+	earningOf,
 	guestLabel,
 	isOnlineRequest,
 	isUnresolved,
 	LIMITS,
+	outcomeOf,
 	SOURCE_WORDS,
 	toIso,
 	wallClock,
@@ -13,6 +16,7 @@ import {
 import { sql } from "kysely";
 import { invalid } from "../base/refusals.js";
 import { all, first, inVenue } from "../db/rows.js";
+import { termsByPartner } from "../partners/terms.js";
 import { inBatches } from "./batches.js";
 
 export const ONLINE_TAKER = SOURCE_WORDS.online;
@@ -32,6 +36,11 @@ export const PARTNER_COLUMNS = [
 	"source",
 	"partnerId",
 	"startAt",
+	"outcome",
+	"replacedBy",
+	"billAmount",
+	"amount",
+	"currency",
 ];
 
 // Phones, notes and wishes are never read, so no file can hold them.
@@ -55,6 +64,7 @@ export async function* bookingBatches(ctx, period, makeRow) {
 export const groupedBookings = (ctx, period, columns) =>
 	all(
 		bookingsIn(ctx, period)
+			.where("replacedBy", "is", null)
 			.select([...columns, "status", "partySize", "arrivedSize"])
 			.select([
 				sql`count(*)`.as("count"),
@@ -69,9 +79,19 @@ export async function namesIn(ctx, table, column = "name") {
 	return new Map(records.map((record) => [record.id, record[column]]));
 }
 
-export async function rowMaker(ctx) {
+/** `makeRow(booking)` gives a report's row, and adds what it earns to `commission`. */
+export async function rowMaker(ctx, { partnerId }) {
 	const [partners, staff] = [await namesIn(ctx, "partners"), await namesIn(ctx, "staff")];
-	return (booking) => ({
+	const terms = await termsByPartner(ctx);
+	const commission = new Commission(partnerId ? terms.has(partnerId) : terms.size > 0);
+	function moneyOf(booking) {
+		const earning = earningOf(booking, terms.get(booking.partnerId));
+		commission.add(earning);
+		const { amount, needsBill, billMissing } = earning;
+		const currency = (amount ?? booking.billAmount) === null ? null : ctx.venue.currency;
+		return { billAmount: booking.billAmount, needsBill, billMissing, amount, currency };
+	}
+	const makeRow = (booking) => ({
 		date: booking.serviceDate,
 		time: wallClock(booking.startAt, ctx.venue.timezone).time,
 		guestName: guestLabel(booking),
@@ -87,7 +107,11 @@ export async function rowMaker(ctx) {
 		partnerId: booking.partnerId,
 		startAt: toIso(booking.startAt),
 		unresolved: isUnresolved(booking, ctx.now),
+		outcome: outcomeOf(booking),
+		replacedBy: booking.replacedBy,
+		...moneyOf(booking),
 	});
+	return { makeRow, commission };
 }
 
 export async function assertFitsFormat(ctx, request) {

@@ -10,6 +10,7 @@ import { filesMade, snapshotEntries } from "./partnerFiles.js";
 
 export async function partnerReport(ctx, request) {
 	await assertFitsFormat(ctx, request);
+	const { makeRow, commission } = await rowMaker(ctx, request);
 	const snapshot = [];
 	async function* remembered(batches) {
 		for await (const rows of batches) {
@@ -20,9 +21,9 @@ export async function partnerReport(ctx, request) {
 	const isPreview = request.format === "json";
 	return {
 		columns: PARTNER_COLUMNS,
-		batches: remembered(bookingBatches(ctx, request, await rowMaker(ctx))),
+		batches: remembered(bookingBatches(ctx, request, makeRow)),
 		summary: async () => ({
-			totals: totalsOf(await groupedBookings(ctx, request, []), ctx.now),
+			totals: { ...totalsOf(await groupedBookings(ctx, request, []), ctx.now), ...commission.totals },
 			...(isPreview && { exports: filesMade(ctx, request, snapshot) }),
 		}),
 		layout: "partnerPdf",

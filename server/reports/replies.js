@@ -8,6 +8,10 @@ const TOTALS = record({
 	...counts("bookings", "covers", "unresolved"),
 	byStatus: record(counts(...STATUSES)),
 });
+const WITH_MONEY = TOTALS.extend({
+	...counts("amount", "billsMissing"),
+	working: listOf(record({ from: text, kind: text, ...counts("rate", "quantity", "amount") })),
+});
 const OUTCOMES = TOTALS.extend(counts("came", "noShows", "cancelled", "open"));
 
 export const STATISTICS = record({
@@ -35,6 +39,13 @@ const BOOKING_ROW = ROW_AS_SENT.extend({
 	partnerId: text,
 	startAt: text,
 	unresolved: flag,
+	outcome: text,
+	replacedBy: text,
+	billAmount: number,
+	needsBill: flag,
+	billMissing: flag,
+	amount: number,
+	currency: text,
 });
 
 const FILE_MADE = record({
@@ -49,12 +60,12 @@ const FILE_MADE = record({
 });
 
 const PREVIEWS = [
-	record({ rows: listOf(BOOKING_ROW), totals: TOTALS, exports: listOf(FILE_MADE) }),
+	record({ rows: listOf(BOOKING_ROW), totals: WITH_MONEY, exports: listOf(FILE_MADE) }),
 	record({
 		rows: listOf(OUTCOMES.extend({ partnerId: text, partner: text, archived: flag })),
 		totals: OUTCOMES,
 	}),
-	record({ rows: listOf(BOOKING_ROW.extend({ tables: text })), totals: TOTALS, stats: STATISTICS }),
+	record({ rows: listOf(BOOKING_ROW.extend({ tables: text })), totals: WITH_MONEY, stats: STATISTICS }),
 ];
 
 export const REPORT_PREVIEW = { schema: { anyOf: PREVIEWS.map(({ schema }) => schema) } };

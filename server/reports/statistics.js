@@ -1,5 +1,6 @@
 import { outcomesOf, totalsOf } from "@reservation-book/rules";
 import { sql } from "kysely";
+import { HAS_OUTCOME } from "../cards/read.js";
 import { first, inVenue } from "../db/rows.js";
 import { bookingsIn, groupedBookings, namesIn, ONLINE_TAKER } from "./bookingRows.js";
 
@@ -25,6 +26,7 @@ async function tableDays(ctx, period) {
 		bookingsIn(ctx, period)
 			.select(sql`count(distinct "serviceDate")`.as("days"))
 			.where("status", "=", "finished")
+			.where(HAS_OUTCOME.came)
 			.where("serviceDate", "<=", ctx.today),
 	);
 	return tables * days;

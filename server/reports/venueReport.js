@@ -11,22 +11,23 @@ import {
 
 const COLUMNS = PARTNER_COLUMNS.toSpliced(PARTNER_COLUMNS.indexOf("status") + 1, 0, "tables");
 
-async function venueRowMaker(ctx) {
-	const [makeRow, labels] = [await rowMaker(ctx), await namesIn(ctx, "tables", "label")];
-	return (booking) => ({
+export async function venueReport(ctx, request) {
+	await assertFitsFormat(ctx, request);
+	const { makeRow, commission } = await rowMaker(ctx, request);
+	const labels = await namesIn(ctx, "tables", "label");
+	const withTables = (booking) => ({
 		...makeRow(booking),
 		tables: booking.tableIds.map((id) => labels.get(id)).join(" + "),
 	});
-}
-
-export async function venueReport(ctx, request) {
-	await assertFitsFormat(ctx, request);
 	return {
 		columns: COLUMNS,
-		batches: bookingBatches(ctx, request, await venueRowMaker(ctx)),
+		batches: bookingBatches(ctx, request, withTables),
 		async summary() {
 			const groups = await groupedBookings(ctx, request, BREAKDOWNS);
-			return { totals: totalsOf(groups, ctx.now), stats: await statisticsOf(ctx, request, groups) };
+			return {
+				totals: { ...totalsOf(groups, ctx.now), ...commission.totals },
+				stats: await statisticsOf(ctx, request, groups),
+			};
 		},
 		layout: "venuePdf",
 	};

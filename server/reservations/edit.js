@@ -9,7 +9,7 @@ import {
 } from "@reservation-book/rules";
 import { differences, isEmpty } from "../activity/changes.js";
 import { write } from "../activity/write.js";
-import { conflict, forbidden, invalid, phoneOrRefuse } from "../base/refusals.js";
+import { conflict, forbidden, invalid, phoneOrRefuse, requireManager } from "../base/refusals.js";
 import { cardWithPhone, linkCard, sortOutPhone } from "../cards/link.js";
 import { getOwn, requireOwn } from "../db/ownership.js";
 import { assertPartnerFits, assertPlaceable, withWarnings } from "./checks.js";
@@ -62,6 +62,7 @@ async function relinkGuest(ctx, current, next) {
 
 export const editBooking = (ctx, id, { version, finishIds, ...fields }) =>
 	write(ctx, async (ctx) => {
+		if (fields.billAmount !== undefined) requireManager(ctx, "record a bill");
 		await finishParties(ctx, finishIds);
 		const current = await getOwn(ctx, "reservations", id);
 		const changes = differences(current, await wantedValues(ctx, current, fields));

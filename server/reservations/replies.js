@@ -1,6 +1,6 @@
-import { BOOKING_FIELDS, bookingFieldsWhere } from "@reservation-book/rules";
+import { BOOKING_FIELDS, bookingFieldsWhere, outcomeOf } from "@reservation-book/rules";
 import { HISTORY_ENTRY } from "../activity/log.js";
-import { flag, instant, listOf, number, present, record, text, texts } from "../base/shapes.js";
+import { derived, flag, instant, listOf, number, present, record, text, texts } from "../base/shapes.js";
 
 const SHAPES = { text, number, flag, instant, ids: texts };
 
@@ -15,7 +15,7 @@ const shownTo = (role) =>
 /** What lists read. The other columns are the server's own. */
 export const BOOKING_COLUMNS = bookingFieldsWhere(({ shown }) => shown);
 
-export const BOOKING = record(shownTo("staff"), shownTo("manager"));
+export const BOOKING = record({ ...shownTo("staff"), outcome: derived(text, outcomeOf) }, shownTo("manager"));
 export const SAVED_BOOKING = BOOKING.extend({ warnings: texts });
 export const BOOKING_WITH_HISTORY = BOOKING.extend({}, { history: listOf(HISTORY_ENTRY) });
 

@@ -1,4 +1,5 @@
 import { randomBytes } from "node:crypto";
+import { currencyOf } from "@reservation-book/rules";
 import { v7 as newId } from "uuid";
 import { createRecord, editRecord } from "../activity/records.js";
 import { write } from "../activity/write.js";
@@ -18,7 +19,13 @@ async function freeSlug(db, name) {
 export async function createVenue(ctx, { managerName, ...fields }) {
 	if (ctx.staff) throw conflict("duplicate", `You already work at ${ctx.venue.name}.`);
 
-	const venue = { id: newId(), slug: await freeSlug(ctx.db, fields.name), ...fields, ...ONLINE_DEFAULTS };
+	const venue = {
+		id: newId(),
+		slug: await freeSlug(ctx.db, fields.name),
+		currency: currencyOf(fields.country),
+		...fields,
+		...ONLINE_DEFAULTS,
+	};
 	const manager = {
 		id: newId(),
 		accountId: ctx.account.id,

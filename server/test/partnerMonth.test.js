@@ -102,6 +102,9 @@ test("the preview has the month's rows and totals", async () => {
 		covers: 25,
 		unresolved: 1,
 		byStatus: { pending: 0, confirmed: 1, seated: 0, finished: 10, cancelled: 1, noshow: 1 },
+		amount: null,
+		billsMissing: 0,
+		working: [],
 	});
 });
 
@@ -111,8 +114,8 @@ test("the CSV is a header and one line per booking, and is named for the partner
 	const lines = bytes.toString().split("\r\n");
 	assert.equal(lines.length, ROWS.length + 2);
 	assert.deepEqual(lines.slice(0, 2), [
-		"\uFEFFdate,time,guestName,partySize,covers,status,partnerRef,partner,takenBy,createdAt,id,source,partnerId,startAt",
-		`2027-03-01,12:00,First Lunch,2,2,finished,V-1,Hotel Astoria,Test Hostess,${berlin("2027-04-05 12:00")},${first.id},partner,${hotel.id},2027-03-01T11:00:00.000Z`,
+		"\uFEFFdate,time,guestName,partySize,covers,status,partnerRef,partner,takenBy,createdAt,id,source,partnerId,startAt,outcome,replacedBy,billAmount,amount,currency",
+		`2027-03-01,12:00,First Lunch,2,2,finished,V-1,Hotel Astoria,Test Hostess,${berlin("2027-04-05 12:00")},${first.id},partner,${hotel.id},2027-03-01T11:00:00.000Z,came,,,,`,
 	]);
 	assertHas(headers, {
 		"content-type": "text/csv; charset=utf-8",

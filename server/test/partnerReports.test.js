@@ -70,7 +70,7 @@ test("a guest's text never becomes a formula, and numbers stay numbers", async (
 
 test("an empty period gives the header alone, and a PDF that says so", async () => {
 	const { report } = await openWithPartner();
-	assert.match((await report({ format: "csv" })).body, /^\uFEFFdate,[^\n]*,startAt\r\n$/);
+	assert.match((await report({ format: "csv" })).body, /^\uFEFFdate,[^\n]*,currency\r\n$/);
 	assert.match(await readPdf((await report({ format: "pdf" })).bytes), /no bookings in this period/);
 });
 

@@ -8,6 +8,7 @@ const SHOWN = {
 	name: text,
 	timezone: text,
 	country: text,
+	currency: text,
 	hours: documentOf("Opening times by weekday, or null for closed"),
 	defaultDurationMin: number,
 	slotStepMin: number,

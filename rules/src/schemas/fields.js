@@ -1,6 +1,7 @@
 // Single inputs, each declared once for the forms and the server.
 import { z } from "zod";
 import { LIMITS } from "../limits.js";
+import { withThousands } from "../money.js";
 import { readPhone } from "../phones.js";
 import { calendarDay, readTimeOfDay } from "../time.js";
 
@@ -16,8 +17,6 @@ const oneLine = (text) =>
 		.replace(/[\s\p{Cc}]+/gu, " ")
 		.trim();
 const paragraphs = (text) => tidy(text).replace(/\r\n?/g, "\n").trim();
-
-const withThousands = (number) => String(number).replace(/\B(?=(\d{3})+$)/g, ",");
 
 const storable = (clean, limit, missing) =>
 	z
@@ -60,6 +59,11 @@ export const typedNumber = (field) =>
 	z.preprocess((value) => (typeof value === "string" && value.trim() ? Number(value) : value), field);
 
 export const partySizeField = wholeNumberField(1, LIMITS.partySize, "The party size");
+
+export const moneyField = z
+	.int("Money is a whole number of minor units, such as 250 for 2.50.")
+	.min(0, "An amount cannot be negative.")
+	.max(LIMITS.money, "This amount is too large.");
 
 export const durationField = wholeNumberField(
 	LIMITS.minDurationMin,

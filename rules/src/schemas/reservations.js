@@ -10,6 +10,7 @@ import {
 	idListField,
 	instantField,
 	lineField,
+	moneyField,
 	optionalLineField,
 	optionalNoteField,
 	partySizeField,
@@ -55,6 +56,7 @@ export const bookingEditSchema = z
 		startAt: instantField,
 		endAt: instantField,
 		arrivedSize,
+		billAmount: moneyField.nullable(),
 		finishIds,
 		version: z.int("The version is a whole number."),
 	})

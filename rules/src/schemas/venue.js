@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { LIMITS } from "../limits.js";
+import { CURRENCIES } from "../money.js";
 import { isCountry } from "../phones.js";
 import { isTimeZone, WEEKDAYS } from "../time.js";
 import {
@@ -23,10 +24,18 @@ const dayHours = z
 	.nullable()
 	.default(null);
 
+const NO_CURRENCY = "Choose a currency, like EUR.";
+
 const venueFields = {
 	name: lineField("Enter the venue's name."),
 	timezone: lineField("Choose a time zone.").refine(isTimeZone, "Choose a time zone like Europe/Berlin."),
 	country: z.string("Choose a country.").trim().toUpperCase().refine(isCountry, "Choose a country, like DE."),
+	currency: z
+		.string(NO_CURRENCY)
+		.trim()
+		.toUpperCase()
+		.refine((code) => CURRENCIES.includes(code), NO_CURRENCY)
+		.optional(),
 	hours: z.strictObject(
 		Object.fromEntries(WEEKDAYS.map((day) => [day, dayHours])),
 		`Give the hours for ${WEEKDAYS.join(", ")}.`,

@@ -1,10 +1,17 @@
 // A working request for every route, so that a test can walk them all.
+import fs from "node:fs";
 import { addDays } from "@reservation-book/rules";
 import { v7 as newId } from "uuid";
 import { ROUTES } from "../../routes.js";
 import { ok, signIn, TEST_VENUE } from "./client.js";
 import { ADA, BEN, openRestaurant } from "./restaurant.js";
 import { berlin, TODAY } from "./testApp.js";
+
+// Each file there exports `samples`, and may export `furnish(place, ids)`, which gives more ids.
+const AREA_FOLDER = new URL("samples/", import.meta.url);
+const AREAS = await Promise.all(
+	fs.readdirSync(AREA_FOLDER).map((file) => import(new URL(file, AREA_FOLDER))),
+);
 
 /** Samples made with different serials do not collide, so each can get as far as the database. */
 export const freshValues = (serial) => ({
@@ -50,6 +57,7 @@ export async function furnish(server, mark = "Own") {
 		staff: (await ok(hostess.get("/me"))).staff.id,
 		call: (await place.list("/calls"))[0].id,
 	};
+	for (const area of AREAS) Object.assign(ids, await area.furnish?.({ ...place, mark }, ids));
 	const newcomer = await signIn(server, emailOf("newcomer"));
 	await ok(server.anonymous.post("/auth/code", { email: emailOf("guest") }));
 	return {
@@ -214,9 +222,11 @@ const SAMPLES = {
 	"GET /activity": (v) => ({ query: { ...period, staffId: v.staff, cursor: "" } }),
 };
 
+Object.assign(SAMPLES, ...AREAS.map(({ samples }) => samples));
+
 export const SAMPLED_ROUTES = ROUTES.map((declaration) => {
 	const sample = SAMPLES[declaration.route];
-	if (!sample) throw new Error(`${declaration.route} needs a sample request in routeSamples.js`);
+	if (!sample) throw new Error(`${declaration.route} needs a sample request in support/samples/`);
 	const [method, path] = declaration.route.split(" ");
 	const send = (client, { id, query, body }) => {
 		const search = query ? `?${new URLSearchParams(query)}` : "";
