@@ -25,6 +25,9 @@ export function plainMoney(amount, currency) {
 	return `${amount < 0 ? "-" : ""}${digits.slice(0, point)}${decimals > 0 ? "." : ""}${digits.slice(point)}`;
 }
 
+/** What a money field starts with: blank for no amount. */
+export const moneyText = (amount, currency) => (Number.isInteger(amount) ? plainMoney(amount, currency) : "");
+
 /** "€1,234.50" or "CHF 1,234.50". */
 export function formatMoney(amount, currency) {
 	const figure = plainMoney(Math.abs(amount), currency).replace(/^\d+/, withThousands);

@@ -1,10 +1,11 @@
 // Remembers what each file told a partner, and finds what has changed since.
 // A snapshot lists rows. So that years of them fit in memory, an entry can also be { month, packed }.
 import zlib from "node:zlib";
-import { compareSnapshots, snapshotRow, toIso } from "@reservation-book/rules";
+import { toIso } from "@reservation-book/rules";
 import { sql } from "kysely";
 import { all, first } from "../db/rows.js";
 import { BATCH_ROWS } from "./batches.js";
+import { compareSnapshots, snapshotRow } from "./snapshots.js";
 
 const SMALL_SNAPSHOT_BYTES = 20_000;
 

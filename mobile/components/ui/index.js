@@ -25,6 +25,7 @@ export { default as IconButton } from "./IconButton";
 export { default as List } from "./List";
 export { default as ListRow } from "./ListRow";
 export { default as Logo } from "./Logo";
+export { default as MoneyField } from "./MoneyField";
 export { default as MoreButton } from "./MoreButton";
 export { default as NotLoaded } from "./NotLoaded";
 export { default as Page } from "./Page";

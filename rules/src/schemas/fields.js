@@ -1,7 +1,7 @@
 // Single inputs, each declared once for the forms and the server.
 import { z } from "zod";
 import { LIMITS } from "../limits.js";
-import { withThousands } from "../money.js";
+import { readMoney, withThousands } from "../money.js";
 import { readPhone } from "../phones.js";
 import { calendarDay, readTimeOfDay } from "../time.js";
 
@@ -64,6 +64,18 @@ export const moneyField = z
 	.int("Money is a whole number of minor units, such as 250 for 2.50.")
 	.min(0, "An amount cannot be negative.")
 	.max(LIMITS.money, "This amount is too large.");
+
+/** Money from a text field, as minor units. A blank is null. */
+export const typedMoney = (currency) =>
+	z
+		.string()
+		.transform((text, { issues }) => {
+			const { amount = null, problem } = oneLine(text) ? readMoney(text, currency) : {};
+			if (problem) issues.push({ code: "custom", message: problem, input: text });
+			// Past the safe integers, the message would be about whole numbers.
+			return amount && Math.min(amount, LIMITS.money + 1);
+		})
+		.pipe(moneyField.nullable());
 
 export const durationField = wholeNumberField(
 	LIMITS.minDurationMin,
