@@ -7,6 +7,7 @@ import common from "./common.json";
 import dayBook from "./dayBook.json";
 import floor from "./floor.json";
 import guests from "./guests.json";
+import numbers from "./numbers.json";
 import partners from "./partners.json";
 import settings from "./settings.json";
 import venue from "./venue.json";
@@ -19,6 +20,7 @@ export default {
 	...dayBook,
 	...floor,
 	...guests,
+	...numbers,
 	...partners,
 	...settings,
 	...venue,
