@@ -23,7 +23,11 @@ export const created = (record, isNew = true) => new Answer(isNew ? 201 : 200, r
 export const jsonText = ({ body, length }) =>
 	new Answer(200, body, { "content-type": "application/json; charset=utf-8", "content-length": length });
 
-const FILE_TYPES = { csv: "text/csv; charset=utf-8", pdf: "application/pdf" };
+const FILE_TYPES = {
+	csv: "text/csv; charset=utf-8",
+	pdf: "application/pdf",
+	xlsx: "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet",
+};
 
 /** `name` comes from `slugOf` and dates, so it needs no escaping. */
 export const download = (name, format, { body, length }) =>

@@ -1,12 +1,14 @@
 import { CARD_COLUMNS, filteredGuests, MAY_BE_ADVERTISED_TO, cardOfRow } from "../cards/read.js";
 import { inBatches } from "./batches.js";
 import { namesIn } from "./bookingRows.js";
+import { assertQueryFits } from "./rowLimits.js";
 
 const COLUMNS = ["name", "phone", "otherPhones", "birthday", "tags", "visits", "noShows", "cancels"];
 
 export async function campaignList(ctx, filters) {
 	const guests = await filteredGuests(ctx, filters);
 	const query = guests.select([...CARD_COLUMNS, "searchKey"]).where(MAY_BE_ADVERTISED_TO);
+	await assertQueryFits(filters.format, guests.where(MAY_BE_ADVERTISED_TO), "list");
 	const tagNames = await namesIn(ctx, "tags");
 	async function* batches() {
 		for await (const cards of inBatches(() => query, ["searchKey", "id"])) {

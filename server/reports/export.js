@@ -8,7 +8,7 @@ import { download, jsonText } from "../http/router.js";
 import { slugOf } from "../base/slugs.js";
 import { contentOf } from "./spool.js";
 
-const logExport = (ctx, details, { rowCount, snapshot }) =>
+export const logExport = (ctx, details, { rowCount, snapshot }) =>
 	write(ctx, async (ctx) => {
 		const { partnerId, from: fromDate, to: toDate, format } = details;
 		if (snapshot) {
@@ -32,8 +32,9 @@ export async function exportReport(ctx, { type, partnerId, from, to, format, sep
 	return download(`${subject}_${from}_${to}`, format, contentOf(report.spool));
 }
 
-export async function exportCampaign(ctx, filters) {
-	const report = await ctx.reports.run("campaign", ctx, { ...filters, format: "csv" });
-	await logExport(ctx, { type: "campaign", format: "csv" }, report);
-	return download(`guests_${ctx.today}`, "csv", contentOf(report.spool));
+export async function exportCampaign(ctx, request) {
+	const { format } = request;
+	const report = await ctx.reports.run("campaign", ctx, request);
+	await logExport(ctx, { type: "campaign", format }, report);
+	return download(`guests_${ctx.today}`, format, contentOf(report.spool));
 }

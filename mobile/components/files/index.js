@@ -1,1 +1,2 @@
 export { default as SeparatorChoice } from "./SeparatorChoice";
+export { default as FileButtons } from "./FileButtons";

@@ -1,7 +1,12 @@
 import { Directory, File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 
-const UTIS = { "text/csv": "public.comma-separated-values-text", "application/pdf": "com.adobe.pdf" };
+const UTIS = {
+	"text/csv": "public.comma-separated-values-text",
+	"application/pdf": "com.adobe.pdf",
+	"application/vnd.openxmlformats-officedocument.spreadsheetml.sheet":
+		"org.openxmlformats.spreadsheetml.sheet",
+};
 
 const exportsFolder = () => new Directory(Paths.cache, "exports");
 
