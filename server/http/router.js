@@ -4,6 +4,7 @@
 //   query, body   zod schemas
 //   reply    the shape of its JSON reply, if it has one
 //   files    the formats of the files that it hands out, if any
+//   upload   true if the body is a file's bytes (see server/files/uploads.js)
 //   polled   true if the reply depends only on the venue's data, the role and today's date
 //   run      (ctx, { id, query, body }) → a record, an Answer, or nothing for 204
 import { idField } from "@reservation-book/rules";

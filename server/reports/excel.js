@@ -11,11 +11,9 @@ const WIDEST_COLUMN = 40;
 // The "@" format keeps a reference as text even after someone edits its cell.
 const textCell = (value) => ({ value, format: "@" });
 
-const isFullDate = (date) => /^\d{4}-/.test(date) && date >= FIRST_SAFE_DATE;
-
 const CELLS = {
-	// A birthday may have no year.
-	date: (date) => (isFullDate(date) ? { value: new Date(date), format: "yyyy-mm-dd" } : textCell(date)),
+	date: (date) =>
+		date >= FIRST_SAFE_DATE ? { value: new Date(date), format: "yyyy-mm-dd" } : textCell(date),
 	time: (time) => ({ value: Date.parse(`1970-01-01T${time}Z`) / DAY_MS, format: "hh:mm" }),
 	// A spreadsheet has no time zones, so it gets what the venue's clock showed.
 	instant(instant, row, venue) {

@@ -31,7 +31,7 @@ export default function FileButtons({ fetchFile, formats = Object.keys(NAMES), k
 				);
 			})}
 			<IconButton
-				icon="ellipsis-horizontal"
+				icon="settings-outline"
 				label={t("export.separator")}
 				onPress={() => setIsChoosing(true)}
 			/>

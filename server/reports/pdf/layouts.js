@@ -1,81 +1,31 @@
-import { calendarDay, outcomesOf, SOURCE_WORDS, STATUS_WORDS, wallClock } from "@reservation-book/rules";
-import { needsSpelling } from "./fonts.js";
-import { Sheet } from "./sheet.js";
+// Each layout takes (ctx, request, report) and gives a PDF's bytes.
+import { SOURCE_WORDS } from "@reservation-book/rules";
+import { addBookings, addTotals, numberColumn, startSheet, textColumn } from "./blocks.js";
+import { addCommission, addMissingBills, earningColumns, moneyColumn } from "./money.js";
 
-const COUNTING_RULE =
-	"How this is counted: each reservation appears once, in whatever status, on its service date. A table after " +
-	"midnight belongs to the evening before. Covers are the people who came, and count only for seated and finished " +
-	"bookings. Open bookings are pending or confirmed.";
+export { statementPdf } from "./statement.js";
 
-const SPELLING_NOTE = "Names in some scripts are spelled here in Latin letters. The CSV has them as written.";
-
-const longDate = (date) => calendarDay(date).toFormat("d MMMM yyyy");
+const STATE_WORDS = { open: "Open", closed: "Closed", sent: "Sent", paid: "Paid", changed: "Changed since" };
 
 const decimal = (ratio, digits = 1) => (ratio === null ? "–" : ratio.toFixed(digits));
 
-const textColumn = (title, share, value) => ({ title, share, value });
-const numberColumn = (title, share, value, total) => ({ title, share, value, total, isNumber: true });
-
-function startSheet({ venue, now }, { from, to }, { heading, landscape }) {
-	const period = `${longDate(from)} to ${longDate(to)}`;
-	const made = wallClock(now, venue.timezone);
-	const sheet = new Sheet({ heading, period, landscape });
-	sheet.paragraph(venue.name, { size: 12, bold: true, ink: "accent", gap: 2 });
-	sheet.paragraph(heading, { size: 18, bold: true, gap: 2 });
-	sheet.paragraph(period, { size: 11, gap: 2 });
-	sheet.paragraph(`Times are in ${venue.timezone}. Made on ${longDate(made.date)} at ${made.time}.`, {
-		ink: "muted",
-	});
-	return sheet;
-}
-
-function addTotals(sheet, totals) {
-	const { came, noShows, cancelled, open } = outcomesOf(totals);
-	sheet.figures([
-		["Bookings", totals.bookings],
-		["Came", came],
-		["No-shows", noShows],
-		["Cancelled", cancelled],
-		["Open", open],
-		["Covers", totals.covers],
-	]);
-	if (totals.unresolved > 0) {
-		const warning = `Unresolved: ${totals.unresolved}. These bookings are past but not closed, so the totals may still change.`;
-		sheet.paragraph(warning, { bold: true, ink: "accent" });
-	}
-	sheet.paragraph(COUNTING_RULE, { size: 8, ink: "muted", gap: 10 });
-}
-
-function addBookings(sheet, { rows, totals }, moreColumns) {
-	if (rows.length === 0) return sheet.paragraph("There were no bookings in this period.");
-	if (rows.some((row) => needsSpelling(`${row.guestName} ${row.partner}`))) {
-		sheet.paragraph(SPELLING_NOTE, { size: 8, ink: "muted", gap: 10 });
-	}
-	const columns = [
-		numberColumn("No.", 32, (row, at) => at + 1),
-		textColumn("Date", 58, (row) => row.date),
-		textColumn("Time", 33, (row) => row.time),
-		{ ...textColumn("Guest", 118, (row) => row.guestName ?? "–"), total: "Total" },
-		numberColumn("Party", 32, (row) => row.partySize),
-		numberColumn("Covers", 38, (row) => row.covers, totals.covers),
-		textColumn("Status", 61, (row) => STATUS_WORDS[row.status] + (row.unresolved ? " (unresolved)" : "")),
-		...moreColumns,
-		textColumn("Reference", 76, (row) => row.partnerRef),
-		textColumn("Taken by", 67, (row) => row.takenBy),
-	];
-	sheet.table(columns, rows);
-}
+const hasTerms = ({ amount }) => typeof amount === "number";
 
 export function partnerPdf(ctx, request, report) {
 	const sheet = startSheet(ctx, request, { heading: `Bookings from ${request.partnerName}` });
 	addTotals(sheet, report.totals);
-	addBookings(sheet, report, []);
+	const { currency } = ctx.venue;
+	if (hasTerms(report.totals)) addCommission(sheet, report.totals, currency);
+	addBookings(sheet, report, { earnings: hasTerms(report.totals) ? earningColumns(report, currency) : [] });
 	return sheet.finish();
 }
 
 export function overviewPdf(ctx, request, { rows, totals }) {
-	const sheet = startSheet(ctx, request, { heading: "Bookings by partner" });
+	const hasMoney = hasTerms(totals) || Boolean(totals.unpaid);
+	const sheet = startSheet(ctx, request, { heading: "Bookings by partner", landscape: hasMoney });
 	addTotals(sheet, totals);
+	addMissingBills(sheet, totals);
+	const money = (title, key) => moneyColumn(title, key, { rows, total: totals[key] }, ctx.venue.currency);
 	const count = (title, key) => numberColumn(title, 1, (row) => row[key], totals[key]);
 	const name = (row) => row.partner + (row.archived ? " (archived)" : "");
 	sheet.table(
@@ -88,6 +38,14 @@ export function overviewPdf(ctx, request, { rows, totals }) {
 			count("Open", "open"),
 			count("Unresolved", "unresolved"),
 			count("Covers", "covers"),
+			...(hasMoney
+				? [
+						money("Amount", "amount"),
+						count("Bills missing", "billsMissing"),
+						textColumn("State", 1.2, (row) => STATE_WORDS[row.state]),
+						money("Unpaid", "unpaid"),
+					]
+				: []),
 		],
 		rows,
 	);
@@ -109,10 +67,13 @@ export function venuePdf(ctx, request, report) {
 	];
 	sheet.table([textColumn("Source", 4, (row) => SOURCE_WORDS[row.source]), ...counts], stats.bySource);
 	sheet.table([textColumn("Staff member", 4, (row) => row.name), ...counts], stats.byStaff);
-	addBookings(sheet, report, [
+	addMissingBills(sheet, report.totals);
+	const details = [
 		textColumn("Tables", 60, (row) => row.tables),
 		textColumn("Source", 46, (row) => SOURCE_WORDS[row.source]),
 		textColumn("Partner", 130, (row) => row.partner),
-	]);
+	];
+	const earnings = hasTerms(report.totals) ? earningColumns(report, ctx.venue.currency) : [];
+	addBookings(sheet, report, { details, earnings });
 	return sheet.finish();
 }

@@ -8,6 +8,7 @@ const FOOTER_SPACE = 20;
 const CELL_PADDING = 4;
 // No name comes near this, but a party on a hundred tables would run off the page.
 const TALLEST_CELL = 300;
+const ROOM_FOR_HEADING = 90;
 const PAGES_PER_LAYOUT_CACHE = 10;
 const INK = { text: "#0F172A", muted: "#475569", accent: "#B45309", rule: "#CBD5E1", band: "#F1F5F9" };
 
@@ -37,7 +38,18 @@ export class Sheet {
 			.fillColor(INK[ink]);
 	}
 
+	#makeRoom(height) {
+		if (this.doc.y + height > this.bottom) this.#turnPage();
+	}
+
+	/** Stays on the page of what follows it. */
+	heading(text) {
+		this.#makeRoom(ROOM_FOR_HEADING);
+		this.paragraph(text, { size: 11, bold: true });
+	}
+
 	paragraph(text, { gap = 4, ...style } = {}) {
+		this.#makeRoom(this.#style(style).heightOfString(legible(text), { width: this.width }));
 		this.#style(style).text(legible(text), MARGIN, this.doc.y, { width: this.width });
 		this.doc.y += gap;
 	}
@@ -48,7 +60,7 @@ export class Sheet {
 		this.doc.roundedRect(MARGIN, top, this.width, height, 6).fill(INK.band);
 		entries.forEach(([caption, value], at) => {
 			const [left, box] = [MARGIN + at * width, { width, align: "center" }];
-			this.#style({ size: 15, bold: true }).text(String(value), left, top + 6, box);
+			this.#style({ size: 15, bold: true }).text(legible(String(value)), left, top + 6, box);
 			this.#style({ size: 8, ink: "muted" }).text(caption, left, top + 29, box);
 		});
 		this.doc.y = top + height + 10;
@@ -104,12 +116,14 @@ export class Sheet {
 		doc.addPage();
 	}
 
-	/** Columns are { title, share, value(row), isNumber?, total? }. The header repeats on every page. */
+	/** Columns are { title, share, value(row), isNumber?, isFixed?, total? }. The header repeats on every page. */
 	table(shares, rows) {
-		const wholeShare = shares.reduce((sum, { share }) => sum + share, 0);
+		const sumOf = (columns) => columns.reduce((sum, { share }) => sum + share, 0);
+		const fixedWidth = sumOf(shares.filter(({ isFixed }) => isFixed));
+		const scale = (this.width - fixedWidth) / (sumOf(shares) - fixedWidth);
 		const columns = shares.map((column, at) => ({
 			...column,
-			width: (this.width * column.share) / wholeShare,
+			width: column.share * (column.isFixed ? 1 : scale),
 			// Text would otherwise touch the right-aligned number before it.
 			indent: shares[at - 1]?.isNumber && !column.isNumber ? CELL_PADDING : 0,
 		}));
