@@ -28,5 +28,8 @@ export const withPartnerRule = (schema) =>
 			});
 	});
 
-export const canCorrectAttribution = (booking, { role, today }) =>
-	isManager(role) || booking.serviceDate >= today;
+/** Once a day is over, a hostess only settles its bookings and looks after parties that are still seated. */
+export const isDayClosedTo = ({ serviceDate }, { role, today }) => !isManager(role) && serviceDate < today;
+
+/** What looking after a seated party can change. Nobody is paid by these. */
+export const SEATED_PARTY_FIELDS = ["tableIds", "endAt", "note", "wishes"];

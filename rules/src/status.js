@@ -28,6 +28,13 @@ export function outcomeOf(booking) {
 	return isActive(booking) ? "open" : booking.status;
 }
 
+export const isMissed = (booking) => ["noshow", "cancelled"].includes(outcomeOf(booking));
+
+export const isExpectedOrCame = (booking) => ["came", "open"].includes(outcomeOf(booking));
+
+/** The status in which each outcome leaves a booking that is settled afterwards. */
+export const SETTLED_STATUS = { came: "finished", noshow: "noshow", cancelled: "cancelled" };
+
 export const coversOf = (booking) =>
 	outcomeOf(booking) === "came" ? (booking.arrivedSize ?? booking.partySize) : 0;
 
@@ -44,6 +51,6 @@ export function movesTo(booking, status) {
 }
 
 export function canReopen(booking, { role, venue, today }) {
-	if (isActive(booking) || !isManager(role)) return false;
+	if (isActive(booking) || booking.replacedBy || !isManager(role)) return false;
 	return booking.serviceDate === today || serviceDateOf(booking.closedAt, venue) === today;
 }

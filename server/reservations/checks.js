@@ -59,8 +59,9 @@ export async function assertPartnerFits(ctx, booking, { mayBeArchived = false } 
 export const hasReference = (partnerRef) =>
 	sql`lower("partnerRef") = lower(${partnerRef}) and "partnerRef" is not null`;
 
-const isReferenceRepeated = async ({ db }, { id, partnerId, partnerRef }) =>
+const isReferenceRepeated = async ({ db }, { id, partnerId, partnerRef, replacedBy }) =>
 	Boolean(partnerRef) &&
+	!replacedBy &&
 	(await first(
 		db
 			.selectFrom("reservations")
@@ -68,6 +69,7 @@ const isReferenceRepeated = async ({ db }, { id, partnerId, partnerRef }) =>
 			.where("partnerId", "=", partnerId)
 			.where(hasReference(partnerRef))
 			.where("id", "<>", id)
+			.where("replacedBy", "is", null)
 			.limit(1),
 	)) !== null;
 

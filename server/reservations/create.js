@@ -1,13 +1,15 @@
-import { hasArrived, isActive, MINUTE, NEEDS_NAME_OR_PHONE, needsNameOrPhone } from "@reservation-book/rules";
+import { MINUTE, NEEDS_NAME_OR_PHONE, needsNameOrPhone } from "@reservation-book/rules";
 import { v7 as newId } from "uuid";
 import { write } from "../activity/write.js";
 import { conflict, invalid, phoneOrRefuse } from "../base/refusals.js";
 import { hashOf } from "../base/secrets.js";
 import { cardWithPhone, linkCard, sortOutPhone } from "../cards/link.js";
-import { claimId, requireOwn } from "../db/ownership.js";
+import { claimId } from "../db/ownership.js";
 import { tablesByIds } from "../venue/tables.js";
 import { assertPartnerFits, assertPlaceable, withWarnings } from "./checks.js";
+import { assertMayBookOn } from "./corrections.js";
 import { finishParties } from "./moves.js";
+import { originalOf, setReplacement } from "./replacement.js";
 import { asSaved } from "./replies.js";
 import { insertBooking, newBooking } from "./store.js";
 
@@ -45,13 +47,6 @@ async function repeatOf(ctx, saved, requestHash) {
 	return withWarnings(ctx, saved, { tables, card });
 }
 
-// A party that missed its booking but came that day is still its partner's, archived since or not.
-async function standsInFor(ctx, id, { partnerId, serviceDate }) {
-	const missed = await requireOwn(ctx, "reservations", id, "againOf");
-	const isMissed = !isActive(missed) && !hasArrived(missed);
-	return isMissed && missed.partnerId === partnerId && missed.serviceDate === serviceDate;
-}
-
 /** Call it inside `write`. */
 export async function takeBooking(ctx, input, { mayBeArchived = false } = {}) {
 	await finishParties(ctx, input.finishIds);
@@ -75,13 +70,17 @@ export async function takeBooking(ctx, input, { mayBeArchived = false } = {}) {
 		endAt,
 		requestHash,
 	});
-	const isCopy = Boolean(input.againOf) && (await standsInFor(ctx, input.againOf, draft));
+	assertMayBookOn(ctx, draft.serviceDate);
+	const original = await originalOf(ctx, input.againOf, draft.serviceDate);
+	// A party that missed its booking but came that day is still its partner's, archived since or not.
+	const isCopy = original?.partnerId === draft.partnerId;
 	await assertPartnerFits(ctx, draft, { mayBeArchived: mayBeArchived || isCopy });
 	const tables = await assertPlaceable(ctx, draft);
 
 	const card = await linkCard(ctx, draft);
 	const guestName = draft.guestName ?? card?.name ?? null;
 	const booking = await insertBooking(ctx, { ...draft, guestId: card?.id ?? null, guestName });
+	if (original) await setReplacement(ctx, original, booking.id);
 	return { booking: await withWarnings(ctx, booking, { tables, card }), isNew: true };
 }
 

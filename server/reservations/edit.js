@@ -1,6 +1,5 @@
 import {
 	ATTRIBUTION_FIELDS,
-	canCorrectAttribution,
 	isActive,
 	isManager,
 	NEEDS_NAME_OR_PHONE,
@@ -9,23 +8,23 @@ import {
 } from "@reservation-book/rules";
 import { differences, isEmpty } from "../activity/changes.js";
 import { write } from "../activity/write.js";
-import { conflict, forbidden, invalid, phoneOrRefuse, requireManager } from "../base/refusals.js";
+import { conflict, invalid, phoneOrRefuse, requireManager } from "../base/refusals.js";
 import { cardWithPhone, linkCard, sortOutPhone } from "../cards/link.js";
 import { getOwn, requireOwn } from "../db/ownership.js";
 import { assertPartnerFits, assertPlaceable, withWarnings } from "./checks.js";
+import {
+	assertHeadCountFits,
+	assertMayBookOn,
+	assertMayChange,
+	finishIfNobodyCame,
+	headCount,
+} from "./corrections.js";
 import { finishParties } from "./moves.js";
+import { releaseOriginal } from "./replacement.js";
 import { asSaved } from "./replies.js";
 import { updateBooking } from "./store.js";
 
 const isSameSet = (a, b) => a.length === b.length && a.every((item) => b.includes(item));
-
-/** A head count is kept only when it differs from the party size. */
-export const headCount = (arrivedSize, partySize) => (arrivedSize === partySize ? null : arrivedSize);
-
-export function assertMayCorrectAttribution({ staff, today }, booking) {
-	if (canCorrectAttribution(booking, { role: staff.role, today })) return;
-	throw forbidden("This day is over. Only a manager can correct its source, partner or head count.");
-}
 
 // What the edit asks for, with what follows from it.
 async function wantedValues(ctx, current, fields) {
@@ -34,6 +33,8 @@ async function wantedValues(ctx, current, fields) {
 		Object.assign(wanted, await sortOutPhone(ctx, wanted.phone));
 	if (fields.tableIds && isSameSet(fields.tableIds, current.tableIds)) delete wanted.tableIds;
 	if (fields.startAt !== undefined) wanted.endAt ??= fields.startAt + current.endAt - current.startAt;
+	// A reference is one partner's own, and must not reach another's file.
+	if (fields.partnerId && fields.partnerId !== current.partnerId) wanted.partnerRef ??= null;
 	if (fields.source && fields.source !== "partner") {
 		if (fields.partnerId) await requireOwn(ctx, "partners", fields.partnerId, "partnerId");
 		Object.assign(wanted, { partnerId: null, partnerRef: null });
@@ -67,6 +68,7 @@ export const editBooking = (ctx, id, { version, finishIds, ...fields }) =>
 		const current = await getOwn(ctx, "reservations", id);
 		const changes = differences(current, await wantedValues(ctx, current, fields));
 		if (isEmpty(changes)) return withWarnings(ctx, current, {});
+		assertMayChange(ctx, current, changes);
 		if (version !== undefined && version !== current.version) {
 			throw conflict(
 				"stale",
@@ -84,18 +86,22 @@ export const editBooking = (ctx, id, { version, finishIds, ...fields }) =>
 			);
 		}
 		if (changed.some((field) => ATTRIBUTION_FIELDS.includes(field))) {
-			assertMayCorrectAttribution(ctx, current);
+			assertHeadCountFits(ctx, current, changes);
 			const mayBeArchived = !changes.partnerId || isManager(ctx.staff.role);
 			await assertPartnerFits(ctx, { ...current, ...changes }, { mayBeArchived });
 		}
 
 		if ("startAt" in changes) changes.serviceDate = serviceDateOf(changes.startAt, ctx.venue);
 		const next = { ...current, ...changes };
+		if (next.serviceDate !== current.serviceDate) {
+			assertMayBookOn(ctx, next.serviceDate);
+			await releaseOriginal(ctx, current);
+		}
 		const tables = isAttributionOnly ? null : await assertPlaceable(ctx, next, current);
 		if ("phone" in changes || "guestName" in changes)
 			Object.assign(changes, await relinkGuest(ctx, current, next));
 
-		const booking = await updateBooking(ctx, current, changes, "edit");
+		const booking = await finishIfNobodyCame(ctx, await updateBooking(ctx, current, changes, "edit"));
 		const card = booking.phone && (await cardWithPhone(ctx, booking.phone));
 		return withWarnings(ctx, booking, { tables, card });
 	});

@@ -2,6 +2,7 @@ import { isManager } from "@reservation-book/rules";
 import { sql } from "kysely";
 import { historyOf } from "../activity/log.js";
 import { invalid } from "../base/refusals.js";
+import { HAS_OUTCOME } from "../cards/read.js";
 import { getOwn, requireOwn } from "../db/ownership.js";
 import { pageOf, wholeList } from "../db/paging.js";
 import { all, inVenue } from "../db/rows.js";
@@ -58,6 +59,6 @@ export const countByDay = (ctx, { from, to }) =>
 			.select(["serviceDate as date", sql`count(*)`.as("bookings")])
 			.where("serviceDate", ">=", from)
 			.where("serviceDate", "<=", to)
-			.where("status", "not in", ["cancelled", "noshow"])
+			.where(sql`(status in ('pending', 'confirmed') or (${HAS_OUTCOME.came}))`)
 			.groupBy("serviceDate"),
 	);

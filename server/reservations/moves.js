@@ -29,7 +29,7 @@ function assertMoveAllowed(ctx, booking, status) {
 }
 
 export async function enterStatus(ctx, booking, status) {
-	const isTakenOn = booking.heldFromCard && ["confirmed", "seated"].includes(status);
+	const isTakenOn = booking.heldFromCard && ["confirmed", "seated", "finished"].includes(status);
 	if (isTakenOn) await adoptRequest(ctx, booking);
 	return {
 		status,

@@ -10,6 +10,7 @@ import {
 	optionalLineField,
 	partySizeField,
 	reopenSchema,
+	settleSchema,
 	SOURCES,
 	statusChangeSchema,
 	STATUSES,
@@ -26,7 +27,7 @@ import { createBooking } from "./create.js";
 import { editBooking } from "./edit.js";
 import { countByDay, getBooking, listBookings } from "./lists.js";
 import { BOOKING, BOOKING_WITH_HISTORY, SAVED_BOOKING } from "./replies.js";
-import { advanceBooking, changeStatus, markSeen, reopenBooking } from "./status.js";
+import { advanceBooking, changeStatus, markSeen, reopenBooking, settleBooking } from "./status.js";
 
 const listFilters = z.object({
 	from: dateField,
@@ -110,6 +111,14 @@ export default [
 		body: advanceSchema,
 		reply: BOOKING,
 		run: (ctx, { id, body }) => advanceBooking(ctx, id, body),
+	},
+	{
+		route: "POST /reservations/:id/settle",
+		summary: "Record that an unclosed booking came, was a no-show or was cancelled",
+		access: "staff",
+		body: settleSchema,
+		reply: BOOKING,
+		run: (ctx, { id, body }) => settleBooking(ctx, id, body),
 	},
 	{
 		route: "POST /reservations/:id/reopen",

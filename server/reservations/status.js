@@ -1,20 +1,55 @@
-import { canReopen, isActive, movesTo } from "@reservation-book/rules";
+import {
+	canReopen,
+	isActive,
+	movesTo,
+	OUTCOME_WORDS,
+	outcomeOf,
+	SETTLED_STATUS,
+} from "@reservation-book/rules";
 import { differences, isEmpty } from "../activity/changes.js";
 import { write } from "../activity/write.js";
 import { getOwn } from "../db/ownership.js";
 import { update } from "../db/rows.js";
 import { assertPlaceable } from "./checks.js";
-import { assertMayCorrectAttribution, headCount } from "./edit.js";
+import { assertHeadCountFits, assertMayChange, finishIfNobodyCame, headCount } from "./corrections.js";
 import { badMove, enterStatus, finishParties, moveTo } from "./moves.js";
+import { assertNotReplaced } from "./replacement.js";
 import { updateBooking } from "./store.js";
+
+async function correctHeadCount(ctx, current, changes) {
+	if (isEmpty(changes)) return current;
+	assertMayChange(ctx, current, changes);
+	assertHeadCountFits(ctx, current, changes);
+	return finishIfNobodyCame(ctx, await updateBooking(ctx, current, changes, "edit"));
+}
 
 export const changeStatus = (ctx, id, { status, arrivedSize }) =>
 	write(ctx, async (ctx) => {
 		const current = await getOwn(ctx, "reservations", id);
 		const changes = differences(current, { arrivedSize: headCount(arrivedSize, current.partySize) });
-		if (!isEmpty(changes)) assertMayCorrectAttribution(ctx, current);
-		if (status !== current.status) return moveTo(ctx, current, status, changes);
-		return isEmpty(changes) ? current : updateBooking(ctx, current, changes, "edit");
+		if (status === current.status) return correctHeadCount(ctx, current, changes);
+		if (!isEmpty(changes)) assertMayChange(ctx, current, changes);
+		assertHeadCountFits(ctx, { ...current, status }, changes);
+		return finishIfNobodyCame(ctx, await moveTo(ctx, current, status, changes));
+	});
+
+/** Records what became of a booking that was left open. It never asks for the table, which may be in use again. */
+export const settleBooking = (ctx, id, { outcome, arrivedSize }) =>
+	write(ctx, async (ctx) => {
+		const current = await getOwn(ctx, "reservations", id);
+		const changes = differences(current, { arrivedSize: headCount(arrivedSize, current.partySize) });
+		assertNotReplaced(ctx, current);
+		if (!isActive(current)) {
+			if (outcomeOf(current) === outcome)
+				return outcome === "came" ? correctHeadCount(ctx, current, changes) : current;
+			throw badMove(ctx, current, `This booking is settled already: ${OUTCOME_WORDS[outcomeOf(current)]}.`);
+		}
+		const status = SETTLED_STATUS[outcome];
+		if (outcome !== "came" || current.status === "seated") return moveTo(ctx, current, status, changes);
+		if (current.startAt > ctx.now)
+			throw badMove(ctx, current, "This booking has not begun. Seat the party instead.");
+		const finished = await enterStatus(ctx, { ...current, seatedAt: current.startAt }, status);
+		return updateBooking(ctx, current, { ...changes, ...finished }, "status");
 	});
 
 /** Takes every step on the way to a status, or none. */
@@ -32,6 +67,7 @@ export const reopenBooking = (ctx, id, { status, finishIds }) =>
 		await finishParties(ctx, finishIds);
 		const current = await getOwn(ctx, "reservations", id);
 		if (current.status === status) return current;
+		assertNotReplaced(ctx, current);
 		if (isActive(current))
 			throw badMove(ctx, current, `This booking is ${current.status}, so there is nothing to reopen.`);
 		if (!canReopen(current, { ...ctx, role: ctx.staff.role })) {
@@ -42,7 +78,12 @@ export const reopenBooking = (ctx, id, { status, finishIds }) =>
 			);
 		}
 		await assertPlaceable(ctx, { ...current, status }, current);
-		return updateBooking(ctx, current, await enterStatus(ctx, current, status), "reopen");
+		// A head count of 0 would make the reopened booking a no-show.
+		const changes = {
+			...(await enterStatus(ctx, current, status)),
+			arrivedSize: current.arrivedSize || null,
+		};
+		return updateBooking(ctx, current, changes, "reopen");
 	});
 
 export const markSeen = (ctx, id) =>

@@ -1,6 +1,6 @@
 // What else can be done with the booking, by this role, today.
 import { StackActions, useNavigation } from "@react-navigation/native";
-import { canCorrectAttribution, hasArrived, isActive } from "@reservation-book/rules";
+import { isDayClosedTo, hasArrived, isActive } from "@reservation-book/rules";
 import { useTranslation } from "react-i18next";
 import { useMoment } from "../../hooks/useMoment";
 import { useVenue } from "../../hooks/useVenue";
@@ -12,7 +12,7 @@ export default function BookingActions({ booking }) {
 	const { staff, isManager } = useVenue();
 	const { today } = useMoment();
 	const navigation = useNavigation();
-	const mayCorrect = canCorrectAttribution(booking, { role: staff.role, today });
+	const mayCorrect = !isDayClosedTo(booking, { role: staff.role, today });
 
 	const opening = (screen, params) => () => {
 		closeBooking();

@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { SOURCES } from "../attribution.js";
 import { LIMITS } from "../limits.js";
-import { STATUSES } from "../status.js";
+import { SETTLED_STATUS, STATUSES } from "../status.js";
 import {
 	choiceField,
 	durationField,
@@ -14,6 +14,7 @@ import {
 	optionalLineField,
 	optionalNoteField,
 	partySizeField,
+	wholeNumberField,
 } from "./fields.js";
 
 export const NEEDS_NAME_OR_PHONE = "Enter a name or a phone number.";
@@ -24,7 +25,8 @@ export const needsNameOrPhone = ({ source, seatNow }) => source !== "walkin" && 
 const tableIds = idListField(LIMITS.activeTables).min(1, "Choose a table.");
 /** Seated parties to finish first, in the same transaction. */
 const finishIds = idListField(LIMITS.activeTables).optional();
-const arrivedSize = partySizeField.nullable().optional();
+export const headCountField = wholeNumberField(0, LIMITS.partySize, "The head count");
+const arrivedSize = headCountField.nullable().optional();
 
 export const bookingInputs = {
 	guestName: optionalLineField,
@@ -65,6 +67,16 @@ export const bookingEditSchema = z
 export const statusChangeSchema = z.object({ status: choiceField(STATUSES), arrivedSize });
 
 export const advanceSchema = z.object({ status: choiceField(STATUSES), finishIds });
+
+export const settleSchema = z
+	.object({
+		outcome: choiceField(Object.keys(SETTLED_STATUS)),
+		arrivedSize: wholeNumberField(1, LIMITS.partySize, "The head count").nullable().optional(),
+	})
+	.refine(({ outcome, arrivedSize }) => outcome === "came" || !arrivedSize, {
+		path: ["arrivedSize"],
+		error: "Only a party that came has a head count.",
+	});
 
 export const reopenSchema = z.object({ status: choiceField(["confirmed", "seated"]), finishIds });
 

@@ -1,4 +1,5 @@
 // A new venue on a running app, with the steps that tests take again and again.
+import { serviceDateOf } from "@reservation-book/rules";
 import { clientOf, hire, ok, openVenue } from "./client.js";
 import { berlin, TODAY } from "./testApp.js";
 
@@ -32,7 +33,11 @@ export async function openRestaurant(server, options) {
 		tableIds: on.map((label) => tables[label]),
 		...fields,
 	});
-	const tryBooking = (fields, by = hostess) => by.post("/reservations", draft(fields));
+	const dayOf = (instant) => serviceDateOf(instant, venue);
+	// Only a manager books on a day that is over.
+	const takerOf = ({ startAt }) =>
+		Date.parse(startAt) && dayOf(Date.parse(startAt)) < dayOf(server.now) ? manager : hostess;
+	const tryBooking = (fields, by = takerOf(draft(fields))) => by.post("/reservations", draft(fields));
 	const tryStatus = ({ id }, status, more) => hostess.post(`/reservations/${id}/status`, { status, ...more });
 
 	return {
