@@ -1,7 +1,7 @@
 // Crediting a partner with bookings that were made with its number. Call these inside `write`.
 import { conflict } from "../base/refusals.js";
 import { assertPartnerFits } from "./checks.js";
-import { assertMayCorrectAttribution } from "./edit.js";
+import { assertMayChange } from "./corrections.js";
 import { asSaved } from "./replies.js";
 import { updateBooking } from "./store.js";
 
@@ -13,6 +13,6 @@ export async function creditRequest(ctx, booking, partnerId) {
 	if (booking.partnerId) {
 		throw conflict("stale", "This booking is another partner's by now. Check it.", asSaved(ctx, booking));
 	}
-	assertMayCorrectAttribution(ctx, booking);
+	assertMayChange(ctx, booking, creditTo(partnerId));
 	return updateBooking(ctx, booking, creditTo(partnerId), "edit");
 }

@@ -12,6 +12,7 @@ import { getOwn } from "../db/ownership.js";
 import { update } from "../db/rows.js";
 import { assertPlaceable } from "./checks.js";
 import { assertHeadCountFits, assertMayChange, finishIfNobodyCame, headCount } from "./corrections.js";
+import { creditRequest } from "./credit.js";
 import { badMove, enterStatus, finishParties, moveTo } from "./moves.js";
 import { assertNotReplaced } from "./replacement.js";
 import { updateBooking } from "./store.js";
@@ -53,10 +54,11 @@ export const settleBooking = (ctx, id, { outcome, arrivedSize }) =>
 	});
 
 /** Takes every step on the way to a status, or none. */
-export const advanceBooking = (ctx, id, { status, finishIds }) =>
+export const advanceBooking = (ctx, id, { status, partnerId, finishIds }) =>
 	write(ctx, async (ctx) => {
 		await finishParties(ctx, finishIds);
 		let booking = await getOwn(ctx, "reservations", id);
+		if (partnerId) booking = await creditRequest(ctx, booking, partnerId);
 		if (booking.status === status) return booking;
 		for (const step of movesTo(booking, status).slice(0, -1)) booking = await moveTo(ctx, booking, step);
 		return moveTo(ctx, booking, status);

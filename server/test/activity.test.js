@@ -66,7 +66,7 @@ test("the log keeps old and new values, but only the name of a personal field", 
 test("the log is filtered by staff member and date", async () => {
 	const { book, pass, list, travelTo, manager } = await openRestaurant(server);
 	await travelTo("2027-03-05 12:00");
-	const { createdBy } = await pass(await book(), "cancelled");
+	const { createdBy } = await pass(await book({ at: "2027-03-05 19:00" }), "cancelled");
 	await book({}, manager);
 	const actions = async (filter) => pluck(await list(`/activity?${filter}`), "action");
 	assert.deepEqual(await actions("from=2027-03-05"), ["create", "status", "create"]);

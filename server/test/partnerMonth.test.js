@@ -115,7 +115,7 @@ test("the CSV is a header and one line per booking, and is named for the partner
 	assert.equal(lines.length, ROWS.length + 2);
 	assert.deepEqual(lines.slice(0, 2), [
 		"\uFEFFdate,time,guestName,partySize,covers,status,partnerRef,partner,takenBy,createdAt,id,source,partnerId,startAt,outcome,replacedBy,billAmount,amount,currency",
-		`2027-03-01,12:00,First Lunch,2,2,finished,V-1,Hotel Astoria,Test Hostess,${berlin("2027-04-05 12:00")},${first.id},partner,${hotel.id},2027-03-01T11:00:00.000Z,came,,,,`,
+		`2027-03-01,12:00,First Lunch,2,2,finished,V-1,Hotel Astoria,Test Manager,${berlin("2027-04-05 12:00")},${first.id},partner,${hotel.id},2027-03-01T11:00:00.000Z,came,,,,`,
 	]);
 	assertHas(headers, {
 		"content-type": "text/csv; charset=utf-8",

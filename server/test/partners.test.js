@@ -120,7 +120,7 @@ test("a head count is kept only when it differs, and may exceed the table", asyn
 	assertHas(await ok(edit(booking, { arrivedSize: 4 })), { arrivedSize: null });
 	assertHas(await ok(edit(booking, { arrivedSize: 5 })), { arrivedSize: 5 });
 	assertHas(await ok(tryStatus(booking, "finished")), { arrivedSize: 5 });
-	await invalid(edit(booking, { arrivedSize: 0 }), "arrivedSize");
+	await invalid(edit(booking, { arrivedSize: -1 }), "arrivedSize");
 });
 
 test("a hostess corrects attribution until the day is over, and a manager at any time", async () => {

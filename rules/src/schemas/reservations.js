@@ -66,7 +66,11 @@ export const bookingEditSchema = z
 
 export const statusChangeSchema = z.object({ status: choiceField(STATUSES), arrivedSize });
 
-export const advanceSchema = z.object({ status: choiceField(STATUSES), finishIds });
+export const advanceSchema = z.object({
+	status: choiceField(STATUSES),
+	partnerId: idField.optional(),
+	finishIds,
+});
 
 export const settleSchema = z
 	.object({
