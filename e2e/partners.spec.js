@@ -1,5 +1,6 @@
 import { parse } from "csv-parse/sync";
 import { ok } from "../server/test/support/client.js";
+import { readExcel } from "../server/test/support/files.js";
 import { button, dialog, field, heading, openFromMenu, radio, tab, text } from "./support/actions.js";
 import { downloaded, expect, friday, test } from "./support/fixtures.js";
 
@@ -32,6 +33,15 @@ test("a partner's three March bookings are a file of three rows, 4 taps from the
 		"R18",
 	]);
 
+	const workbook = await downloaded(page, button(page, "Export Excel"));
+	expect(workbook.name).toBe("hotel-astoria_2027-03-01_2027-03-31.xlsx");
+	expect((await readExcel(workbook.bytes)).map(({ partnerRef }) => partnerRef)).toEqual([
+		"R04",
+		"R11",
+		"R18",
+	]);
+
+	await button(page, "CSV separator").click();
 	await radio(page, "Semicolon").click();
 	expect((await downloaded(page, button(page, "Export CSV"))).bytes.toString()).toContain(
 		"date;time;guestName",

@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { ok } from "./support/client.js";
 import { assertHas, pluck } from "./support/expect.js";
-import { readCsv } from "./support/files.js";
+import { readCsv, readExcel } from "./support/files.js";
 import { openRestaurant } from "./support/restaurant.js";
 import { startApp } from "./support/testApp.js";
 
@@ -51,4 +51,10 @@ test("it is logged with its size", async () => {
 	await exported("");
 	const [{ action, changes }] = await list("/activity");
 	assert.deepEqual([action, changes.type.to, changes.rows.to], ["export", "campaign", 2]);
+});
+
+test("the Excel list holds the same guests, with phones as text and birthdays as dates", async () => {
+	const rows = await readExcel((await manager.get("/guests/export?format=xlsx")).bytes);
+	assert.deepEqual(pluck(rows, "name"), pluck(await exported(""), "name"));
+	assertHas(rows[0], { phone: "+493023125000", birthday: new Date("1990-05-06"), visits: 1 });
 });

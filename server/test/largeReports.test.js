@@ -8,8 +8,8 @@ import { insert } from "../db/rows.js";
 import { atOneMoment } from "../reports/batches.js";
 import { bookingBatches } from "../reports/bookingRows.js";
 import { clientOf, ok } from "./support/client.js";
-import { pluck } from "./support/expect.js";
-import { readCsv, readPdfPages } from "./support/files.js";
+import { invalid, pluck } from "./support/expect.js";
+import { readCsv, readExcel, readPdfPages } from "./support/files.js";
 import { openRestaurant } from "./support/restaurant.js";
 import { startServer } from "./support/serverProcess.js";
 import { startApp, TODAY } from "./support/testApp.js";
@@ -77,6 +77,15 @@ test("a PDF of several batches has every row, and every page numbered", async ()
 	const pages = await readPdfPages(reply.bytes);
 	pages.forEach((page, at) => assert.ok(page.includes(`Page ${at + 1} of ${pages.length}`), page));
 	assert.equal(pages.join().match(/Zoë/g).length, 1250);
+});
+
+test("an Excel file of several batches has every row, and one past the limit is refused", async () => {
+	assert.deepEqual(
+		pluck(await readExcel((await report("venue", "xlsx", 5)).bytes), "id"),
+		ids.slice(0, 1250),
+	);
+	const { message } = await invalid(report("venue", "xlsx", 81), "format");
+	assert.match(message, /An Excel file holds at most 20,000 rows.*Use CSV/);
 });
 
 test("a failure in a late batch is an error, and no file is logged", async () => {

@@ -176,7 +176,7 @@ test("a report that cannot be made is refused, saying why", async () => {
 		await why(manager.get(`/reports?type=partner&${new URLSearchParams(MARCH)}`), "partnerId"),
 		/Choose the partner/,
 	);
-	await invalid(report({ format: "xlsx" }), "format");
+	await invalid(report({ format: "docx" }), "format");
 	await ok(report({ from: "2022-04-01" }));
 });
 

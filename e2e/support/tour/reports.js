@@ -9,5 +9,8 @@ export async function reports(page, look) {
 	await tab(page, "Venue detail").click();
 	await radio(page, "Custom").click();
 	await look("venue-report", button(page, "Export PDF"));
+	await button(page, "CSV separator").click();
+	await look("csv-separator", radio(page, "Comma"));
+	await radio(page, "Comma").click();
 	await back(page);
 }

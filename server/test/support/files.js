@@ -1,5 +1,6 @@
 // Reads exports back with parsers other than the ones that wrote them.
 import { parse } from "csv-parse/sync";
+import { readSheet } from "read-excel-file/node";
 import { extractText, getDocumentProxy } from "unpdf";
 
 // PDF.js looks for this global, which Node has from version 22.
@@ -22,4 +23,10 @@ export function totalsInPdf(text) {
 	const [bookings, came, noShows, cancelled, open, covers] = band.slice(1).map(Number);
 	const unresolved = Number(/Unresolved: (\d+)/.exec(text)?.[1] ?? 0);
 	return { bookings, came, noShows, cancelled, open, covers, unresolved };
+}
+
+/** Each row as a record, with dates as Date. */
+export async function readExcel(bytes) {
+	const [header, ...rows] = await readSheet(bytes);
+	return rows.map((row) => Object.fromEntries(header.map((key, at) => [key, row[at]])));
 }
