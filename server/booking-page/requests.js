@@ -1,15 +1,18 @@
-// Online requests. Whatever rule refuses one, the answer is the same, so that it reveals nothing.
-import { addDays, MINUTE, serviceDateOf } from "@reservation-book/rules";
+// Requests from the guests' page. Whatever online rule refuses one, the answer is the same, so that it reveals nothing.
+import { addDays, foldText, MINUTE, serviceDateOf } from "@reservation-book/rules";
 import { v7 as newId } from "uuid";
 import { write } from "../activity/write.js";
 import { networkOf, spend } from "../auth/throttle.js";
-import { conflict, phoneOrRefuse } from "../base/refusals.js";
+import { conflict, invalid, phoneOrRefuse } from "../base/refusals.js";
 import { cardWithPhone, linkCard, sortOutPhone } from "../cards/link.js";
+import { partnerWithPhone } from "../cards/partnerPhones.js";
+import { getOwn } from "../db/ownership.js";
 import { all, inVenue } from "../db/rows.js";
 import { IS_ACTIVE, IS_ONLINE_REQUEST } from "../reservations/active.js";
 import { openSlots } from "../reservations/availability.js";
-import { insertBooking, newBooking } from "../reservations/store.js";
+import { insertBooking, newBooking, updateBooking } from "../reservations/store.js";
 import { atVenue, venueWhere } from "../venue/venues.js";
+import { DEAD_LINK, partnerOfLink } from "./links.js";
 
 const MOST_UPCOMING_PER_PHONE = 3;
 
@@ -37,21 +40,59 @@ export async function onlineSlots(ctx, { date, partySize, startAt: wanted }) {
 const upcomingRequestsOf = (ctx, phone) =>
 	all(
 		inVenue(ctx, "reservations")
-			.select(["startAt", "partySize"])
+			.select(["id", "startAt", "partySize", "guestName", "partnerId", "partnerRef"])
 			.where(IS_ACTIVE)
 			.where("startAt", ">", ctx.now)
 			.where(IS_ONLINE_REQUEST)
 			.where((eb) => eb("phone", "=", phone).or("contactPhone", "=", phone)),
 	);
 
-async function placeRequest(ctx, { guestName, phone, partySize, startAt, note, adConsent = false }) {
+const isSameName = (saved, typed) => foldText(saved ?? "") === foldText(typed);
+
+/** The earlier request that this one says again, if any. One concierge sends many guests under one number. */
+function repeatedBy(upcoming, { startAt, partySize, guestName, partnerId, partnerRef }, isFromConcierge) {
+	const alike = upcoming.filter((earlier) => earlier.startAt === startAt && earlier.partySize === partySize);
+	if (!isFromConcierge) return alike[0];
+	const ofGuest = alike.filter(
+		(earlier) => isSameName(earlier.guestName, guestName) && (!partnerId || earlier.partnerId === partnerId),
+	);
+	if (!partnerRef) return ofGuest[0];
+	return (
+		ofGuest.find((earlier) => earlier.partnerRef?.toLowerCase() === partnerRef.toLowerCase()) ??
+		ofGuest.find((earlier) => !earlier.partnerRef)
+	);
+}
+
+async function attributionOf(ctx, { partnerKey, partnerRef = null }) {
+	if (!partnerKey) {
+		if (partnerRef) throw invalid("partnerRef", "A reference needs the key of a partner's link.");
+		return { source: "online" };
+	}
+	const partner = await partnerOfLink(ctx, partnerKey);
+	if (!partner) throw invalid("partnerKey", DEAD_LINK);
+	return { source: "partner", partnerId: partner.id, partnerRef };
+}
+
+async function placeRequest(ctx, request) {
 	const { venue } = ctx;
+	const { guestName, phone, partySize, startAt, note, adConsent = false } = request;
+	const attribution = await attributionOf(ctx, request);
+	const { partnerId, partnerRef } = attribution;
+	const numberOwner = await partnerWithPhone(ctx, phone);
 	const upcoming = await upcomingRequestsOf(ctx, phone);
-	if (upcoming.some((earlier) => earlier.startAt === startAt && earlier.partySize === partySize)) return;
+
+	const earlier = repeatedBy(upcoming, { ...request, ...attribution }, Boolean(partnerId || numberOwner));
+	if (earlier) {
+		if (partnerRef && !earlier.partnerRef)
+			await updateBooking(ctx, await getOwn(ctx, "reservations", earlier.id), { partnerRef }, "edit");
+		return;
+	}
 
 	const [slot] = await onlineSlots(ctx, { date: serviceDateOf(startAt, venue), partySize, startAt });
 	const known = await cardWithPhone(ctx, phone);
-	if (!slot || known?.listStatus === "black" || upcoming.length >= MOST_UPCOMING_PER_PHONE) throw noTables();
+	const isLimited = !numberOwner || numberOwner.archived;
+	const hasTooMany = isLimited && upcoming.length >= MOST_UPCOMING_PER_PHONE;
+	if (!slot || known?.listStatus === "black" || hasTooMany) throw noTables();
 
 	const draft = newBooking(ctx, {
 		id: newId(),
@@ -61,7 +102,7 @@ async function placeRequest(ctx, { guestName, phone, partySize, startAt, note, a
 		startAt,
 		endAt: startAt + venue.defaultDurationMin * MINUTE,
 		tableIds: slot.tableIds,
-		source: "online",
+		...attribution,
 		status: "pending",
 		wishes: note ?? null,
 		adConsent,

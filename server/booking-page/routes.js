@@ -2,6 +2,7 @@ import {
 	dateField,
 	lineField,
 	onlineRequestSchema,
+	optionalLineField,
 	partySizeField,
 	typedNumber,
 } from "@reservation-book/rules";
@@ -10,6 +11,7 @@ import { invalid } from "../base/refusals.js";
 import { instant, number, pagedList, record, text } from "../base/shapes.js";
 import { wholeList } from "../db/paging.js";
 import { created } from "../http/router.js";
+import { getLink, LINK, makeLink, turnLinkOff } from "./links.js";
 import { atVenueBySlug, countRequest, onlineSlots, requestTable } from "./requests.js";
 
 const slugField = lineField("Give the venue's slug.");
@@ -35,11 +37,36 @@ export default [
 		route: "POST /public/bookings",
 		summary: "Ask for a table",
 		access: "public",
-		body: onlineRequestSchema.extend({ venue: slugField }),
+		body: onlineRequestSchema.extend({
+			venue: slugField,
+			partnerKey: optionalLineField,
+			partnerRef: optionalLineField,
+		}),
 		reply: record({ status: text, startAt: instant, partySize: number }),
 		async run(ctx, { body }) {
 			await countRequest(ctx);
 			return created(await requestTable(await atNamedVenue(ctx, body.venue), body));
 		},
+	},
+	{
+		route: "GET /partners/:id/link",
+		summary: "A partner's booking link, with null fields while it is off",
+		access: "manager",
+		polled: true,
+		reply: LINK,
+		run: (ctx, { id }) => getLink(ctx, id),
+	},
+	{
+		route: "PUT /partners/:id/link",
+		summary: "Make a partner's booking link, in place of any earlier one",
+		access: "manager",
+		reply: LINK,
+		run: (ctx, { id }) => makeLink(ctx, id),
+	},
+	{
+		route: "DELETE /partners/:id/link",
+		summary: "Turn a partner's booking link off",
+		access: "manager",
+		run: (ctx, { id }) => turnLinkOff(ctx, id),
 	},
 ];

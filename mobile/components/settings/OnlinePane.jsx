@@ -33,7 +33,9 @@ export default function OnlinePane({ onDirty }) {
 				<Bound control={control} name="onlineDaysAhead" as={Stepper} min={0} label={t("online.daysAhead")} />
 			</Card>
 			<Card>
-				<Copyable label={t("online.link")}>{link}</Copyable>
+				<Copyable label={t("online.link")} sharedAs={t("pass.bookAt", { venue: venue.name })}>
+					{link}
+				</Copyable>
 				<Button
 					kind="secondary"
 					icon="open-outline"

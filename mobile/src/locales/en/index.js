@@ -8,6 +8,7 @@ import dayBook from "./dayBook.json";
 import floor from "./floor.json";
 import guests from "./guests.json";
 import numbers from "./numbers.json";
+import links from "./links.json";
 import partners from "./partners.json";
 import settings from "./settings.json";
 import venue from "./venue.json";
@@ -21,6 +22,7 @@ export default {
 	...floor,
 	...guests,
 	...numbers,
+	...links,
 	...partners,
 	...settings,
 	...venue,
