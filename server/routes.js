@@ -10,6 +10,7 @@ import reports from "./reports/routes.js";
 import reservations from "./reservations/routes.js";
 import setup from "./setup/routes.js";
 import staff from "./staff/routes.js";
+import statements from "./reports/statements/routes.js";
 import waitlist from "./waitlist/routes.js";
 
 export const ROUTES = [
@@ -21,6 +22,7 @@ export const ROUTES = [
 	guests,
 	partners,
 	reports,
+	statements,
 	waitlist,
 	bookingPage,
 	calls,

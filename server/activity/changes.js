@@ -14,6 +14,7 @@ const VALUES_KEPT = {
 	tag: ["name", "color"],
 	partner: ["name", "archived"],
 	terms: ["partnerId", "from", "perBooking", "perCover", "percent"],
+	statement: ["partnerId", "number", "from", "to", "total", "sentOn", "paidOn"],
 	report: ["type", "format", "from", "to", "partnerId", "rows"],
 	call: ["direction", "durationSec"],
 };

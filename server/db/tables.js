@@ -21,6 +21,7 @@ export const TABLES = {
 		json: bookingFieldsWhere(({ type }) => type === "ids"),
 	},
 	staff: { noun: "staff member", entity: "staff", flags: ["active"] },
+	statements: { noun: "statement", entity: "statement", flags: ["withdrawn"], json: ["totals", "settled"] },
 	tables: { noun: "table", entity: "table", flags: ["active", "combinable"] },
 	tags: { noun: "tag", entity: "tag" },
 	venues: { entity: "venue", flags: ["onlineEnabled"], json: ["hours"] },

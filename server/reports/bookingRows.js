@@ -79,6 +79,9 @@ export async function namesIn(ctx, table, column = "name") {
 	return new Map(records.map((record) => [record.id, record[column]]));
 }
 
+export const takerOf = (booking, staffNames) =>
+	isOnlineRequest(booking) ? ONLINE_TAKER : staffNames.get(booking.createdBy);
+
 /** `makeRow(booking)` gives a report's row, and adds what it earns to `commission`. */
 export async function rowMaker(ctx, { partnerId }) {
 	const [partners, staff] = [await namesIn(ctx, "partners"), await namesIn(ctx, "staff")];
@@ -100,7 +103,7 @@ export async function rowMaker(ctx, { partnerId }) {
 		status: booking.status,
 		partnerRef: booking.partnerRef,
 		partner: partners.get(booking.partnerId) ?? null,
-		takenBy: isOnlineRequest(booking) ? ONLINE_TAKER : staff.get(booking.createdBy),
+		takenBy: takerOf(booking, staff),
 		createdAt: toIso(booking.createdAt),
 		id: booking.id,
 		source: booking.source,
@@ -114,13 +117,14 @@ export async function rowMaker(ctx, { partnerId }) {
 	return { makeRow, commission };
 }
 
+export function assertRowsFit(format, count, advice) {
+	if (format !== "pdf" || count <= LIMITS.pdfRows) return;
+	const [most, has] = [LIMITS.pdfRows, count].map((number) => number.toLocaleString("en"));
+	throw invalid("format", `A PDF holds at most ${most} rows, and this period has ${has}. ${advice}`);
+}
+
 export async function assertFitsFormat(ctx, request) {
 	if (request.format !== "pdf") return;
 	const { count } = await first(bookingsIn(ctx, request).select(sql`count(*)`.as("count")));
-	if (count <= LIMITS.pdfRows) return;
-	const [most, has] = [LIMITS.pdfRows, count].map((number) => number.toLocaleString("en"));
-	throw invalid(
-		"format",
-		`A PDF holds at most ${most} rows, and this period has ${has}. Use CSV or a shorter period.`,
-	);
+	assertRowsFit(request.format, count, "Use CSV or a shorter period.");
 }

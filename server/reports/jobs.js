@@ -3,6 +3,8 @@ import { written } from "./formats.js";
 import { overviewReport } from "./overviewReport.js";
 import { partnerReport } from "./partnerReport.js";
 import { campaignList } from "./campaignList.js";
+import { draftStatements } from "./statements/drafts.js";
+import { listStatements, readStatement, statementReport } from "./statements/read.js";
 import { statistics } from "./statistics.js";
 import { venueReport } from "./venueReport.js";
 
@@ -12,4 +14,8 @@ export const JOBS = {
 	venue: written(venueReport),
 	campaign: written(campaignList),
 	statistics,
+	statement: written(statementReport),
+	statementDrafts: draftStatements,
+	statementList: listStatements,
+	statementState: readStatement,
 };

@@ -8,11 +8,14 @@ const TOTALS = record({
 	...counts("bookings", "covers", "unresolved"),
 	byStatus: record(counts(...STATUSES)),
 });
-const WITH_MONEY = TOTALS.extend({
+export const WORKING = listOf(record({ from: text, kind: text, ...counts("rate", "quantity", "amount") }));
+export const WITH_MONEY = TOTALS.extend({
 	...counts("amount", "billsMissing"),
-	working: listOf(record({ from: text, kind: text, ...counts("rate", "quantity", "amount") })),
+	working: WORKING,
 });
-const OUTCOMES = TOTALS.extend(counts("came", "noShows", "cancelled", "open"));
+const OUTCOMES = TOTALS.extend(
+	counts("came", "noShows", "cancelled", "open", "amount", "billsMissing", "unpaid"),
+);
 
 export const STATISTICS = record({
 	...counts("covers", "bookings", "noShowRate", "averagePartySize", "turnover"),
@@ -29,7 +32,7 @@ const ROW_AS_SENT = record({
 	status: text,
 });
 
-const BOOKING_ROW = ROW_AS_SENT.extend({
+export const BOOKING_ROW = ROW_AS_SENT.extend({
 	guestName: text,
 	partnerRef: text,
 	partner: text,
@@ -62,7 +65,16 @@ const FILE_MADE = record({
 const PREVIEWS = [
 	record({ rows: listOf(BOOKING_ROW), totals: WITH_MONEY, exports: listOf(FILE_MADE) }),
 	record({
-		rows: listOf(OUTCOMES.extend({ partnerId: text, partner: text, archived: flag })),
+		rows: listOf(
+			OUTCOMES.extend({
+				partnerId: text,
+				partner: text,
+				archived: flag,
+				currency: text,
+				state: text,
+				statementId: text,
+			}),
+		),
 		totals: OUTCOMES,
 	}),
 	record({ rows: listOf(BOOKING_ROW.extend({ tables: text })), totals: WITH_MONEY, stats: STATISTICS }),

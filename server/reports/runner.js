@@ -26,6 +26,8 @@ async function startPool(location) {
 // Large reports take turns in one thread, which bounds memory however many are asked for.
 // The other thread keeps statistics and small files live meanwhile.
 async function laneOf(job, ctx, request) {
+	if (request.rowCount > SMALL_REPORT_ROWS || (job === "campaign" && request.format === "xlsx"))
+		return "large";
 	if (!JOBS_THAT_LIST_BOOKINGS.includes(job)) return "small";
 	const oneMore = bookingsIn(ctx, request).select("serviceDate").limit(1).offset(SMALL_REPORT_ROWS);
 	return (await first(oneMore)) ? "large" : "small";
