@@ -53,6 +53,7 @@ const APP_LAYERS = [
 	"components/day-book",
 	"components/calls",
 	"components/reports",
+	"components/statements",
 	"components/venue",
 	"components/home",
 	"components/settings",

@@ -1,9 +1,8 @@
 // A stack of screens in the app's theme, with what floats above them.
 import { DarkTheme, DefaultTheme, NavigationContainer, useIsFocused } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import { Suspense } from "react";
 import { useTranslation } from "react-i18next";
-import { ErrorBoundary, FloatingLayer, Question, Skeleton } from "../components/ui";
+import { ErrorBoundary, FloatingLayer, Question } from "../components/ui";
 import { InViewContext } from "../hooks/useIsInView";
 import { useTheme } from "../hooks/useTheme";
 import { useOverlayStore } from "../src/stores/useOverlayStore";
@@ -13,9 +12,7 @@ export const Stack = createNativeStackNavigator();
 function ScreenScope({ navigation, children }) {
 	return (
 		<InViewContext value={useIsFocused()}>
-			<ErrorBoundary onLeave={navigation.canGoBack() ? navigation.goBack : null}>
-				<Suspense fallback={<Skeleton />}>{children}</Suspense>
-			</ErrorBoundary>
+			<ErrorBoundary onLeave={navigation.canGoBack() ? navigation.goBack : null}>{children}</ErrorBoundary>
 		</InViewContext>
 	);
 }

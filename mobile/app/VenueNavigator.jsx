@@ -1,23 +1,35 @@
 // The screens of a venue's staff. A hostess has no route to a manager's.
-import { lazy } from "react";
 import { BookingDetail } from "../components/booking-detail";
 import { IncomingCall } from "../components/calls";
 import GuestCard from "../components/screens/GuestCard";
-import { Calls, Partner, PartnerReport, Reports, Statistics } from "../components/screens/manager";
 import ReservationForm from "../components/screens/ReservationForm";
 import Settings from "../components/screens/Settings";
 import { AlsoFloating } from "../components/ui/FloatingLayer";
 import { useKeptDays } from "../hooks/useKeptDays";
 import { useVenue } from "../hooks/useVenue";
 import HomeTabs from "./HomeTabs";
+import { lazyScreen } from "./lazyScreen";
 import { linking } from "./linking";
 import Navigation, { Stack } from "./Navigation";
 
-// Only this screen drags, so the gesture library stays out of the first load.
-const HallEditor = lazy(() => import("../components/screens/manager/HallEditor"));
+// The managers' screens stay out of the first load. They come as one file, since the bundler would move
+// what several files share back into it.
+const managerScreen = (name) =>
+	lazyScreen(name, async () => (await import("../components/screens/manager"))[name]);
+
+// Only this screen drags, so the others do not wait for the gesture library.
+const HallEditor = lazyScreen(
+	"HallEditor",
+	async () => (await import("../components/screens/manager/HallEditor")).default,
+);
 
 const FOR_ALL = { Home: HomeTabs, ReservationForm, GuestCard, Settings };
-const FOR_MANAGERS = { Calls, Statistics, Reports, PartnerReport, Partner, HallEditor };
+const FOR_MANAGERS = {
+	...Object.fromEntries(
+		["Calls", "Statistics", "Reports", "PartnerReport", "Partner"].map((name) => [name, managerScreen(name)]),
+	),
+	HallEditor,
+};
 
 // Swiping back, which iOS 26 allows from anywhere, would take a drag away from its table.
 const OPTIONS = { HallEditor: { gestureEnabled: false, fullScreenGestureEnabled: false } };

@@ -1,5 +1,6 @@
+import { useNavigation, useRoute } from "@react-navigation/native";
 import { addDays, monthOf, periodSchema } from "@reservation-book/rules";
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { useMoment } from "./useMoment";
 
 const PRESETS = {
@@ -15,13 +16,13 @@ const PRESETS = {
  */
 export function usePeriod(presets, start) {
 	const { today } = useMoment();
-	const [choice, setChoice] = useState(() => {
-		if (!start?.from) return { preset: presets[0] };
+	function choiceOf({ from, to = "" }) {
 		const preset = presets.find(
-			(name) => PRESETS[name](today).from === start.from && PRESETS[name](today).to === start.to,
+			(name) => PRESETS[name](today).from === from && PRESETS[name](today).to === to,
 		);
-		return preset ? { preset } : { preset: "custom", dates: { from: start.from, to: start.to } };
-	});
+		return preset ? { preset } : { preset: "custom", dates: { from, to } };
+	}
+	const [choice, setChoice] = useState(() => (start?.from ? choiceOf(start) : { preset: presets[0] }));
 	const dates = choice.dates ?? PRESETS[choice.preset](today);
 	const { error } = periodSchema.safeParse(dates);
 	return {
@@ -31,6 +32,18 @@ export function usePeriod(presets, start) {
 		period: error ? null : dates,
 		problem: error && { field: error.issues[0].path[0], message: error.issues[0].message },
 		choosePreset: (preset) => setChoice(preset === "custom" ? { preset, dates } : { preset }),
+		choosePeriod: (period) => setChoice(choiceOf(period)),
 		changeDates: (changes) => setChoice({ preset: "custom", dates: { ...dates, ...changes } }),
 	};
+}
+
+/** A `usePeriod` that is kept in its screen's address, so that a reload comes back to it. */
+export function useKeptPeriod(presets) {
+	const navigation = useNavigation();
+	const state = usePeriod(presets, useRoute().params);
+	const { from, to } = state.period ?? {};
+	useEffect(() => {
+		if (from) navigation.setParams({ from, to });
+	}, [navigation, from, to]);
+	return state;
 }

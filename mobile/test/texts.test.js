@@ -52,6 +52,11 @@ const COMPUTED = {
 	"settings.*.title": PANES,
 	"shape.*": TABLE_SHAPES,
 	"source.*": SOURCES,
+	"statement.*.done": ["sentOn", "paidOn"],
+	"statement.*.label": ["sentOn", "paidOn"],
+	"statement.*.mark": ["sentOn", "paidOn"],
+	"statement.*.undo": ["sentOn", "paidOn"],
+	"statementState.*": ["open", "closed", "sent", "paid", "changed"],
 	"status.*": STATUSES,
 	"tableState.*": ["free", "soon", "seated"],
 	"warning.*": [

@@ -1,5 +1,5 @@
 // How dates, times and bookings read. Times are always the venue's.
-import { calendarDay, formatPhone, MINUTE, wallClock } from "@reservation-book/rules";
+import { calendarDay, formatPhone, MINUTE, monthOf, wallClock } from "@reservation-book/rules";
 import { t } from "../src/config/i18n";
 
 const dayTexts = new Map();
@@ -15,6 +15,12 @@ export const formatDate = (date) => formatDay(date, "d LLL yyyy");
 
 export const formatPeriod = ({ from, to }) =>
 	from === to ? formatDate(from) : `${formatDate(from)} – ${formatDate(to)}`;
+
+/** A whole month goes by its name. */
+export function namePeriod(period) {
+	const { from, to } = monthOf(period.from);
+	return from === period.from && to === period.to ? formatDay(from, "LLLL yyyy") : formatPeriod(period);
+}
 
 export const formatTime = (instant, { timezone }) => wallClock(instant, timezone).time;
 

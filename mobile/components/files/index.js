@@ -1,2 +1,1 @@
-export { default as SeparatorChoice } from "./SeparatorChoice";
 export { default as FileButtons } from "./FileButtons";

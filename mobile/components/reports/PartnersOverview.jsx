@@ -1,9 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { POLL_MS } from "../../constants/tokens";
+import { isClosable, useClosingForAll } from "../../hooks/useClosing";
 import { useLiveQuery } from "../../hooks/useLiveQuery";
+import { useMoment } from "../../hooks/useMoment";
 import { useVenue } from "../../hooks/useVenue";
 import { reportQuery } from "../../services/reports";
+import { namePeriod } from "../../utils/format";
 import { Button, Card, Chip, EmptyState, NotLoaded, Stack } from "../ui";
 import ExportButtons from "./ExportButtons";
 import PartnerTotals from "./PartnerTotals";
@@ -14,6 +17,8 @@ export default function PartnersOverview({ period }) {
 	const navigation = useNavigation();
 	const report = { type: "partners", ...period };
 	const overview = useLiveQuery(reportQuery(report), { refetchInterval: POLL_MS.slow });
+	const { today } = useMoment();
+	const closing = useClosingForAll(period);
 	const open = (partnerId) => navigation.navigate("PartnerReport", { partnerId, ...period });
 
 	if (partners.length === 0) {
@@ -32,6 +37,15 @@ export default function PartnersOverview({ period }) {
 	const unlisted = partners.filter(({ id }) => !rows.some(({ partnerId }) => partnerId === id));
 	return (
 		<>
+			{period.to < today && rows.some(isClosable) && (
+				<Button
+					writes
+					icon="checkmark-circle"
+					label={t("closing.forAll", { period: namePeriod(period) })}
+					isBusy={closing.isRunning}
+					onPress={closing.run}
+				/>
+			)}
 			<Stack gap={8}>
 				{rows.map((row) => (
 					<PartnerTotals

@@ -1,26 +1,48 @@
 // One booking of a partner's report, as the partner will read it.
+import { formatMoney, OUTCOME_WORDS } from "@reservation-book/rules";
 import { useTranslation } from "react-i18next";
+import { useTheme } from "../../hooks/useTheme";
 import { openBookingById } from "../../src/stores/useOpenBookingStore";
 import { formatDay, formatPeople, joinFacts } from "../../utils/format";
 import { StatusBadge } from "../bookings";
-import { ListRow, Stack } from "../ui";
+import { Badge, Button, ListRow, Stack, Text } from "../ui";
+
+function OutcomeBadge({ row: { outcome, status } }) {
+	if (outcome === "replaced") return <Badge icon="repeat" label={OUTCOME_WORDS.replaced} />;
+	// A finished booking with a head count of 0 is a no-show.
+	return <StatusBadge status={outcome === "noshow" ? outcome : status} />;
+}
 
 export default function ReportRow({ row, actions }) {
 	const { t } = useTranslation();
+	const theme = useTheme();
+	const name = row.guestName ?? t("booking.noName");
+	const toReplacement = row.replacedBy && (
+		<Button
+			kind="quiet"
+			label={t("report.replacement")}
+			aria-label={`${t("report.replacement")}: ${name}`}
+			onPress={() => openBookingById(row.replacedBy)}
+		/>
+	);
 	return (
 		<ListRow
-			title={row.guestName ?? t("booking.noName")}
+			title={name}
 			subtitle={joinFacts(
 				`${formatDay(row.date)}, ${row.time}`,
 				formatPeople(row.partySize),
-				t("report.covers", { count: row.covers }),
+				row.replacedBy ? t("report.notCounted") : t("report.covers", { count: row.covers }),
 				row.partnerRef,
 			)}
-			actions={actions}
+			actions={actions || toReplacement}
 			onPress={() => openBookingById(row.id)}
 		>
-			<Stack isRow>
-				<StatusBadge status={row.status} />
+			<Stack wraps gap={8}>
+				<OutcomeBadge row={row} />
+				{row.outcome === "came" && row.amount !== null && (
+					<Text variant="strong">{formatMoney(row.amount, row.currency)}</Text>
+				)}
+				{row.billMissing && <Badge icon="warning" color={theme.accent} label={t("bill.missingOnRow")} />}
 			</Stack>
 		</ListRow>
 	);

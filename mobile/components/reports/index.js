@@ -1,7 +1,12 @@
 export { default as Bars } from "./Bars";
+export { default as BillField } from "./BillField";
+export { MissingBills, UnsavedBills } from "./BillNotices";
+export { default as CommissionCard } from "./CommissionCard";
 export { default as ExportButtons } from "./ExportButtons";
 export { default as FilesMade } from "./FilesMade";
 export { default as PartnersOverview } from "./PartnersOverview";
 export { default as ReportRow } from "./ReportRow";
+export { default as StateBadge } from "./StateBadge";
 export { default as Totals } from "./Totals";
 export { default as UnresolvedRow } from "./UnresolvedRow";
+export { default as Working } from "./Working";

@@ -1,17 +1,15 @@
 // Opens on last month's partners, since that is what month end asks for.
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { usePeriod } from "../../../hooks/usePeriod";
+import { useKeptPeriod } from "../../../hooks/usePeriod";
 import { formatPeriod } from "../../../utils/format";
 import { PeriodPicker } from "../../calendar";
-import { SeparatorChoice } from "../../files";
 import { ExportButtons, PartnersOverview } from "../../reports";
 import { Card, Page, Screen, Segmented, Text } from "../../ui";
 
-export default function Reports() {
+export default function Reports({ navigation, route: { params } }) {
 	const { t } = useTranslation();
-	const [type, setType] = useState("partners");
-	const periodState = usePeriod(["lastMonth", "thisMonth"]);
+	const type = params?.type === "venue" ? "venue" : "partners";
+	const periodState = useKeptPeriod(["lastMonth", "thisMonth"]);
 	const { period } = periodState;
 	const types = [
 		{ value: "partners", icon: "business-outline", label: t("settings.partners.title") },
@@ -20,7 +18,7 @@ export default function Reports() {
 	return (
 		<Screen title={t("screens.Reports")} subtitle={period ? formatPeriod(period) : " "}>
 			<Page>
-				<Segmented items={types} value={type} onChange={setType} />
+				<Segmented items={types} value={type} onChange={(chosen) => navigation.setParams({ type: chosen })} />
 				<PeriodPicker state={periodState} />
 				{type === "partners" && period && <PartnersOverview period={period} />}
 				{type === "venue" && (
@@ -29,7 +27,6 @@ export default function Reports() {
 						<ExportButtons report={period && { type, ...period }} />
 					</Card>
 				)}
-				<SeparatorChoice />
 			</Page>
 		</Screen>
 	);

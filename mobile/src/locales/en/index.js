@@ -11,6 +11,7 @@ import numbers from "./numbers.json";
 import links from "./links.json";
 import partners from "./partners.json";
 import settings from "./settings.json";
+import statements from "./statements.json";
 import venue from "./venue.json";
 
 export default {
@@ -25,6 +26,7 @@ export default {
 	...links,
 	...partners,
 	...settings,
+	...statements,
 	...venue,
 	// The server prints these in its files too.
 	status: STATUS_WORDS,

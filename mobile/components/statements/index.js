@@ -1,0 +1,3 @@
+export { default as MonthEndButton } from "./MonthEndButton";
+export { default as PeriodMoney } from "./PeriodMoney";
+export { default as StatementList } from "./StatementList";
