@@ -11,6 +11,7 @@ const SERVER_LAYERS = [
 	"base",
 	"db",
 	"http",
+	"files",
 	"activity",
 	"venue",
 	"staff",
@@ -25,6 +26,7 @@ const SERVER_LAYERS = [
 	"calls",
 	"booking-page",
 	"reports",
+	"matching",
 	"backups",
 	"demo",
 ];
@@ -52,6 +54,7 @@ const APP_LAYERS = [
 	"components/waiting-list",
 	"components/day-book",
 	"components/calls",
+	"components/matching",
 	"components/reports",
 	"components/statements",
 	"components/venue",

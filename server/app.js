@@ -12,6 +12,8 @@ import { createBackups } from "./backups/automatic.js";
 import { notFound } from "./base/refusals.js";
 import { bookingPage } from "./booking-page/page.js";
 import { assertHealthy } from "./db/connect.js";
+import { createFileReader } from "./files/reader.js";
+import { acceptUploads, UPLOAD_TYPE } from "./files/uploads.js";
 import { sendError } from "./http/errors.js";
 import { jsonBytes } from "./http/jsonBytes.js";
 import { describeAnswers, registerRoute, validatorCompiler } from "./http/router.js";
@@ -32,7 +34,12 @@ function acceptEmptyJson(app) {
 function describeRoute(input) {
 	const { schema, url } = jsonSchemaTransform(input);
 	const declaration = input.route.config?.declaration;
-	return { url, schema: declaration ? { ...schema, response: describeAnswers(declaration) } : schema };
+	if (!declaration) return { url, schema };
+	const upload = declaration.upload && {
+		consumes: [UPLOAD_TYPE],
+		body: { type: "string", format: "binary" },
+	};
+	return { url, schema: { ...schema, ...upload, response: describeAnswers(declaration) } };
 }
 
 export async function buildApp({
@@ -53,13 +60,15 @@ export async function buildApp({
 		frameworkErrors: sendError,
 	});
 	const reports = createReportRunner(db, settings.database);
-	app.addHook("onClose", () => reports.close());
+	const files = createFileReader();
+	app.addHook("onClose", () => Promise.all([reports.close(), files.close()]));
 
 	app.decorateRequest("ctx", null);
 	app.addHook("onRequest", (request, reply, done) => {
 		const now = clock();
+		const origin = `${request.protocol}://${request.host}`;
 		const caller = { account: null, staff: null, venue: null, today: null };
-		request.ctx = { db, settings, mailer, reports, backups, now, ip: request.ip, ...caller };
+		request.ctx = { db, settings, mailer, reports, files, backups, now, ip: request.ip, origin, ...caller };
 		// The app sets its clock by the Date header.
 		reply.headers({
 			date: new Date(now).toUTCString(),
@@ -93,7 +102,11 @@ export async function buildApp({
 		return { status: "ok" };
 	});
 	app.get("/openapi.json", { schema: { hide: true } }, () => app.swagger());
-	for (const route of ROUTES) registerRoute(app, GATES, route);
+	for (const route of ROUTES.filter(({ upload }) => !upload)) registerRoute(app, GATES, route);
+	await app.register(async (scope) => {
+		acceptUploads(scope);
+		for (const route of ROUTES.filter(({ upload }) => upload)) registerRoute(scope, GATES, route);
+	});
 	await app.register(bookingPage);
 	await app.register(webApp);
 	return app;

@@ -5,6 +5,7 @@ import bookingPage from "./booking-page/routes.js";
 import calls from "./calls/routes.js";
 import guests from "./guests/routes.js";
 import halls from "./halls/routes.js";
+import matching from "./matching/routes.js";
 import partners from "./partners/routes.js";
 import reports from "./reports/routes.js";
 import reservations from "./reservations/routes.js";
@@ -23,6 +24,7 @@ export const ROUTES = [
 	partners,
 	reports,
 	statements,
+	matching,
 	waitlist,
 	bookingPage,
 	calls,

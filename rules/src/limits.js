@@ -1,5 +1,7 @@
 export const LIMITS = {
 	bodyBytes: 1024 * 1024,
+	fileBytes: 20 * 1024 * 1024,
+	fileRows: 100_000,
 	nameLength: 120,
 	noteLength: 2000,
 	activeTables: 500,

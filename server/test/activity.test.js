@@ -15,7 +15,8 @@ async function countRows() {
 }
 
 test("every write route but signing in and out leaves an activity row", async () => {
-	const writes = SAMPLED_ROUTES.filter(({ method, path }) => method !== "GET" && !path.startsWith("/auth/"));
+	const onlyReads = ({ method, path }) => method === "GET" || path === "/partners/:id/match";
+	const writes = SAMPLED_ROUTES.filter((route) => !onlyReads(route) && !route.path.startsWith("/auth/"));
 	for (const { route, access, sample, send } of writes) {
 		const { callers, values } = await furnish(server);
 		const before = await countRows();

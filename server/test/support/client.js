@@ -24,12 +24,13 @@ export const overHttp =
 /** `send` is `app.inject` or `overHttp(address)`. Each method resolves to { status, headers, bytes, body }. */
 export function clientOf(send, token) {
 	async function request(method, url, body, extraHeaders) {
+		const isFile = Buffer.isBuffer(body);
 		const headers = {
 			...(token && { authorization: `Bearer ${token}` }),
-			...(body !== undefined && { "content-type": "application/json" }),
+			...(body !== undefined && { "content-type": isFile ? "application/octet-stream" : "application/json" }),
 			...extraHeaders,
 		};
-		const payload = body === undefined || typeof body === "string" ? body : JSON.stringify(body);
+		const payload = body === undefined || isFile || typeof body === "string" ? body : JSON.stringify(body);
 		const reply = await send({ method, url, headers, payload });
 		const text = reply.rawPayload.toString();
 		const isJson = text && reply.headers["content-type"]?.includes("json");

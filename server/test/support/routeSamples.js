@@ -95,7 +95,7 @@ const partnerOf = (v) => ({
 	archived: false,
 });
 
-/** Each takes `values` and gives { id, query, body }. */
+/** Each takes `values` and gives { id, query, body }, or `file` in place of a body. */
 const SAMPLES = {
 	"POST /auth/code": (v) => ({ body: { email: v.email } }),
 	"POST /auth/verify": (v) => ({ body: { email: v.email, code: v.code } }),
@@ -228,9 +228,9 @@ export const SAMPLED_ROUTES = ROUTES.map((declaration) => {
 	const sample = SAMPLES[declaration.route];
 	if (!sample) throw new Error(`${declaration.route} needs a sample request in support/samples/`);
 	const [method, path] = declaration.route.split(" ");
-	const send = (client, { id, query, body }) => {
+	const send = (client, { id, query, body, file }) => {
 		const search = query ? `?${new URLSearchParams(query)}` : "";
-		return client.request(method, path.replace(":id", () => id) + search, body);
+		return client.request(method, path.replace(":id", () => id) + search, file ?? body);
 	};
 	return { ...declaration, method, path, sample, send };
 });

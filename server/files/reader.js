@@ -1,0 +1,48 @@
+// Reads large files off the main thread, where they would hold up bookings.
+import { invalid, Refusal } from "../base/refusals.js";
+import { tooLargeUnpacked } from "./refusals.js";
+
+const SMALL_FILE_BYTES = 100_000;
+const IDLE_MS = 60_000;
+const GIVE_UP_MS = 60_000;
+
+async function startThread() {
+	const { Piscina } = await import("piscina");
+	return new Piscina({
+		filename: new URL("worker.js", import.meta.url).href,
+		minThreads: 0,
+		maxThreads: 1,
+		idleTimeout: IDLE_MS,
+		resourceLimits: { maxYoungGenerationSizeMb: 16, maxOldGenerationSizeMb: 384 },
+		atomics: "disabled",
+	});
+}
+
+// One stray cell in a sheet's far corner makes a small file into a vast table.
+function refuseIfVast(error) {
+	throw error.code === "ERR_WORKER_OUT_OF_MEMORY" || error.name === "AbortError" ? tooLargeUnpacked() : error;
+}
+
+export function createFileReader() {
+	let thread;
+	return {
+		/** `readTable` for a request's body and query. The parsers load with the first file. */
+		async read({ venue, today }, bytes, layout, { columns, dateOrder, sheet }) {
+			if (!Buffer.isBuffer(bytes))
+				throw invalid("file", "Send the file as the request's body, as application/octet-stream.");
+			const options = { columns, dateOrder, sheet, today, timezone: venue.timezone };
+			const { isWorkbook } = await import("./grids.js");
+			if (bytes.length <= SMALL_FILE_BYTES && !isWorkbook(bytes))
+				return (await import("./table.js")).readTable(bytes, layout, options);
+
+			const { table, refusal } = await (
+				await (thread ??= startThread())
+			)
+				.run({ bytes, layout, options }, { signal: AbortSignal.timeout(GIVE_UP_MS) })
+				.catch(refuseIfVast);
+			if (refusal) throw new Refusal(refusal.status, refusal.code, refusal.message, refusal.details);
+			return table;
+		},
+		close: async () => (await thread)?.destroy(),
+	};
+}
