@@ -8,8 +8,6 @@ export const COLUMN_TYPES = {
 	amount: "money",
 	billAmount: "money",
 	unpaid: "money",
-	was: "money",
-	is: "money",
 };
 
 /** A statement's rows keep the currency that it was closed in. */

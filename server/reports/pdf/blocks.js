@@ -23,6 +23,8 @@ export const numberColumn = (title, share, value, total) => ({ title, share, val
 /** Its share is its width in points, however many columns stand beside it. */
 export const fixed = (column) => ({ ...column, isFixed: true });
 
+export const REFERENCE = textColumn("Reference", 76, (row) => row.partnerRef);
+
 export function startSheet({ venue, now }, { from, to }, { heading, landscape }) {
 	const period = `${longDate(from)} to ${longDate(to)}`;
 	const made = wallClock(now, venue.timezone);
@@ -59,7 +61,7 @@ function statusOf({ status, outcome, unresolved }) {
 	return word + (unresolved ? " (unresolved)" : "");
 }
 
-export function addBookings(sheet, { rows, totals }, { details = [], earnings }) {
+export function addBookings(sheet, { rows, totals }, moreColumns) {
 	if (rows.length === 0) return sheet.paragraph("There were no bookings in this period.");
 	if (rows.some((row) => needsSpelling(`${row.guestName} ${row.partner}`))) {
 		sheet.paragraph(SPELLING_NOTE, SMALL_PRINT);
@@ -73,10 +75,7 @@ export function addBookings(sheet, { rows, totals }, { details = [], earnings })
 		fixed(numberColumn("Party", 32, (row) => row.partySize)),
 		fixed(numberColumn("Covers", 38, (row) => row.covers, totals.covers)),
 		fixed(textColumn("Status", 61, statusOf)),
-		...details,
-		textColumn("Reference", 76, (row) => row.partnerRef),
-		textColumn("Taken by", 67, (row) => row.takenBy),
-		...earnings,
+		...moreColumns,
 	];
 	sheet.table(columns, rows);
 }

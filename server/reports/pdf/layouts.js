@@ -1,22 +1,28 @@
 // Each layout takes (ctx, request, report) and gives a PDF's bytes.
 import { SOURCE_WORDS } from "@reservation-book/rules";
-import { addBookings, addTotals, numberColumn, startSheet, textColumn } from "./blocks.js";
+import { addBookings, addTotals, numberColumn, REFERENCE, startSheet, textColumn } from "./blocks.js";
 import { addCommission, addMissingBills, earningColumns, moneyColumn } from "./money.js";
 
 export { statementPdf } from "./statement.js";
 
 const STATE_WORDS = { open: "Open", closed: "Closed", sent: "Sent", paid: "Paid", changed: "Changed since" };
 
+const TAKEN_BY = textColumn("Taken by", 67, (row) => row.takenBy);
+
 const decimal = (ratio, digits = 1) => (ratio === null ? "–" : ratio.toFixed(digits));
 
 const hasTerms = ({ amount }) => typeof amount === "number";
 
+const earningsOf = (report, { currency }) =>
+	hasTerms(report.totals) ? earningColumns(report, currency) : [];
+
 export function partnerPdf(ctx, request, report) {
-	const sheet = startSheet(ctx, request, { heading: `Bookings from ${request.partnerName}` });
+	const earnings = earningsOf(report, ctx.venue);
+	const heading = `Bookings from ${request.partnerName}`;
+	const sheet = startSheet(ctx, request, { heading, landscape: earnings.length > 1 });
 	addTotals(sheet, report.totals);
-	const { currency } = ctx.venue;
-	if (hasTerms(report.totals)) addCommission(sheet, report.totals, currency);
-	addBookings(sheet, report, { earnings: hasTerms(report.totals) ? earningColumns(report, currency) : [] });
+	if (hasTerms(report.totals)) addCommission(sheet, report.totals, ctx.venue.currency);
+	addBookings(sheet, report, [REFERENCE, TAKEN_BY, ...earnings]);
 	return sheet.finish();
 }
 
@@ -68,12 +74,13 @@ export function venuePdf(ctx, request, report) {
 	sheet.table([textColumn("Source", 4, (row) => SOURCE_WORDS[row.source]), ...counts], stats.bySource);
 	sheet.table([textColumn("Staff member", 4, (row) => row.name), ...counts], stats.byStaff);
 	addMissingBills(sheet, report.totals);
-	const details = [
+	addBookings(sheet, report, [
 		textColumn("Tables", 60, (row) => row.tables),
 		textColumn("Source", 46, (row) => SOURCE_WORDS[row.source]),
 		textColumn("Partner", 130, (row) => row.partner),
-	];
-	const earnings = hasTerms(report.totals) ? earningColumns(report, ctx.venue.currency) : [];
-	addBookings(sheet, report, { details, earnings });
+		REFERENCE,
+		TAKEN_BY,
+		...earningsOf(report, ctx.venue),
+	]);
 	return sheet.finish();
 }

@@ -5,6 +5,7 @@ import {
 	COUNTING_RULE,
 	fixed,
 	longDate,
+	REFERENCE,
 	SMALL_PRINT,
 	startSheet,
 	textColumn,
@@ -20,7 +21,7 @@ function addPayment(sheet, { amount, adjustments, total, paidOn, closedAt, curre
 	sheet.figures([
 		["This period", money(amount)],
 		["Adjustments", money(adjustments)],
-		[total < 0 ? "Total to return" : "Total to pay", money(total)],
+		["Total", money(total)],
 	]);
 	const [payer, payee] = total < 0 ? [partnerName, venue.name] : [venue.name, partnerName];
 	const owed = `${money(Math.abs(total))} from ${payer} to ${payee}`;
@@ -32,31 +33,32 @@ function addPayment(sheet, { amount, adjustments, total, paidOn, closedAt, curre
 
 function addAdjustments(sheet, { lines, adjustments, currency }) {
 	if (lines.length === 0) return;
-	const money = (title, key, total) => moneyColumn(title, key, { rows: lines, total }, currency);
+	const rows = lines.map((line) => ({ ...line, was: line.was?.amount ?? 0, is: line.is?.amount ?? 0 }));
+	const money = (title, key, total) => moneyColumn(title, key, { rows, total }, currency);
 	sheet.heading(`Adjustments: ${formatMoney(adjustments, currency)}`);
 	sheet.paragraph(ADJUSTMENTS_NOTE, { ...SMALL_PRINT, gap: 6 });
 	const columns = [
 		fixed(textColumn("Statement", 52, (line) => line.statementNumber)),
 		fixed(textColumn("Date", 54, (line) => line.date)),
 		{ ...textColumn("Guest", 3, (line) => line.guestName ?? "–"), total: "Total" },
-		textColumn("Reference", 2.2, (line) => line.partnerRef),
-		textColumn("Reason", 4.5, (line) => line.reason),
+		textColumn("Reference", 2.8, (line) => line.partnerRef),
+		textColumn("Reason", 4, (line) => line.reason),
 		money("Was", "was"),
 		money("Now", "is"),
 		money("Change", "amount", adjustments),
 	];
-	sheet.table(columns, lines);
+	sheet.table(columns, rows);
 }
 
 export function statementPdf(ctx, { partnerName }, statement) {
 	const { number, rows, currency, bookings, covers } = statement;
 	const sheet = startSheet(ctx, statement, { heading: `Statement ${number} for ${partnerName}` });
 	addPayment(sheet, statement, ctx.venue, partnerName);
-	addCommission(sheet, statement, currency);
+	if (rows.length > 0) addCommission(sheet, statement, currency);
 	addAdjustments(sheet, statement);
 	sheet.heading(`Bookings: ${bookings}, covers: ${covers}`);
-	sheet.paragraph(COUNTING_RULE, SMALL_PRINT);
+	if (rows.length > 0) sheet.paragraph(COUNTING_RULE, SMALL_PRINT);
 	const report = { rows, totals: statement };
-	addBookings(sheet, report, { earnings: earningColumns(report, currency) });
+	addBookings(sheet, report, [REFERENCE, ...earningColumns(report, currency)]);
 	return sheet.finish();
 }
