@@ -59,6 +59,7 @@ export function useBookingForm({ booking, defaultValues, onSaved }) {
 		visit,
 		partySize: partySizeField.safeParse(values.partySize).data ?? 1,
 		chosenIds: values.tableIds,
+		wishedIds: defaultValues.wishedIds,
 	});
 
 	// The form becomes an edit of what the server has, and keeps what was typed.

@@ -26,9 +26,17 @@ export function useBookingsAround(date) {
 /**
  * Where a party could sit during `visit`, by the rules that the server will apply.
  * `chosenIds` is null to take the best free tables, if possible ones free until `wishedEndAt`.
- * The booking `id` is never in its own way.
+ * `wishedIds` come first, while they are free and seat the party. The booking `id` is never in its own way.
  */
-export function useSeating({ id, date, visit: { startAt, endAt }, wishedEndAt, partySize, chosenIds }) {
+export function useSeating({
+	id,
+	date,
+	visit: { startAt, endAt },
+	wishedEndAt,
+	partySize,
+	chosenIds,
+	wishedIds,
+}) {
 	const { activeTables, tablesOf } = useVenue();
 	const moment = useMoment();
 	const { query } = useBookingsAround(date);
@@ -40,7 +48,11 @@ export function useSeating({ id, date, visit: { startAt, endAt }, wishedEndAt, p
 		const visit = { startAt, endAt };
 		const free = freeTables(activeTables, takenSpans, visit);
 		const freeForLonger = wishedEndAt ? freeTables(free, takenSpans, { startAt, endAt: wishedEndAt }) : [];
-		const best = bookings ? (bestTables(freeForLonger, partySize) ?? bestTables(free, partySize)) : null;
+		const wished = free.filter((table) => wishedIds?.includes(table.id));
+		const isWishMet = wished.length === wishedIds?.length && !seatingProblem(partySize, wished);
+		const choose = () =>
+			isWishMet ? wished : (bestTables(freeForLonger, partySize) ?? bestTables(free, partySize));
+		const best = bookings ? choose() : null;
 		const tables = chosenIds ? tablesOf(chosenIds) : (best ?? []);
 		const tableIds = tables.map((table) => table.id);
 		return {
@@ -68,6 +80,7 @@ export function useSeating({ id, date, visit: { startAt, endAt }, wishedEndAt, p
 		tablesOf,
 		takenSpans,
 		wishedEndAt,
+		wishedIds,
 	]);
 }
 

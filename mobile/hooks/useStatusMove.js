@@ -1,11 +1,12 @@
 import { clashesWith } from "@reservation-book/rules";
 import { POLL_MS } from "../constants/tokens";
-import { advanceBooking, aroundQuery, reopenBooking } from "../services/reservations";
+import { advanceBooking, aroundQuery, reopenBooking, settleBooking } from "../services/reservations";
 import { t } from "../src/config/i18n";
 import { queryClient } from "../src/config/queryClient";
 import { askFirst, pauseTaps } from "../src/stores/useOverlayStore";
-import { openBooking, openBookingById } from "../src/stores/useOpenBookingStore";
+import { openBooking } from "../src/stores/useOpenBookingStore";
 import { formatDay, formatTime, partyName } from "../utils/format";
+import { askToCredit } from "./askToCredit";
 import { useAction } from "./useAction";
 import { useMoment } from "./useMoment";
 import { CHOSE_OTHER_TABLE, makingRoom } from "./useSeating";
@@ -53,19 +54,25 @@ function questionBefore(booking, status, moment, venue) {
  */
 export function useStatusMove() {
 	const moment = useMoment();
-	const { venue } = useVenue();
+	const { venue, partners, isManager } = useVenue();
 	return useAction(async ({ booking, status, isSure, isReopening, onDone }) => {
 		const question = !isSure && (await questionBefore(booking, status, moment, venue));
 		if (question && !(await askFirst(question))) return;
+		const credit = await askToCredit(booking, status, { partners, isManager, today: moment.today });
+		if (!credit) return;
 
 		const move = isReopening ? reopenBooking : advanceBooking;
-		const outcome = await makingRoom((finishIds) => move(booking.id, { status, finishIds }));
+		const outcome = await makingRoom((finishIds) => move(booking.id, { status, finishIds, ...credit }));
 		pauseTaps();
 		if (outcome?.status === status) onDone?.();
-		if (outcome !== CHOSE_OTHER_TABLE) return;
-		const step = isReopening ? null : "move";
-		// A report's row is too little of a booking to show.
-		if (booking.tableIds) openBooking(booking, step);
-		else openBookingById(booking.id, step);
+		if (outcome === CHOSE_OTHER_TABLE) openBooking(booking, isReopening ? null : "move");
 	});
 }
+
+/** `run({ booking, outcome })` records what became of a booking that was left open, whoever has its table now. */
+export const useSettle = () =>
+	useAction(async ({ booking, outcome, onDone }) => {
+		await settleBooking(booking.id, { outcome });
+		pauseTaps();
+		onDone?.();
+	});

@@ -53,5 +53,6 @@ async function saving(method, path, body) {
 export const createBooking = (booking) => saving("POST", "/reservations", booking);
 export const editBooking = (id, changes) => saving("PATCH", `/reservations/${id}`, changes);
 export const advanceBooking = (id, move) => saving("POST", `/reservations/${id}/advance`, move);
+export const settleBooking = (id, result) => saving("POST", `/reservations/${id}/settle`, result);
 export const reopenBooking = (id, move) => saving("POST", `/reservations/${id}/reopen`, move);
 export const markSeen = (id) => saving("POST", `/reservations/${id}/seen`);

@@ -5,6 +5,7 @@ import {
 	dateField,
 	durationField,
 	instantOnServiceDate,
+	isDayClosedTo,
 	LIMITS,
 	MINUTE,
 	NEEDS_NAME_OR_PHONE,
@@ -83,11 +84,16 @@ export function newValues({ date: given, time, tableId, phone = "", partnerId = 
 	};
 }
 
-/** A no-show who turns up today is seated now. Any other day keeps its time, to put the record right. */
-export const valuesToBookAgain = (booking, venue, { now, today }) => ({
+/**
+ * A no-show who turns up today is seated now. Any other day keeps its time, to put the record right,
+ * unless that day is closed to this role. The form chooses the same tables while they are free.
+ */
+export const valuesToBookAgain = (booking, venue, { now, today, role }) => ({
 	...valuesOf(booking, venue),
+	...(isDayClosedTo(booking, { role, today }) && suggestedStart(today, venue, { now, today })),
 	phone: booking.phone ?? booking.contactPhone ?? "",
 	tableIds: null,
+	wishedIds: booking.tableIds,
 	againOf: booking.id,
 	seatNow: booking.serviceDate === today && booking.startAt <= now,
 });
@@ -131,6 +137,8 @@ export function editRequest(values, { visit, tableIds }, saved) {
 	const isMoved = visit.startAt !== saved.startAt || visit.endAt !== saved.endAt;
 	return {
 		...Object.fromEntries(changed),
+		// Left out, the reference would be cleared with the change of partner.
+		...(values.partnerId !== saved.partnerId && attributionOf(values)),
 		...(isMoved && { startAt: toIso(visit.startAt), endAt: toIso(visit.endAt) }),
 		...(String(tableIds) !== String(saved.tableIds) && { tableIds }),
 		version: saved.version,
@@ -138,10 +146,11 @@ export function editRequest(values, { visit, tableIds }, saved) {
 }
 
 /** After a colleague's edit: their values for every field that was not touched here. */
-export const rebased = (typed, before, after) =>
-	Object.fromEntries(
-		Object.keys(typed).map((field) => [
-			field,
-			String(typed[field]) === String(before[field]) ? after[field] : typed[field],
-		]),
+export function rebased(typed, before, after) {
+	// A reference is never taken over from another partner.
+	const isTouched = (field) =>
+		String(typed[field]) !== String(before[field]) || (field === "partnerRef" && isTouched("partnerId"));
+	return Object.fromEntries(
+		Object.keys(typed).map((field) => [field, (isTouched(field) ? typed : after)[field]]),
 	);
+}

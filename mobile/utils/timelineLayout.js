@@ -8,8 +8,6 @@ const HALF_HOUR = 30 * MINUTE;
 const CLOSED_DAY = ["12:00", "23:00"];
 const SHORTEST_BLOCK = 15 * MINUTE;
 
-export const isOnTimeline = ({ status }) => status !== "cancelled" && status !== "noshow";
-
 export const widthOf = (duration) => (duration / HALF_HOUR) * GRID.halfHourWidth;
 
 const minutesPastHour = (instant, { timezone }) => Number(wallClock(instant, timezone).time.slice(3));

@@ -19,6 +19,9 @@ export const hasArrived = ({ status }) => VISIT_STATUSES.includes(status);
 
 export const isUnresolved = (booking, now) => isActive(booking) && booking.endAt <= now;
 
+/** Its time is over and nobody has said whether the party came. */
+export const isLeftOpen = (booking, now) => isUnresolved(booking, now) && !hasArrived(booking);
+
 export const OUTCOMES = ["came", "noshow", "cancelled", "open", "replaced"];
 
 /** What a booking counts as, everywhere. A status is final, but a head count of 0 or a replacement overrules it. */

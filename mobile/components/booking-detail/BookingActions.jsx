@@ -1,6 +1,6 @@
 // What else can be done with the booking, by this role, today.
 import { StackActions, useNavigation } from "@react-navigation/native";
-import { isDayClosedTo, hasArrived, isActive } from "@reservation-book/rules";
+import { hasArrived, isActive, isDayClosedTo, isMissed, outcomeOf } from "@reservation-book/rules";
 import { useTranslation } from "react-i18next";
 import { useMoment } from "../../hooks/useMoment";
 import { useVenue } from "../../hooks/useVenue";
@@ -13,6 +13,8 @@ export default function BookingActions({ booking }) {
 	const { today } = useMoment();
 	const navigation = useNavigation();
 	const mayCorrect = !isDayClosedTo(booking, { role: staff.role, today });
+	const mayEdit = isActive(booking) && (mayCorrect || booking.status === "seated");
+	const takesBill = booking.partnerId && outcomeOf(booking) === "came";
 
 	const opening = (screen, params) => () => {
 		closeBooking();
@@ -21,32 +23,39 @@ export default function BookingActions({ booking }) {
 	const showing = (step) => () => showBookingStep(step);
 
 	const actions = [
-		isActive(booking) && {
+		mayEdit && {
 			writes: true,
 			icon: "pencil",
 			label: t("common.edit"),
 			onPress: opening("ReservationForm", { id: booking.id }),
 		},
-		isActive(booking) && {
+		mayEdit && {
 			writes: true,
 			icon: "swap-horizontal",
 			label: t("booking.move"),
 			onPress: showing("move"),
 		},
-		!isActive(booking) &&
-			!hasArrived(booking) && {
-				writes: true,
-				kind: "primary",
-				icon: "repeat",
-				label: t("booking.again"),
-				onPress: opening("ReservationForm", { againId: booking.id }),
-			},
+		isMissed(booking) && {
+			writes: true,
+			kind: "primary",
+			icon: "repeat",
+			label: t("booking.again"),
+			onPress: opening("ReservationForm", { againId: booking.id }),
+		},
 		mayCorrect &&
-			hasArrived(booking) && {
+			hasArrived(booking) &&
+			!booking.replacedBy && {
 				writes: true,
 				icon: "people",
 				label: t("booking.headCount"),
 				onPress: showing("headCount"),
+			},
+		isManager &&
+			(takesBill || Number.isInteger(booking.billAmount)) && {
+				writes: true,
+				icon: "cash-outline",
+				label: t("booking.bill"),
+				onPress: showing("bill"),
 			},
 		mayCorrect && {
 			writes: true,

@@ -11,6 +11,7 @@ import { useIsOffline } from "../../src/stores/useConnectionStore";
 import { closeBooking, showBookingStep, useOpenBookingStore } from "../../src/stores/useOpenBookingStore";
 import { formatDay, formatSpan, joinFacts, partyName } from "../../utils/format";
 import { Dialog, NotLoaded } from "../ui";
+import BillDialog from "./BillDialog";
 import BookingActions from "./BookingActions";
 import BookingFacts from "./BookingFacts";
 import BookingHistory from "./BookingHistory";
@@ -23,6 +24,7 @@ const STEPS = {
 	move: MoveTableDialog,
 	source: SourceDialog,
 	headCount: HeadCountDialog,
+	bill: BillDialog,
 	history: BookingHistory,
 };
 
@@ -60,7 +62,6 @@ function OpenBooking({ id, known, step }) {
 	const Step = STEPS[step];
 	return (
 		<>
-			{" "}
 			<Dialog
 				title={partyName(booking)}
 				subtitle={joinFacts(formatDay(booking.serviceDate, "ccc d LLL yyyy"), formatSpan(booking, venue))}

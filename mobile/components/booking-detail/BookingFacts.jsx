@@ -1,17 +1,19 @@
-import { formatPhone } from "@reservation-book/rules";
+import { formatMoney, formatPhone } from "@reservation-book/rules";
 import { useQuery } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 import { useVenue } from "../../hooks/useVenue";
 import { guestQuery } from "../../services/guests";
+import { openBookingById } from "../../src/stores/useOpenBookingStore";
 import { formatPeople, joinFacts } from "../../utils/format";
 import { BookingBadges } from "../bookings";
 import { KnownGuest } from "../guests";
-import { Divider, Fact, Stack } from "../ui";
+import { Banner, Button, Divider, Fact, Stack } from "../ui";
 
 export default function BookingFacts({ booking }) {
 	const { t } = useTranslation();
-	const { tableLabels } = useVenue();
-	const { guestId, partySize, arrivedSize, phone, contactPhone, partnerRef } = booking;
+	const { venue, tableLabels } = useVenue();
+	const { guestId, partySize, arrivedSize, phone, contactPhone, partnerRef, billAmount, replacedBy } =
+		booking;
 	const { data: guest } = useQuery({ ...guestQuery(guestId), enabled: Boolean(guestId) });
 	return (
 		<Stack gap={8}>
@@ -19,7 +21,7 @@ export default function BookingFacts({ booking }) {
 			<Fact icon="people-outline">
 				{joinFacts(
 					formatPeople(partySize),
-					arrivedSize && t("booking.came", { arrivedSize }),
+					arrivedSize !== null && t("booking.came", { count: arrivedSize }),
 					tableLabels(booking.tableIds),
 				)}
 			</Fact>
@@ -28,8 +30,21 @@ export default function BookingFacts({ booking }) {
 				{contactPhone && t("booking.via", { phone: formatPhone(contactPhone) })}
 			</Fact>
 			<Fact icon="pricetag-outline">{partnerRef && t("booking.referenceIs", { partnerRef })}</Fact>
+			<Fact icon="cash-outline">
+				{Number.isInteger(billAmount) &&
+					t("booking.billIs", { amount: formatMoney(billAmount, venue.currency) })}
+			</Fact>
 			<Fact icon="heart-outline">{booking.wishes}</Fact>
 			<Fact icon="create-outline">{booking.note}</Fact>
+			{replacedBy && (
+				<Banner tone="info" icon="repeat" message={t("booking.replacedHint")}>
+					<Button
+						kind="secondary"
+						label={t("booking.openReplacement")}
+						onPress={() => openBookingById(replacedBy)}
+					/>
+				</Banner>
+			)}
 			{guest && <Divider />}
 			{guest && <KnownGuest guest={guest} bookingId={booking.id} />}
 		</Stack>

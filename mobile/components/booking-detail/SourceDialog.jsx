@@ -5,7 +5,7 @@ import { z } from "zod";
 import { useBookingEdit } from "../../hooks/useBookingEdit";
 import { useSavingForm } from "../../hooks/useSavingForm";
 import { useVenue } from "../../hooks/useVenue";
-import { attributionOf } from "../../utils/bookingForm";
+import { attributionOf, rebased } from "../../utils/bookingForm";
 import { partyName } from "../../utils/format";
 import { SourceFields } from "../partners";
 import { FormDialog } from "../ui";
@@ -27,7 +27,12 @@ export default function SourceDialog({ booking, onClose }) {
 		save: (values) =>
 			edit(attributionOf(values)).then(onClose, (error) => {
 				// The colleague's correction is shown in the fields that were not touched here.
-				if (error.code === "stale") saving.form.reset(fieldsOf(error.reservation), { keepDirtyValues: true });
+				if (error.code === "stale") {
+					const [typed, theirs] = [saving.form.getValues(), fieldsOf(error.reservation)];
+					const next = rebased(typed, saving.form.formState.defaultValues, theirs);
+					saving.form.reset(theirs);
+					saving.form.reset(next, { keepDefaultValues: true });
+				}
 				throw error;
 			}),
 	});

@@ -1,9 +1,9 @@
 // Only the moves that are allowed right now.
-import { allowedMoves, canReopen, isUnresolved } from "@reservation-book/rules";
+import { allowedMoves, canReopen, isLeftOpen } from "@reservation-book/rules";
 import { useTranslation } from "react-i18next";
 import { STATUS_ICONS } from "../../constants/icons";
 import { useMoment } from "../../hooks/useMoment";
-import { useStatusMove } from "../../hooks/useStatusMove";
+import { useSettle, useStatusMove } from "../../hooks/useStatusMove";
 import { useVenue } from "../../hooks/useVenue";
 import { ask } from "../../src/stores/useOverlayStore";
 import { closeBooking } from "../../src/stores/useOpenBookingStore";
@@ -16,12 +16,14 @@ export default function StatusButtons({ booking }) {
 	const { venue, staff } = useVenue();
 	const { now, today } = useMoment();
 	const move = useStatusMove();
+	const settle = useSettle();
+	const isRunning = move.isRunning || settle.isRunning;
 	const allowed = allowedMoves(booking, now);
 	const onwards = [
 		...allowed.filter((status) => !ENDINGS.includes(status)),
 		...(booking.status === "pending" ? ["seated"] : []),
 	];
-	const isLeftOpen = isUnresolved(booking, now) && booking.serviceDate < today && booking.status !== "seated";
+	const isToSettle = isLeftOpen(booking, now);
 
 	const moveButton = (status, props) => (
 		<Button
@@ -29,7 +31,7 @@ export default function StatusButtons({ booking }) {
 			writes
 			icon={STATUS_ICONS[status]}
 			label={t(`moves.${status}`)}
-			disabled={move.isRunning}
+			disabled={isRunning}
 			onPress={() => move.run({ booking, status, onDone: closeBooking })}
 			{...props}
 		/>
@@ -62,9 +64,15 @@ export default function StatusButtons({ booking }) {
 	}
 	return (
 		<Stack gap={8}>
-			{isLeftOpen && moveButton("finished", { kind: "seated", isLarge: true, label: t("outcome.came") })}
+			{isToSettle &&
+				moveButton("finished", {
+					kind: "seated",
+					isLarge: true,
+					label: t("outcome.came"),
+					onPress: () => settle.run({ booking, outcome: "came", onDone: closeBooking }),
+				})}
 			{onwards.map((status) =>
-				moveButton(status, isLeftOpen ? { kind: "secondary" } : { kind: status, isLarge: true }),
+				moveButton(status, isToSettle ? { kind: "secondary" } : { kind: status, isLarge: true }),
 			)}
 			<Stack wraps gap={8}>
 				{allowed

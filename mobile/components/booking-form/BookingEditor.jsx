@@ -1,5 +1,5 @@
 // The reservation form, phone first: one column on phones and two on tablets.
-import { placementWarnings, tableNames } from "@reservation-book/rules";
+import { isDayClosedTo, placementWarnings, tableNames } from "@reservation-book/rules";
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
@@ -18,7 +18,7 @@ import WhenFields from "./WhenFields";
 
 export default function BookingEditor({ booking, defaultValues, onSaved }) {
 	const { t } = useTranslation();
-	const { venue, isManager } = useVenue();
+	const { venue, staff, isManager } = useVenue();
 	const { now, today } = useMoment();
 	const { isWide } = useScreenSize();
 	const isInView = useIsInView();
@@ -44,6 +44,7 @@ export default function BookingEditor({ booking, defaultValues, onSaved }) {
 		status: isNow ? "seated" : saved?.status,
 	};
 	const warnings = planned.startAt ? placementWarnings(planned, seating.tables, { venue, now }) : [];
+	const isDayClosed = !isNow && isDayClosedTo({ serviceDate: values.date }, { role: staff.role, today });
 
 	const who = (
 		<>
@@ -56,7 +57,12 @@ export default function BookingEditor({ booking, defaultValues, onSaved }) {
 	const where = (
 		<>
 			<WhenFields state={state} />
-			{warnings.length > 0 && <Banner message={warnings.map((code) => t(`warning.${code}`)).join(" ")} />}
+			{isDayClosed && (
+				<Banner message={saved?.status === "seated" ? t("booking.dayOverSeated") : t("booking.dayOver")} />
+			)}
+			{!isDayClosed && warnings.length > 0 && (
+				<Banner message={warnings.map((code) => t(`warning.${code}`)).join(" ")} />
+			)}
 			{Boolean(planned.startAt) && (
 				<Bound control={control} name="tableIds" as={TableChooser} seating={seating} />
 			)}

@@ -27,7 +27,7 @@ export default function BookingBadges({ booking, namesEverySource }) {
 
 	return (
 		<Stack wraps gap={6}>
-			<StatusBadge status={status} />
+			<StatusBadge status={status} outcome={booking.outcome} />
 			{overdue() && <Badge icon="time" label={overdue()} color={theme.error} />}
 			{(namesEverySource || source !== "phone") && (
 				<Badge

@@ -1,12 +1,12 @@
 // Tables as rows and time as columns, with the names and hours pinned.
-import { HOUR } from "@reservation-book/rules";
+import { HOUR, isExpectedOrCame } from "@reservation-book/rules";
 import { useCallback, useMemo } from "react";
 import { Animated, ScrollView, StyleSheet, View } from "react-native";
 import { useMoment } from "../../hooks/useMoment";
 import { useStyles } from "../../hooks/useStyles";
 import { useTimelineScroll } from "../../hooks/useTimelineScroll";
 import { useVenue } from "../../hooks/useVenue";
-import { GRID, isOnTimeline, slotAt, timelineRows, timelineSpan, widthOf } from "../../utils/timelineLayout";
+import { GRID, slotAt, timelineRows, timelineSpan, widthOf } from "../../utils/timelineLayout";
 import { FAB_CLEARANCE } from "../ui/Fab";
 import { HourLabels, HourRules, TableName } from "./TimelineAxes";
 import TimelineRow from "./TimelineRow";
@@ -18,7 +18,7 @@ export default function Timeline({ date, bookings, focusAt, onPressSlot }) {
 	const styles = useStyles(stylesFor);
 	const { venue, activeTables, tables } = useVenue();
 	const { now, today } = useMoment();
-	const drawn = useMemo(() => bookings.filter(isOnTimeline), [bookings]);
+	const drawn = useMemo(() => bookings.filter(isExpectedOrCame), [bookings]);
 	const rows = useMemo(() => timelineRows(activeTables, tables, drawn), [activeTables, tables, drawn]);
 	const { startAt, hours } = useMemo(() => timelineSpan(date, drawn, venue), [date, drawn, venue]);
 	const size = { width: widthOf(hours * HOUR), height: rows.length * GRID.rowHeight };

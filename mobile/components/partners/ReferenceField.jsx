@@ -6,14 +6,14 @@ import { referenceQuery } from "../../services/reservations";
 import { formatDate, partyName } from "../../utils/format";
 import { Banner, TextField } from "../ui";
 
-export default function ReferenceField({ partnerId, bookingId, ...field }) {
+export default function ReferenceField({ partnerId, ownIds, ...field }) {
 	const { t } = useTranslation();
 	const reference = useDebounced(field.value.trim());
 	const { data } = useQuery({
 		...referenceQuery(partnerId, reference),
 		enabled: Boolean(partnerId && reference),
 	});
-	const other = data?.find(({ id }) => id !== bookingId);
+	const other = data?.find(({ id, replacedBy }) => !replacedBy && !ownIds.includes(id));
 	return (
 		<>
 			<TextField kind="verbatim" label={t("booking.reference")} {...field} />

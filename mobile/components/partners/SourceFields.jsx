@@ -1,14 +1,34 @@
 // Where a booking came from: a form's `source`, `partnerId` and, if it has one, `partnerRef`.
 import { SOURCES } from "@reservation-book/rules";
-import { useWatch } from "react-hook-form";
+import { useEffect, useRef } from "react";
+import { useController, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Bound, ChoiceField } from "../ui";
 import PartnerField from "./PartnerField";
 import ReferenceField from "./ReferenceField";
 
+// A reference is one partner's own. It leaves the field with its partner, and comes back with it.
+function useReferenceOfPartner(control, partnerId, partnerRef) {
+	const { onChange } = useController({ control, name: "partnerRef" }).field;
+	const shown = useRef({ partnerId, partnerRef });
+	const setAside = useRef({});
+	useEffect(() => {
+		const before = shown.current;
+		shown.current = { partnerId, partnerRef };
+		// Both change at once when a colleague's correction is filled in.
+		if (!before.partnerId || before.partnerId === partnerId || before.partnerRef !== partnerRef) return;
+		setAside.current[before.partnerId] = partnerRef;
+		onChange(setAside.current[partnerId] ?? "");
+	}, [onChange, partnerId, partnerRef]);
+}
+
 export default function SourceFields({ control, sources = SOURCES, bookingId, offersArchived }) {
 	const { t } = useTranslation();
-	const [source, partnerId, partnerRef] = useWatch({ control, name: ["source", "partnerId", "partnerRef"] });
+	const [source, partnerId, partnerRef, againOf] = useWatch({
+		control,
+		name: ["source", "partnerId", "partnerRef", "againOf"],
+	});
+	useReferenceOfPartner(control, partnerId, partnerRef);
 	return (
 		<>
 			<Bound
@@ -27,7 +47,7 @@ export default function SourceFields({ control, sources = SOURCES, bookingId, of
 					name="partnerRef"
 					as={ReferenceField}
 					partnerId={partnerId}
-					bookingId={bookingId}
+					ownIds={[bookingId, againOf]}
 				/>
 			)}
 		</>

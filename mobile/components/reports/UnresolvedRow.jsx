@@ -1,25 +1,25 @@
 // A past booking that nobody closed, settled with one tap.
 import { useTranslation } from "react-i18next";
-import { useStatusMove } from "../../hooks/useStatusMove";
+import { useSettle } from "../../hooks/useStatusMove";
 import { Button } from "../ui";
 import ReportRow from "./ReportRow";
 
 export default function UnresolvedRow({ row }) {
 	const { t } = useTranslation();
-	const move = useStatusMove();
-	const settle = (status, kind, label) => (
+	const move = useSettle();
+	const settle = (outcome, kind, label) => (
 		<Button
 			writes
 			kind={kind}
 			label={label}
 			aria-label={`${label}: ${row.guestName ?? row.time}`}
 			disabled={move.isRunning}
-			onPress={() => move.run({ booking: row, status, isSure: true })}
+			onPress={() => move.run({ booking: row, outcome })}
 		/>
 	);
 	const actions = (
 		<>
-			{settle("finished", "seated", t("outcome.came"))}
+			{settle("came", "seated", t("outcome.came"))}
 			{row.status !== "seated" && settle("noshow", "danger", t("moves.noshow"))}
 		</>
 	);

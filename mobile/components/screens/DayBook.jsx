@@ -1,5 +1,5 @@
 // One service day's bookings. `date` and `focusAt` are route parameters, so a form can lead here.
-import { dateField, serviceDateOf } from "@reservation-book/rules";
+import { dateField, isExpectedOrCame, serviceDateOf } from "@reservation-book/rules";
 import { useCallback } from "react";
 import { useTranslation } from "react-i18next";
 import { useDayBookings } from "../../hooks/useDayBookings";
@@ -10,7 +10,6 @@ import { useVenue } from "../../hooks/useVenue";
 import { isOffline, useConnectionStore } from "../../src/stores/useConnectionStore";
 import { usePreferencesStore } from "../../src/stores/usePreferencesStore";
 import { formatPeople, formatTime, joinFacts } from "../../utils/format";
-import { isOnTimeline } from "../../utils/timelineLayout";
 import { Arrivals, DayToolbar, DayTools, EmptyDay, Timeline } from "../day-book";
 import { NoTables } from "../floor";
 import { Fab, NotLoaded, Screen, Text } from "../ui";
@@ -23,7 +22,7 @@ export default function DayBook({ navigation, route }) {
 	const view = usePreferencesStore(({ bookView }) => bookView);
 	const date = dateField.safeParse(route.params?.date).data ?? today;
 	const { day, queryKey } = useDayBookings(date);
-	const expected = day.data?.filter(isOnTimeline);
+	const expected = day.data?.filter(isExpectedOrCame);
 
 	// Today is stored as no date, so that the book turns over by itself.
 	const handleChangeDate = (chosen) =>
@@ -69,7 +68,7 @@ export default function DayBook({ navigation, route }) {
 		expected &&
 		joinFacts(
 			t("common.bookings", { count: expected.length }),
-			formatPeople(expected.reduce((sum, { partySize }) => sum + partySize, 0)),
+			formatPeople(expected.reduce((sum, { partySize, arrivedSize }) => sum + (arrivedSize ?? partySize), 0)),
 		);
 	return (
 		<Screen

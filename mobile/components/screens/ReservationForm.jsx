@@ -18,11 +18,13 @@ const LATE_WARNINGS = ["blacklisted", "duplicate_partner_ref"];
 
 function LoadedForm({ navigation, routeKey, params, original }) {
 	const { t } = useTranslation();
-	const { venue, tableLabels } = useVenue();
+	const { venue, staff, tableLabels } = useVenue();
 	const moment = useMoment();
 	const [defaultValues] = useState(() => {
 		if (params.id) return valuesOf(original, venue);
-		return params.againId ? valuesToBookAgain(original, venue, moment) : newValues(params, venue, moment);
+		return params.againId
+			? valuesToBookAgain(original, venue, { ...moment, role: staff.role })
+			: newValues(params, venue, moment);
 	});
 
 	function handleSaved(saved) {
