@@ -41,7 +41,7 @@ for (const status of ["noshow", "cancelled"]) {
 		const { lunch, again, settle, reread, reopen, counts } = await withLunch();
 		await ok(settle(lunch, status));
 		const id = newId();
-		assertHas(await ok(again({ id })), { warnings: [], outcome: "open" });
+		assertHas(await ok(again({ id })), { warnings: ["in_past", "outside_hours"], outcome: "open" });
 		assert.equal((await again({ id })).status, 200);
 		await ok(settle({ id }, "came"));
 		assertHas(await reread(lunch), { status, outcome: "replaced", replacedBy: id });
