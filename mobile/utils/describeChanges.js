@@ -1,4 +1,5 @@
 // Turns the activity log's rows into sentences.
+import { formatMoney } from "@reservation-book/rules";
 import { t } from "../src/config/i18n";
 import { formatDate, formatMoment } from "./format";
 
@@ -15,14 +16,19 @@ const UNSAID = [
 	"sortOrder",
 	"state",
 ];
+const DATES = ["from", "to", "sentOn", "paidOn"];
+const SAID_WHEN_REMOVED = ["terms", "statement"];
 const GROUPED = { x: "position", y: "position", w: "size", h: "size" };
 
-function valueText(field, value, { venue, halls, tableLabels, partnerName }) {
+function valueText(field, value, currency, { venue, halls, tableLabels, partnerName }) {
+	if (field === "replacedBy") return value ? t("change.yes") : t("change.no");
 	if (value === null) return t("change.none");
 	if (typeof value === "boolean") return value ? t("change.yes") : t("change.no");
+	if (currency) return formatMoney(value, currency);
+	if (field === "percent") return `${value}%`;
 	if (field in WORDED) return t(`${WORDED[field]}.${value}`);
 	if (field.endsWith("At")) return formatMoment(value, venue);
-	if (field === "from" || field === "to") return formatDate(value);
+	if (DATES.includes(field)) return formatDate(value);
 	if (field === "tableIds") return tableLabels(value);
 	if (field === "partnerId") return partnerName(value);
 	if (field === "hallId") return halls.find(({ id }) => id === value)?.name ?? t("table.removed");
@@ -31,15 +37,20 @@ function valueText(field, value, { venue, halls, tableLabels, partnerName }) {
 
 /** A line for each changed field. Personal fields are logged by name only, and read "changed". */
 export function describeChanges({ action, entity, changes }, venueData) {
-	if (action === "delete" || entity === "call") return [];
-	const isFirstValue = ["create", "export"].includes(action);
+	const isRemoval = action === "delete";
+	if (entity === "call" || (isRemoval && !SAID_WHEN_REMOVED.includes(entity))) return [];
+	const isOneValue = isRemoval || ["create", "export"].includes(action);
 	const lines = Object.entries(changes).flatMap(([field, change]) => {
 		const hasValues = "to" in change && field !== "hours";
-		if (UNSAID.includes(field) || (isFirstValue && !hasValues)) return [];
+		const value = isRemoval ? change.from : change.to;
+		if (UNSAID.includes(field) || (isOneValue && !hasValues)) return [];
+		if (isOneValue && entity === "terms" && !value) return [];
 		const name = t(`field.${GROUPED[field] ?? field}`);
 		if (!hasValues) return t("change.unsaid", { name });
-		const [from, to] = [change.from, change.to].map((value) => valueText(field, value, venueData));
-		return isFirstValue ? `${name}: ${to}` : `${name}: ${from} → ${to}`;
+		const text = (shown) => valueText(field, shown, change.currency, venueData);
+		// Corrected terms are named by their date.
+		if (isOneValue || (field === "from" && change.from === null)) return `${name}: ${text(value)}`;
+		return `${name}: ${text(change.from)} → ${text(value)}`;
 	});
 	return [...new Set(lines)];
 }
@@ -57,5 +68,7 @@ export function describeAction({ action, entity, staffId, subject, changes }, st
 			: action === "status"
 				? changes.state.to
 				: action;
+	if (entity === "statement" && action === "create") return t("activity.did.close", { who, what });
+	if (entity === "statement" && action === "delete") return t("activity.did.withdraw", { who, what });
 	return t(`activity.did.${verb}`, { who, what });
 }

@@ -13,13 +13,16 @@ const VALUES_KEPT = {
 	table: ["label", "hallId", "minSeats", "maxSeats", "shape", "combinable", "active"],
 	tag: ["name", "color"],
 	partner: ["name", "archived"],
-	terms: ["partnerId", "from", "perBooking", "perCover", "percent"],
+	terms: ["from", "perBooking", "perCover", "percent"],
 	statement: ["partnerId", "number", "from", "to", "total", "sentOn", "paidOn"],
 	report: ["type", "format", "from", "to", "partnerId", "rows"],
 	call: ["direction", "durationSec"],
 };
 
 const INSTANTS = [...bookingFieldsWhere(({ type }) => type === "instant"), "wantedAt"];
+
+// Logged with their currency, which the venue may change later.
+const MONEY = ["billAmount", "perBooking", "perCover", "amount", "adjustments", "total"];
 
 /** The fields of `wanted` that were given and differ from `current`. */
 export const differences = (current, wanted) =>
@@ -31,12 +34,13 @@ export const differences = (current, wanted) =>
 
 export const isEmpty = (changes) => Object.keys(changes).length === 0;
 
-function describeChanges(entity, before, after) {
+function describeChanges(entity, before, after, currency) {
 	const changes = {};
 	for (const field in differences(before, after)) {
 		const shown = (value = null) => (INSTANTS.includes(field) ? toIso(value) : value);
 		const isKept = VALUES_KEPT[entity]?.includes(field);
 		changes[field] = isKept ? { from: shown(before[field]), to: shown(after[field]) } : {};
+		if (isKept && MONEY.includes(field)) changes[field].currency = currency;
 	}
 	return changes;
 }
@@ -50,5 +54,5 @@ export const activityRow = (ctx, { action, entity, id, before = {}, after = {} }
 	entityId: id,
 	at: ctx.now,
 	serviceDate: ctx.today,
-	changes: describeChanges(entity, before, after),
+	changes: describeChanges(entity, before, after, ctx.venue.currency),
 });

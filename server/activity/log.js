@@ -1,3 +1,4 @@
+import { sql } from "kysely";
 import { documentOf, instant, record, text } from "../base/shapes.js";
 import { requireOwn } from "../db/ownership.js";
 import { pageOf } from "../db/paging.js";
@@ -27,6 +28,8 @@ const NAMED_IN = {
 	waitEntry: ["waitEntries", "guestName"],
 	guest: ["guests", "name"],
 	partner: ["partners", "name"],
+	terms: ["partners", "name"],
+	statement: ["statements", sql`(select name from partners where id = "partnerId") || ' #' || number`],
 	staff: ["staff", "name"],
 	hall: ["halls", "name"],
 	table: ["tables", "label"],
@@ -41,7 +44,7 @@ async function namesOfSubjects({ db }, rows) {
 		const subjects = await all(
 			db
 				.selectFrom(table)
-				.select(["id", `${column} as name`])
+				.select(["id", (typeof column === "string" ? sql.ref(column) : column).as("name")])
 				.where("id", "in", ids),
 		);
 		for (const { id, name } of subjects) names.set(id, name);

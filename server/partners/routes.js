@@ -5,7 +5,7 @@ import { wholeList } from "../db/paging.js";
 import { flagParam } from "../http/queries.js";
 import { created } from "../http/router.js";
 import { createPartner, editPartner, listPartners, PARTNER } from "./partners.js";
-import { listTerms, removeTerms, setTerms, TERMS } from "./terms.js";
+import { correctTerms, listTerms, removeTerms, setTerms, TERMS } from "./terms.js";
 
 export default [
 	{
@@ -51,6 +51,14 @@ export default [
 			const { terms, isNew } = await setTerms(ctx, id, body);
 			return created(terms, isNew);
 		},
+	},
+	{
+		route: "PUT /terms/:id",
+		summary: "Correct terms, their date too",
+		access: "manager",
+		body: termsSchema,
+		reply: TERMS,
+		run: (ctx, { id, body }) => correctTerms(ctx, id, body),
 	},
 	{
 		route: "DELETE /terms/:id",

@@ -30,11 +30,15 @@ const ROW_AS_SENT = record({
 	partySize: number,
 	covers: number,
 	status: text,
+	partnerRef: text,
+	outcome: text,
+	billAmount: number,
+	amount: number,
+	currency: text,
 });
 
 export const BOOKING_ROW = ROW_AS_SENT.extend({
 	guestName: text,
-	partnerRef: text,
 	partner: text,
 	takenBy: text,
 	createdAt: text,
@@ -42,13 +46,9 @@ export const BOOKING_ROW = ROW_AS_SENT.extend({
 	partnerId: text,
 	startAt: text,
 	unresolved: flag,
-	outcome: text,
 	replacedBy: text,
-	billAmount: number,
 	needsBill: flag,
 	billMissing: flag,
-	amount: number,
-	currency: text,
 });
 
 const FILE_MADE = record({
@@ -60,6 +60,17 @@ const FILE_MADE = record({
 	changed: texts,
 	removed: texts,
 	sentAs: listOf(ROW_AS_SENT),
+	movedTo: listOf(
+		record({
+			id: text,
+			guestName: text,
+			date: text,
+			source: text,
+			partnerId: text,
+			partner: text,
+			partnerRef: text,
+		}),
+	),
 });
 
 const PREVIEWS = [

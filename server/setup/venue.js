@@ -4,9 +4,9 @@ import { v7 as newId } from "uuid";
 import { createRecord, editRecord } from "../activity/records.js";
 import { write } from "../activity/write.js";
 import { isSignUpOpen } from "../auth/signUp.js";
-import { conflict, forbidden } from "../base/refusals.js";
+import { conflict, forbidden, invalid } from "../base/refusals.js";
 import { slugOf } from "../base/slugs.js";
-import { insert } from "../db/rows.js";
+import { first, insert, inVenue } from "../db/rows.js";
 import { atVenue, describeVenue, venueWhere } from "../venue/venues.js";
 
 const ONLINE_DEFAULTS = { onlineEnabled: false, onlineMaxParty: 8, onlineDaysAhead: 60 };
@@ -22,8 +22,8 @@ export async function createVenue(ctx, { managerName, ...fields }) {
 	const venue = {
 		id: newId(),
 		slug: await freeSlug(ctx.db, fields.name),
-		currency: currencyOf(fields.country),
 		...fields,
+		currency: fields.currency ?? currencyOf(fields.country),
 		...ONLINE_DEFAULTS,
 	};
 	const manager = {
@@ -43,9 +43,33 @@ export async function createVenue(ctx, { managerName, ...fields }) {
 	return describeVenue(venue, ctx.settings);
 }
 
+/** What the venue keeps in its currency, in words, or null. Amounts are bare numbers, and are never converted. */
+async function moneyKept(ctx) {
+	const kinds = {
+		Statements: inVenue(ctx, "statements").where("withdrawn", "=", 0),
+		"Partners' terms": inVenue(ctx, "partnerTerms").where(({ eb, or }) =>
+			or([eb("perBooking", ">", 0), eb("perCover", ">", 0)]),
+		),
+		"Bookings' bills": inVenue(ctx, "reservations").where("billAmount", ">", 0),
+	};
+	for (const [words, rows] of Object.entries(kinds))
+		if (await first(rows.select("id").limit(1))) return words;
+	return null;
+}
+
+async function assertCurrencyCanChange(ctx, from, to) {
+	const kept = to && to !== from && (await moneyKept(ctx));
+	if (!kept) return;
+	throw invalid(
+		"currency",
+		`${kept} are recorded in ${from}, and would be read as ${to}. The currency cannot change while there are any.`,
+	);
+}
+
 export const editVenue = (ctx, { managerName, ...fields }) =>
 	write(ctx, async (ctx) => {
 		if (managerName) await editRecord(ctx, "staff", ctx.staff, { name: managerName });
 		const current = await venueWhere(ctx.db, "id", ctx.venue.id);
+		await assertCurrencyCanChange(ctx, current.currency, fields.currency);
 		return describeVenue(await editRecord(ctx, "venues", current, fields), ctx.settings);
 	});

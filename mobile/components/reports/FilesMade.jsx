@@ -1,31 +1,42 @@
 // The files made for this partner and period, and how the book has moved on since each.
+import { formatMoney } from "@reservation-book/rules";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useStaffNames } from "../../hooks/useStaffNames";
 import { useTheme } from "../../hooks/useTheme";
 import { useVenue } from "../../hooks/useVenue";
 import { openBookingById } from "../../src/stores/useOpenBookingStore";
-import { formatDay, formatMoment, formatPeople, joinFacts } from "../../utils/format";
+import { formatDate, formatDay, formatMoment, formatPeople, joinFacts } from "../../utils/format";
 import { Badge, Button, Card, ListRow, Stack, Text } from "../ui";
 
 const KINDS = ["added", "changed", "removed"];
 
-function Difference({ kind, sent, current }) {
+function Difference({ kind, sent, current, moved }) {
 	const { t } = useTranslation();
 	const describe = (row) =>
 		joinFacts(
 			`${formatDay(row.date)}, ${row.time}`,
 			formatPeople(row.partySize),
 			t("report.covers", { count: row.covers }),
-			t(`status.${row.status}`),
+			row.outcome === "replaced" ? t("fileMade.replaced") : t(`status.${row.status}`),
+			row.partnerRef,
+			row.billAmount !== null && t("fileMade.bill", { amount: formatMoney(row.billAmount, row.currency) }),
+			row.amount !== null && t("fileMade.earns", { amount: formatMoney(row.amount, row.currency) }),
+		);
+	const whereTo = ({ date, partner, source, partnerRef }) =>
+		joinFacts(
+			partner ?? t("fileMade.noPartner", { source: t(`source.${source}`) }),
+			date !== sent.date && formatDate(date),
+			partnerRef,
 		);
 	return (
 		<ListRow
-			title={joinFacts(t(`report.${kind}`), current?.guestName)}
+			title={joinFacts(t(`report.${kind}`), (current ?? moved)?.guestName, (current ?? sent).partnerRef)}
 			onPress={() => openBookingById((current ?? sent).id)}
 		>
 			{sent && <Text variant="small">{t("report.was", { row: describe(sent) })}</Text>}
 			{current && <Text variant="small">{t("report.is", { row: describe(current) })}</Text>}
+			{moved && <Text variant="small">{t("report.is", { row: whereTo(moved) })}</Text>}
 		</ListRow>
 	);
 }
@@ -56,7 +67,13 @@ function FileMade({ file, rows, isLatest }) {
 			{isOpen &&
 				kinds.flatMap((kind) =>
 					file[kind].map((id) => (
-						<Difference key={id} kind={kind} sent={withId(file.sentAs, id)} current={withId(rows, id)} />
+						<Difference
+							key={id}
+							kind={kind}
+							sent={withId(file.sentAs, id)}
+							current={withId(rows, id)}
+							moved={withId(file.movedTo, id)}
+						/>
 					)),
 				)}
 		</Stack>

@@ -56,7 +56,7 @@ export default function VenueSetup() {
 					<Banner tone="info" message={t(canCreateVenue ? "setup.hint" : "setup.closed")} />
 				)}
 				{canCreateVenue && (
-					<VenueFields form={saving.form}>
+					<VenueFields isNew form={saving.form}>
 						<Bound
 							control={saving.control}
 							name="managerName"

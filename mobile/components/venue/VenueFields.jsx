@@ -1,20 +1,31 @@
 // The venue's details, for Venue Setup and for Settings.
-import { LIMITS, SLOT_STEPS } from "@reservation-book/rules";
+import { currencyOf, LIMITS, SLOT_STEPS } from "@reservation-book/rules";
 import { useMemo } from "react";
+import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { countryOf, countryOptions, zoneOptions } from "../../utils/venueForm";
+import { countryOf, countryOptions, currencyOptions, zoneOptions } from "../../utils/venueForm";
 import { Bound, Card, ChoiceField, SelectField, Stepper, TextField } from "../ui";
 import HoursFields from "./HoursFields";
 
-export default function VenueFields({ form, children }) {
+const AS_TYPED = { shouldDirty: true, shouldValidate: true };
+
+/** While the venue `isNew`, its currency follows its country. Later that is only suggested. */
+export default function VenueFields({ form, isNew, children }) {
 	const { t } = useTranslation();
 	const { control } = form;
 	const [zones, countries] = useMemo(() => [zoneOptions(), countryOptions()], []);
 
+	const [country, currency] = useWatch({ control, name: ["country", "currency"] });
+	const usual = currencyOf(country);
+
+	function handleCountry(chosen) {
+		form.setValue("country", chosen, AS_TYPED);
+		if (isNew && currency === usual) form.setValue("currency", currencyOf(chosen), AS_TYPED);
+	}
+
 	function handleZone(timezone) {
-		const options = { shouldDirty: true, shouldValidate: true };
-		form.setValue("timezone", timezone, options);
-		if (countryOf(timezone)) form.setValue("country", countryOf(timezone), options);
+		form.setValue("timezone", timezone, AS_TYPED);
+		if (countryOf(timezone)) handleCountry(countryOf(timezone));
 	}
 
 	return (
@@ -37,6 +48,15 @@ export default function VenueFields({ form, children }) {
 					options={countries}
 					label={t("venue.country")}
 					hint={t("venue.countryHint")}
+					onChange={handleCountry}
+				/>
+				<Bound
+					control={control}
+					name="currency"
+					as={SelectField}
+					options={currencyOptions()}
+					label={t("currency.label")}
+					hint={country && currency !== usual ? t("currency.unusual", { usual }) : t("currency.hint")}
 				/>
 			</Card>
 			<HoursFields form={form} />

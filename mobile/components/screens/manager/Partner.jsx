@@ -6,6 +6,8 @@ import { useMoment } from "../../../hooks/useMoment";
 import { useVenue } from "../../../hooks/useVenue";
 import { savePartner } from "../../../services/partners";
 import { PartnerDialog, PartnerMonth } from "../../partners";
+import PartnerLink from "../../partners/PartnerLink";
+import TermsCard from "../../partners/TermsCard";
 import { Banner, Button, DetailsCard, EmptyState, Fact, Page, Screen, Stack, Text } from "../../ui";
 
 export default function Partner({ route }) {
@@ -33,6 +35,7 @@ export default function Partner({ route }) {
 					<PartnerMonth partnerId={id} title={t("period.thisMonth")} month={monthOf(today)} />
 					<PartnerMonth partnerId={id} title={t("period.lastMonth")} month={monthOf(today, -1)} />
 				</Stack>
+				<TermsCard partnerId={id} />
 				<DetailsCard onEdit={() => setIsEditing(true)}>
 					<Fact icon="person-outline">{contact}</Fact>
 					<Fact icon="call-outline">{phones.map(formatPhone).join("\n")}</Fact>
@@ -41,6 +44,7 @@ export default function Partner({ route }) {
 						<Text tone="secondary">{t("partner.noDetails")}</Text>
 					)}
 				</DetailsCard>
+				<PartnerLink partner={partner} />
 				<Button
 					writes
 					kind="secondary"

@@ -12,6 +12,7 @@ import links from "./links.json";
 import partners from "./partners.json";
 import settings from "./settings.json";
 import statements from "./statements.json";
+import terms from "./terms.json";
 import venue from "./venue.json";
 
 export default {
@@ -27,6 +28,7 @@ export default {
 	...partners,
 	...settings,
 	...statements,
+	...terms,
 	...venue,
 	// The server prints these in its files too.
 	status: STATUS_WORDS,

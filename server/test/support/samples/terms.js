@@ -10,5 +10,6 @@ export const samples = {
 		id: v.partner,
 		body: { from: v.day, perBooking: 500, perCover: 250, percent: 7.5 },
 	}),
+	"PUT /terms/:id": (v) => ({ id: v.terms, body: { from: "2027-01-02", perCover: 300 } }),
 	"DELETE /terms/:id": (v) => ({ id: v.terms }),
 };

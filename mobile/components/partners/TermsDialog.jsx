@@ -1,0 +1,116 @@
+// Adds to a partner's `list` of terms, or corrects `terms`.
+import {
+	moneyText,
+	monthOf,
+	periodsRepriced,
+	termsOn,
+	typedTermsSchema,
+	withTerms,
+} from "@reservation-book/rules";
+import { useQuery } from "@tanstack/react-query";
+import { useWatch } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { useMoment } from "../../hooks/useMoment";
+import { useSavingForm } from "../../hooks/useSavingForm";
+import { useVenue } from "../../hooks/useVenue";
+import { removeTerms, saveTerms } from "../../services/partners";
+import { statementsQuery } from "../../services/statements";
+import { describeRates } from "../../utils/describeTerms";
+import { formatDate } from "../../utils/format";
+import { Banner, Bound, DateField, FormDialog, MoneyField, RemoveButton, Text, TextField } from "../ui";
+
+function asTyped(terms, currency) {
+	const { perBooking, perCover, percent } = terms ?? {};
+	const isEnding = terms && !perBooking && !perCover && !percent;
+	return {
+		perBooking: moneyText(isEnding ? 0 : perBooking || null, currency),
+		perCover: moneyText(perCover || null, currency),
+		percent: String(percent || ""),
+	};
+}
+
+export default function TermsDialog({ partnerId, terms, list, onClose }) {
+	const { t } = useTranslation();
+	const { currency } = useVenue().venue;
+	const { today } = useMoment();
+	const statements = useQuery(statementsQuery(partnerId)).data?.items ?? [];
+	const schema = typedTermsSchema(currency);
+	// First terms are mostly set for the month that is about to be closed.
+	const usualStart = list.length > 0 ? today : monthOf(today, -1).from;
+	const saving = useSavingForm({
+		schema,
+		defaultValues: { from: terms?.from ?? usualStart, ...asTyped(terms ?? termsOn(today, list), currency) },
+		save: (values) => saveTerms(partnerId, terms?.id, values).then(onClose),
+	});
+	const { control } = saving;
+	const typed = useWatch({ control });
+	const { data: wanted } = schema.safeParse(typed);
+	const others = list.filter(({ id }) => id !== terms?.id);
+
+	function reachOf(after) {
+		const numbers = periodsRepriced(statements, list, after)
+			.map(({ number }) => number)
+			.sort((a, b) => a - b);
+		return numbers.length > 0 && t("terms.reach", { count: numbers.length, numbers: numbers.join(", ") });
+	}
+
+	function removal() {
+		const earlier = termsOn(terms.from, others);
+		const result = earlier
+			? t("terms.removeToEarlier", { rates: describeRates(earlier, currency) })
+			: t("terms.removeToNothing");
+		return reachOf(others) ? `${result}\n\n${reachOf(others)}. ${t("terms.reachHint")}` : result;
+	}
+
+	const reach = wanted && reachOf(withTerms(others, wanted));
+	const remove = terms && (
+		<RemoveButton
+			label={t("terms.remove")}
+			question={t("terms.removeQuestion", { date: formatDate(terms.from) })}
+			message={removal()}
+			onRemove={() => removeTerms(terms.id).then(onClose)}
+		/>
+	);
+	return (
+		<FormDialog
+			title={terms ? t("terms.correct") : t("terms.change")}
+			saving={saving}
+			otherAction={remove}
+			onClose={onClose}
+		>
+			<Bound
+				control={control}
+				name="from"
+				as={DateField}
+				label={t("terms.from")}
+				hint={t("terms.fromHint")}
+			/>
+			{!terms && others.some(({ from }) => from === typed.from) && <Banner title={t("terms.replaces")} />}
+			{reach && <Banner title={reach} message={t("terms.reachHint")} />}
+			<Text variant="small">{t("terms.mix")}</Text>
+			<Bound
+				control={control}
+				name="perBooking"
+				as={MoneyField}
+				currency={currency}
+				label={t("terms.perBooking")}
+			/>
+			<Bound
+				control={control}
+				name="perCover"
+				as={MoneyField}
+				currency={currency}
+				label={t("terms.perCover")}
+			/>
+			<Bound
+				control={control}
+				name="percent"
+				as={TextField}
+				kind="number"
+				inputMode="decimal"
+				label={t("terms.percent")}
+				hint={t("terms.percentHint")}
+			/>
+		</FormDialog>
+	);
+}
