@@ -13,8 +13,11 @@ const project = (platform) => ({
 			{ caller: { name: "metro", bundler: "jest", platform }, plugins: ["dynamic-import-node"] },
 		],
 	},
-	// The presets would pick its browser build, which is an ES module.
-	moduleNameMapper: { "^uuid$": require.resolve("uuid") },
+	// The presets would pick these libraries' ES modules.
+	moduleNameMapper: {
+		"^uuid$": require.resolve("uuid"),
+		"^country-to-currency$": require.resolve("country-to-currency"),
+	},
 });
 
 module.exports = { projects: ["ios", "android"].map(project), testTimeout: 180_000, maxWorkers: 2 };
