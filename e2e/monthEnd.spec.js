@@ -184,8 +184,8 @@ test("one action closes the month for all, and a partner without terms sees no m
 	await button(page, "Close anyway").click();
 
 	await expect(text(page, "2 statements were made")).toBeVisible();
-	await expect(button(page, /^Hotel Astoria €12.00 Closed €12.00 unpaid/)).toBeVisible();
-	await expect(text(page, "€17.00 unpaid")).toBeVisible();
+	await expect(button(page, /^Hotel Astoria €12.00 Closed €12.00 on unpaid/)).toBeVisible();
+	await expect(text(page, "€17.00 on unpaid statements")).toBeVisible();
 	await expect(button(page, /for all$/)).toHaveCount(0);
 	await button(page, /^Friend 1 Bookings/).click();
 	await expect(button(page, /^Cem/)).toBeVisible();

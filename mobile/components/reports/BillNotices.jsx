@@ -16,7 +16,6 @@ export function MissingBills({ rows, onFill }) {
 
 export function UnsavedBills({ bills }) {
 	const { t } = useTranslation();
-	if (bills.failed.length === 0) return null;
 	return (
 		<Banner tone="error" title={t("bill.unsaved", { count: bills.failed.length })}>
 			<Text variant="small" tone="text" numberOfLines={2}>

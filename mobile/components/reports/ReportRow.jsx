@@ -1,17 +1,11 @@
 // One booking of a partner's report, as the partner will read it.
-import { formatMoney, OUTCOME_WORDS } from "@reservation-book/rules";
+import { formatMoney } from "@reservation-book/rules";
 import { useTranslation } from "react-i18next";
 import { useTheme } from "../../hooks/useTheme";
 import { openBookingById } from "../../src/stores/useOpenBookingStore";
 import { formatDay, formatPeople, joinFacts } from "../../utils/format";
 import { StatusBadge } from "../bookings";
 import { Badge, Button, ListRow, Stack, Text } from "../ui";
-
-function OutcomeBadge({ row: { outcome, status } }) {
-	if (outcome === "replaced") return <Badge icon="repeat" label={OUTCOME_WORDS.replaced} />;
-	// A finished booking with a head count of 0 is a no-show.
-	return <StatusBadge status={outcome === "noshow" ? outcome : status} />;
-}
 
 export default function ReportRow({ row, actions }) {
 	const { t } = useTranslation();
@@ -38,7 +32,7 @@ export default function ReportRow({ row, actions }) {
 			onPress={() => openBookingById(row.id)}
 		>
 			<Stack wraps gap={8}>
-				<OutcomeBadge row={row} />
+				<StatusBadge status={row.status} outcome={row.outcome} />
 				{row.outcome === "came" && row.amount !== null && (
 					<Text variant="strong">{formatMoney(row.amount, row.currency)}</Text>
 				)}

@@ -4,7 +4,7 @@ import { FAB_CLEARANCE } from "./Fab";
 import NotLoaded from "./NotLoaded";
 import { PAGE_WIDTH } from "./Page";
 
-export default function List({ query, items = query.data, renderRow, header, empty }) {
+export default function List({ query, items = query.data, renderRow, header, empty, ...props }) {
 	const handleEndReached = () => query?.hasNextPage && !query.isFetchingNextPage && query.fetchNextPage();
 	return (
 		<FlatList
@@ -19,6 +19,7 @@ export default function List({ query, items = query.data, renderRow, header, emp
 			tabIndex={0}
 			keyboardShouldPersistTaps="handled"
 			contentContainerStyle={styles.rows}
+			{...props}
 		/>
 	);
 }

@@ -90,6 +90,7 @@ export default function PartnerReport({ route: { params } }) {
 	);
 
 	function mainAction() {
+		if (bills.failed.length > 0) return <UnsavedBills bills={bills} />;
 		if (run.firstId) return <Button kind="secondary" label={t("bill.showAll")} onPress={handleEndRun} />;
 		if (!hasMonthEnd) return <ExportButtons report={report} />;
 		return (
@@ -101,15 +102,12 @@ export default function PartnerReport({ route: { params } }) {
 		<Screen
 			title={partnerName(partnerId) ?? t("source.partner")}
 			subtitle={period ? formatPeriod(period) : " "}
-			footer={
-				<>
-					<UnsavedBills bills={bills} />
-					{mainAction()}
-				</>
-			}
+			footer={mainAction()}
 		>
 			<List
 				key={run.firstId ?? `all ${openedId}`}
+				// Android would detach a bill that is out of sight, and the cursor could not go on to it.
+				removeClippedSubviews={false}
 				query={preview}
 				items={report ? (run.shown ?? null) : []}
 				header={
