@@ -47,6 +47,7 @@ const APP_LAYERS = [
 	"components/guests",
 	"components/partners",
 	"components/bookings",
+	"components/numbers",
 	"components/booking-form",
 	"components/booking-detail",
 	"components/floor",

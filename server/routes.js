@@ -6,6 +6,7 @@ import calls from "./calls/routes.js";
 import guests from "./guests/routes.js";
 import halls from "./halls/routes.js";
 import matching from "./matching/routes.js";
+import numbers from "./partners/numberRoutes.js";
 import partners from "./partners/routes.js";
 import reports from "./reports/routes.js";
 import reservations from "./reservations/routes.js";
@@ -22,6 +23,7 @@ export const ROUTES = [
 	reservations,
 	guests,
 	partners,
+	numbers,
 	reports,
 	statements,
 	matching,

@@ -26,6 +26,17 @@ export function useCallerFill(form) {
 	const partnerId = caller.partner?.archived ? undefined : caller.partner?.id;
 	const filledName = useRef("");
 	const filledPartner = useRef(null);
+	const tappedPartnerId = useRef(null);
+
+	// Only a tap has a `type`, and a tap on the chip that is chosen already counts too.
+	useEffect(() => {
+		const { unsubscribe } = form.watch((values, { name, type }) => {
+			if (!type || !["source", "partnerId"].includes(name)) return;
+			filledPartner.current = null;
+			if (name === "partnerId") tappedPartnerId.current = values.partnerId;
+		});
+		return unsubscribe;
+	}, [form]);
 
 	// A name that was typed is never replaced, and one that was filled goes with its phone.
 	useEffect(() => {
@@ -36,7 +47,7 @@ export function useCallerFill(form) {
 			form.setValue("guestName", knownName, { shouldValidate: form.formState.isSubmitted });
 	}, [form, knownName]);
 
-	// So does a filled partner, whose number may be just the start of a stranger's. A typed reference keeps it.
+	// So does a filled partner, whose number may be just the start of a stranger's. A tap or a reference keeps it.
 	useEffect(() => {
 		function attribute(source, id) {
 			form.setValue("source", source, { shouldDirty: true });
@@ -47,8 +58,10 @@ export function useCallerFill(form) {
 			attribute(...filled.before);
 		}
 		filledPartner.current = null;
-		if (!partnerId || !form.getFieldState("phone").isDirty) return;
-		filledPartner.current = { partnerId, before: form.getValues(["source", "partnerId"]) };
+		const [source, chosenId] = form.getValues(["source", "partnerId"]);
+		const isTapped = source === "partner" && Boolean(chosenId) && chosenId === tappedPartnerId.current;
+		if (isTapped || !partnerId || !form.getFieldState("phone").isDirty) return;
+		filledPartner.current = { partnerId, before: [source, chosenId] };
 		attribute("partner", partnerId);
 	}, [form, partnerId]);
 

@@ -56,7 +56,7 @@ export function callerName({ partner, guestName, phone, guestDeleted }) {
 	return name ? { title: name, number } : { title: number ?? t("call.unknown") };
 }
 
-export const cardName = ({ name, phone }) => name ?? formatPhone(phone);
+export const cardName = ({ name, phone }) => name ?? (phone ? formatPhone(phone) : t("booking.noName"));
 
 export const joinFacts = (...facts) => facts.filter(Boolean).join(" · ");
 

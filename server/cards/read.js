@@ -59,11 +59,12 @@ export const CARD = record({
 	createdAt: instant,
 });
 
+/** A card has no phone once a partner has taken over its last one. */
 export function cardOfRow({ tags, ...row }) {
-	const phones = row.phones.split(",");
+	const phones = row.phones?.split(",") ?? [];
 	return {
 		...row,
-		phone: phones[0],
+		phone: phones[0] ?? null,
 		phones,
 		tagIds: tags?.split(",") ?? [],
 	};
@@ -122,7 +123,8 @@ export async function listGuests(ctx, { phone, limit, cursor, ...filters }) {
 	return { items: cards.map(cardOfRow), next };
 }
 
-export const MAY_BE_ADVERTISED_TO = sql`"adConsent" = 1 and "listStatus" <> 'black'`;
+export const MAY_BE_ADVERTISED_TO = sql`"adConsent" = 1 and "listStatus" <> 'black'
+	and exists (select 1 from "guestPhones" where "guestId" = guests.id)`;
 
 export async function countGuests(ctx, filters) {
 	const query = await filteredGuests(ctx, filters);

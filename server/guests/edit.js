@@ -10,7 +10,8 @@ import { requireOwn } from "../db/ownership.js";
 
 async function checkedPhones(ctx, card, typed) {
 	const phones = phonesOrRefuse(typed, ctx.venue);
-	if (phones.length === 0) throw invalid("phones", "A card needs at least one phone.");
+	if (phones.length === 0 && card.phones.length > 0)
+		throw invalid("phones", "A card needs at least one phone.");
 	for (const phone of phones.filter((phone) => !card.phones.includes(phone))) {
 		await assertNoPartnerHas(ctx, phone);
 		const other = await cardWithPhone(ctx, phone);

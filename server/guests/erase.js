@@ -3,7 +3,7 @@ import { write } from "../activity/write.js";
 import { cardWithPhone } from "../cards/link.js";
 import { getCard } from "../cards/read.js";
 import { purgeDeleted } from "../db/purge.js";
-import { all, inVenue, update } from "../db/rows.js";
+import { all, inVenue, isAmong, update } from "../db/rows.js";
 import { bookingSearchKey } from "../reservations/store.js";
 
 const PERSONAL_FIELDS = bookingFieldsWhere(({ personal }) => personal);
@@ -36,13 +36,15 @@ const eraseRows = (ctx, id) =>
 		const theirBookings = db.selectFrom("reservations").where("guestId", "=", id);
 		const bookings = await all(theirBookings.selectAll());
 		const phones = await phonesEverUsed(ctx, card, bookings);
+		// The list can be empty, which a plain `in` does not allow.
+		const isTheirs = (column) => isAmong(db, column, JSON.stringify(phones));
 
 		const notes = await all(db.selectFrom("guestNotes").select("text").where("guestId", "=", id));
 		const stored = await all(db.selectFrom("guests").selectAll().where("id", "=", id));
 
 		const theirEntries = inVenue(ctx, "waitEntries")
 			.select("id")
-			.where((eb) => eb("phone", "in", phones).or("reservationId", "in", theirBookings.select("id")));
+			.where((eb) => eb.or([isTheirs("phone"), eb("reservationId", "in", theirBookings.select("id"))]));
 		await db
 			.updateTable("waitEntries")
 			.set({ guestName: null, phone: null })
@@ -52,7 +54,7 @@ const eraseRows = (ctx, id) =>
 			.updateTable("calls")
 			.set({ phone: null, fromNumber: null, toNumber: null, recordingUrl: null, guestDeleted: 1 })
 			.where("venueId", "=", venue.id)
-			.where((eb) => eb("fromNumber", "in", phones).or("toNumber", "in", phones))
+			.where((eb) => eb.or([isTheirs("fromNumber"), isTheirs("toNumber")]))
 			.execute();
 		for (const booking of bookings) {
 			const searchKey = bookingSearchKey({ ...booking, ...BLANKED_BOOKING });

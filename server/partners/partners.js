@@ -1,13 +1,15 @@
+import { isManager } from "@reservation-book/rules";
 import { sql } from "kysely";
 import { v7 as newId } from "uuid";
 import { differences, isEmpty } from "../activity/changes.js";
 import { createRecord } from "../activity/records.js";
 import { write } from "../activity/write.js";
-import { found, phonesOrRefuse } from "../base/refusals.js";
-import { flag, instant, record, text, texts } from "../base/shapes.js";
+import { found, phoneOrRefuse, phonesOrRefuse } from "../base/refusals.js";
+import { flag, instant, listOf, record, text, texts } from "../base/shapes.js";
 import { replacePhones } from "../cards/partnerPhones.js";
 import { assertNameFree, byName } from "../db/names.js";
 import { all, first, inVenue, update } from "../db/rows.js";
+import { CLASH, listClashes, settleNumbers } from "./sharedNumbers.js";
 
 const partnersQuery = (ctx) =>
 	inVenue(ctx, "partners")
@@ -20,42 +22,56 @@ const partnersQuery = (ctx) =>
 
 export const PARTNER = record(
 	{ id: text, venueId: text, name: text, contact: text, archived: flag, phones: texts, lastUsedAt: instant },
-	{ commissionNote: text },
+	{ commissionNote: text, clashes: listOf(CLASH) },
 );
 
-const withPhones = (partner) => ({ ...partner, phones: partner.phones?.split(",") ?? [] });
+async function withNumbers(ctx, partners) {
+	const clashes = isManager(ctx.staff?.role) ? await listClashes(ctx) : [];
+	return partners.map((partner) => ({
+		...partner,
+		phones: partner.phones?.split(",") ?? [],
+		clashes: clashes.filter(({ partnerId }) => partnerId === partner.id),
+	}));
+}
 
 export async function listPartners(ctx, { archived }) {
 	const partners = await all(partnersQuery(ctx));
-	return partners
-		.filter((partner) => archived === undefined || partner.archived === archived)
-		.sort(byName)
-		.map(withPhones);
+	const wanted = partners.filter((partner) => archived === undefined || partner.archived === archived);
+	return withNumbers(ctx, wanted.sort(byName));
 }
 
-const getPartner = async (ctx, id) =>
-	withPhones(found(await first(partnersQuery(ctx).where("id", "=", id)), "partner"));
+async function getPartner(ctx, id) {
+	const row = found(await first(partnersQuery(ctx).where("id", "=", id)), "partner");
+	return (await withNumbers(ctx, [row]))[0];
+}
 
-export const createPartner = (ctx, { phones = [], archived = false, ...fields }) =>
+const readAnswers = ({ venue }, takeOver = []) =>
+	takeOver.map(({ phone, credit }) => ({ phone: phoneOrRefuse(phone, venue, "takeOver"), credit }));
+
+export const createPartner = (ctx, { phones = [], archived = false, takeOver, ...fields }) =>
 	write(ctx, async (ctx) => {
 		await assertNameFree(ctx, "partners", fields);
 		const { id } = await createRecord(ctx, "partners", { id: newId(), ...fields, archived });
-		await replacePhones(ctx, id, phonesOrRefuse(phones, ctx.venue));
+		const added = phonesOrRefuse(phones, ctx.venue);
+		await replacePhones(ctx, id, added);
+		await settleNumbers(ctx, id, { added, answers: readAnswers(ctx, takeOver) });
 		return getPartner(ctx, id);
 	});
 
-export const editPartner = (ctx, id, wanted) =>
+export const editPartner = (ctx, id, { takeOver, ...wanted }) =>
 	write(ctx, async (ctx) => {
 		const current = await getPartner(ctx, id);
 		const changes = differences(current, {
 			...wanted,
 			phones: wanted.phones && phonesOrRefuse(wanted.phones, ctx.venue),
 		});
-		if (isEmpty(changes)) return current;
 		const { phones, ...columns } = changes;
 		await assertNameFree(ctx, "partners", { id, name: changes.name });
 		await update(ctx.db, "partners", id, columns);
 		if (phones) await replacePhones(ctx, id, phones);
-		ctx.log({ action: "edit", entity: "partner", id, before: current, after: changes });
+		if (!isEmpty(changes))
+			ctx.log({ action: "edit", entity: "partner", id, before: current, after: changes });
+		const added = phones?.filter((phone) => !current.phones.includes(phone)) ?? [];
+		await settleNumbers(ctx, id, { added, answers: readAnswers(ctx, takeOver) });
 		return getPartner(ctx, id);
 	});

@@ -61,7 +61,7 @@ test("a hostess gets none of the manager's fields", async () => {
 		assertFits(forHostess(schemaOf(route), withheld), reply, route.route);
 	}
 	// Written out here, so that handing one of these to all staff fails a test.
-	assert.deepEqual([...withheld].sort(), ["billAmount", "commissionNote", "history"]);
+	assert.deepEqual([...withheld].sort(), ["billAmount", "clashes", "commissionNote", "history"]);
 });
 
 test("a record that lacks a declared field is an error, not a shorter reply", () => {

@@ -18,6 +18,7 @@ export const WAIT_ENTRY = record({
 	wantedAt: instant,
 	source: text,
 	partnerId: text,
+	partnerRef: text,
 	addedAt: instant,
 	serviceDate: text,
 	state: text,
@@ -35,9 +36,18 @@ export async function listWaiting(ctx) {
 	return all(today.where("state", "=", "waiting").orderBy("addedAt").orderBy("id"));
 }
 
-export const addToWaitlist = (ctx, { id = newId(), phone, wantedAt = null, partnerId = null, ...rest }) =>
+export const addToWaitlist = (
+	ctx,
+	{ id = newId(), phone, wantedAt = null, partnerId = null, partnerRef = null, ...rest },
+) =>
 	write(ctx, async (ctx) => {
-		const fields = { ...rest, phone: phoneOrRefuse(phone, ctx.venue) ?? null, wantedAt, partnerId };
+		const fields = {
+			...rest,
+			phone: phoneOrRefuse(phone, ctx.venue) ?? null,
+			wantedAt,
+			partnerId,
+			partnerRef,
+		};
 		const saved = await claimId(ctx, "waitEntries", id);
 		if (saved && isEmpty(differences(saved, fields))) return { entry: saved, isNew: false };
 		if (saved) {
@@ -68,8 +78,8 @@ export const seatFromWaitlist = (ctx, id, { tableIds, reservationId, endAt, fini
 		if (await claimId(ctx, "reservations", reservationId, "reservationId")) {
 			throw conflict("duplicate", "Another booking has this id. Make a new one.");
 		}
-		const { guestName, phone, partySize, source, partnerId } = entry;
-		const party = { guestName, phone, partySize, source, partnerId };
+		const { guestName, phone, partySize, source, partnerId, partnerRef } = entry;
+		const party = { guestName, phone, partySize, source, partnerId, partnerRef };
 		// The partner sent them before it was archived.
 		await takeBooking(
 			ctx,

@@ -1,10 +1,27 @@
 // Adds a partner, or edits `partner`.
 import { formatPhone, partnerSchema, phoneFieldFor } from "@reservation-book/rules";
 import { useTranslation } from "react-i18next";
+import { askToTakeOver } from "../../hooks/askToTakeOver";
 import { useSavingForm } from "../../hooks/useSavingForm";
 import { useVenue } from "../../hooks/useVenue";
 import { savePartner } from "../../services/partners";
 import { Bound, FormDialog, PhoneListField, TextField } from "../ui";
+
+// The server refuses a number that is on a guest card until the manager has said what becomes of it.
+async function saveAsking(id, values) {
+	try {
+		await savePartner(id, values);
+	} catch (error) {
+		if (!error.clashes) throw error;
+		const takeOver = [...(values.takeOver ?? [])];
+		for (const clash of error.clashes) {
+			const answer = await askToTakeOver(clash);
+			if (!answer) throw error;
+			takeOver.push(answer);
+		}
+		await saveAsking(id, { ...values, takeOver });
+	}
+}
 
 export default function PartnerDialog({ partner, onClose }) {
 	const { t } = useTranslation();
@@ -17,7 +34,7 @@ export default function PartnerDialog({ partner, onClose }) {
 			commissionNote: partner?.commissionNote ?? "",
 			phones: partner?.phones.length ? partner.phones.map(formatPhone) : [""],
 		},
-		save: (values) => savePartner(partner?.id, partner ? saving.changedOf(values) : values).then(onClose),
+		save: (values) => saveAsking(partner?.id, partner ? saving.changedOf(values) : values).then(onClose),
 	});
 	const { control } = saving;
 	return (

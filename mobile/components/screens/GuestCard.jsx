@@ -54,7 +54,8 @@ export default function GuestCard({ navigation, route }) {
 	const card = useLiveQuery(query);
 	// A colleague may have deleted the guest, and the copy here must not outlive that.
 	const guest = card.error?.code === "not_found" ? null : card.data;
-	const book = guest && (
+	// A booking finds its card by the phone.
+	const book = guest?.phone && (
 		<Button
 			writes
 			icon="add"

@@ -41,7 +41,7 @@ export default function Guests({ navigation }) {
 		<ListRow
 			leading={<Avatar name={guest.name} />}
 			title={cardName(guest)}
-			subtitle={joinFacts(guest.name && formatPhone(guest.phone), formatVisits(guest))}
+			subtitle={joinFacts(guest.name && guest.phone && formatPhone(guest.phone), formatVisits(guest))}
 			onPress={() => navigation.navigate("GuestCard", { id: guest.id })}
 		>
 			<GuestBadges guest={guest} />

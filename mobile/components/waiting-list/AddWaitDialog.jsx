@@ -43,7 +43,15 @@ export default function AddWaitDialog({ onClose }) {
 
 	const saving = useSavingForm({
 		schema: withPartnerRule(waitEntrySchema.extend({ phone: phoneFieldFor(venue.country), time })),
-		defaultValues: { guestName: "", phone: "", partySize: 2, time: "", source: "walkin", partnerId: null },
+		defaultValues: {
+			guestName: "",
+			phone: "",
+			partySize: 2,
+			time: "",
+			source: "walkin",
+			partnerId: null,
+			partnerRef: "",
+		},
 		save: add,
 	});
 	const { control, form } = saving;

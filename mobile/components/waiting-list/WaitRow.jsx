@@ -14,7 +14,7 @@ export default function WaitRow({ entry, onSeat }) {
 	const theme = useTheme();
 	const { venue, partnerName } = useVenue();
 	const { now } = useMoment();
-	const { partySize, phone, wantedAt, addedAt, partnerId } = entry;
+	const { partySize, phone, wantedAt, addedAt, partnerId, partnerRef } = entry;
 	const name = entry.guestName ?? t("deletedGuest");
 
 	const remove = useAction(async () => {
@@ -55,7 +55,13 @@ export default function WaitRow({ entry, onSeat }) {
 					color={theme.status.pending}
 					label={t("waiting.waited", { time: formatElapsed(now - addedAt) })}
 				/>
-				{partnerId && <Badge icon="business-outline" color={theme.accent} label={partnerName(partnerId)} />}
+				{partnerId && (
+					<Badge
+						icon="business-outline"
+						color={theme.accent}
+						label={joinFacts(partnerName(partnerId), partnerRef)}
+					/>
+				)}
 			</Stack>
 		</ListRow>
 	);

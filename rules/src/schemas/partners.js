@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { LIMITS } from "../limits.js";
 import {
 	dateField,
 	flagField,
@@ -15,6 +16,11 @@ export const partnerSchema = z.object({
 	commissionNote: optionalNoteField,
 	phones: phoneListField.optional(),
 	archived: flagField.optional(),
+	/** Numbers to take from guest cards, each with whether its bookings are credited to the partner. */
+	takeOver: z
+		.array(z.object({ phone: lineField("Enter the phone number."), credit: flagField }), "A list is needed.")
+		.max(LIMITS.phonesPerRecord, `Take over at most ${LIMITS.phonesPerRecord} phones.`)
+		.optional(),
 });
 
 const NO_PERCENT = "A percentage is a number from 0 to 100, with at most 2 decimals.";

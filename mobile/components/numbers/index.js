@@ -1,0 +1,2 @@
+export { default as SharedNumbers } from "./SharedNumbers";
+export { default as UncreditedRequests } from "./UncreditedRequests";
