@@ -49,16 +49,17 @@ async function watched(timeoutMs, exchange) {
 	}
 }
 
-async function request(method, url, { body, headers, timeoutMs, isFile }) {
+async function request(method, url, { body, upload, headers, timeoutMs, isFile }) {
 	const { token } = useSessionStore.getState();
 	const answer = await watched(timeoutMs, async (signal) => {
 		const reply = await fetch(serverAddress() + url, {
 			method,
 			signal,
-			body: body && JSON.stringify(body),
+			body: upload ?? (body && JSON.stringify(body)),
 			headers: {
 				...(token && { authorization: `Bearer ${token}` }),
 				...(body && { "content-type": "application/json" }),
+				...(upload && { "content-type": "application/octet-stream" }),
 				...headers,
 			},
 		});
@@ -116,6 +117,9 @@ export const pagedQuery = (queryKey, path, query, readItem) => ({
 
 export const send = async (method, path, body) =>
 	(await request(method, path, { body, timeoutMs: TIMEOUT_MS.write })).json;
+
+export const sendFile = async (path, query, bytes) =>
+	(await request("POST", withQuery(path, query), { upload: bytes, timeoutMs: TIMEOUT_MS.report })).json;
 
 export async function getFile(path, query) {
 	const { reply, bytes } = await request("GET", withQuery(path, query), {

@@ -35,7 +35,8 @@ const tidy = (text) =>
 
 function keep(rows, row, texts) {
 	const cells = texts.map(tidy);
-	if (cells.some(Boolean)) rows.push({ row, cells });
+	// A ruled line says as little as an empty row.
+	if (cells.some((cell) => /[^\s`=_*~+|:-]/.test(cell))) rows.push({ row, cells });
 	if (rows.length > LIMITS.fileRows + TOP_ROWS) throw tooManyRows();
 }
 
@@ -69,7 +70,7 @@ function textGrids(bytes) {
 	const text = decode(bytes)
 		.replace(/\r+\n|\r/g, "\n")
 		.replaceAll("\x1a", "");
-	if (text.includes("\0")) throw noTable(SAVE_AS);
+	if (text.includes("\0")) throw noTable(`It holds data that is not text. ${SAVE_AS}`);
 	return SEPARATORS.map((separator) => ({
 		sheet: null,
 		top: separatedRows(text.slice(0, TOP_CHARACTERS), separator, TOP_ROWS * 2).slice(0, TOP_ROWS),

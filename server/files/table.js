@@ -21,10 +21,20 @@ const COUNT = /^(\d{1,3}(?:[., ']\d{3})+|\d{1,9})(?:[.,]0{1,2})?\s*\p{L}*\.?$/u;
 
 const shortened = (text) => text.slice(0, QUOTED_LENGTH).toWellFormed();
 const textAt = (cells, column) => (NOTHING.test(cells[column]) ? "" : (cells[column] ?? ""));
+// Full-width digits are digits.
+const plainly = (text) => shortened(text).normalize("NFKC");
+
+function readCount(text) {
+	if (ROUNDED.test(text)) return Number.isInteger(Number(text)) ? Number(text) : null;
+	const [, digits] = COUNT.exec(plainly(text)) ?? [];
+	return digits ? Number(digits.replace(/\D/g, "")) : null;
+}
 
 function dateReader({ rows, column, type, reading }, { dateOrder, today, timezone }) {
 	const texts = [...new Set(rows.map(({ cells }) => textAt(cells, column)))];
-	const parts = texts.map((text) => (text.length <= QUOTED_LENGTH ? dateParts(text, timezone) : null));
+	const parts = texts.map((text) =>
+		text.length <= QUOTED_LENGTH ? dateParts(plainly(text), timezone) : null,
+	);
 	const { order, unsettled } = dateOrder ? { order: dateOrder } : orderOf(parts);
 	if (unsettled !== undefined) {
 		const text = texts[unsettled];
@@ -45,16 +55,13 @@ const TYPES = {
 		() => (text) => (ROUNDED.test(text) ? null : text),
 		"was rounded by a spreadsheet, and its digits are lost. Format the column as text",
 	],
-	count: [
-		() => (text) => (COUNT.test(text) ? Number(COUNT.exec(text)[1].replace(/\D/g, "")) : null),
-		"is not a whole number",
-	],
+	count: [() => readCount, "is not a whole number"],
 	date: [dateReader, "is not a date with a day, month and year"],
 	birthday: [dateReader, "is not a date"],
 	time: [
 		(_, { timezone }) =>
 			(text) =>
-				readTime(shortened(text), timezone),
+				readTime(plainly(text), timezone),
 		"is not a time",
 	],
 };
@@ -83,7 +90,7 @@ function rowReader(rows, reading, width, fields, options) {
 			else values[field] = value;
 		}
 		for (const [field, { within }] of sharing)
-			values[field] = readTime(shortened(textAt(cells, columnOf(within))), options.timezone);
+			values[field] = readTime(plainly(textAt(cells, columnOf(within))), options.timezone);
 		return { row, values, problems };
 	};
 }

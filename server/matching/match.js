@@ -1,4 +1,5 @@
 // Checks a partner's own list against the book. It only reads.
+import { setImmediate as letOthersRun } from "node:timers/promises";
 import { addDays, coversOf, guestLabel, outcomeOf, wallClock } from "@reservation-book/rules";
 import { getOwn } from "../db/ownership.js";
 import { inVenue } from "../db/rows.js";
@@ -41,7 +42,7 @@ async function load(ctx, query, partners) {
 			.select(READ);
 	for await (const batch of inBatches(after, ["serviceDate", "startAt", "id"])) {
 		bookings.push(...batch.map((booking) => asOurs(booking, ctx.venue, partners)));
-		await new Promise(setImmediate);
+		await letOthersRun();
 	}
 	return bookings;
 }

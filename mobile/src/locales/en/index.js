@@ -9,6 +9,7 @@ import floor from "./floor.json";
 import guests from "./guests.json";
 import numbers from "./numbers.json";
 import links from "./links.json";
+import matching from "./matching.json";
 import partners from "./partners.json";
 import settings from "./settings.json";
 import statements from "./statements.json";
@@ -25,6 +26,7 @@ export default {
 	...guests,
 	...numbers,
 	...links,
+	...matching,
 	...partners,
 	...settings,
 	...statements,

@@ -1,0 +1,74 @@
+// Checks a partner's own file against the period's bookings.
+import { keepPreviousData, useQuery } from "@tanstack/react-query";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { usePickedFile } from "../../hooks/usePickedFile";
+import { matchQuery } from "../../services/matching";
+import { formatPeriod, joinFacts } from "../../utils/format";
+import FileReading from "./FileReading";
+import { Banner, Button, Card, Dialog, Skeleton, Text } from "../ui";
+import MatchLists from "./MatchLists";
+
+function MatchDialog({ partnerId, period, file, onPick, onClose }) {
+	const { t } = useTranslation();
+	const [choices, setChoices] = useState({});
+	const { data, error, isPlaceholderData, isPending, refetch } = useQuery({
+		...matchQuery(partnerId, period, file, choices),
+		placeholderData: keepPreviousData,
+		refetchOnWindowFocus: false,
+	});
+	const [reading, setReading] = useState(null);
+	const latest = error?.reading ?? data?.reading;
+	if (latest && latest !== reading) setReading(latest);
+
+	const fields = [
+		{ value: "reference", label: t("match.reference") },
+		{ value: "date", label: t("match.date") },
+		{ value: "name", label: t("match.name") },
+		{ value: "otherName", label: t("match.otherName") },
+		{ value: "people", label: t("match.people") },
+		{ value: "status", label: t("match.status") },
+	];
+	const isWaiting = isPending || isPlaceholderData;
+	return (
+		<Dialog
+			isTall
+			width={640}
+			title={t("match.title")}
+			subtitle={joinFacts(file.name, formatPeriod(period))}
+			footer={<Button kind="secondary" label={t("match.another")} onPress={onPick} />}
+			onClose={onClose}
+		>
+			{error && (
+				<Banner
+					tone={error.reading ? "accent" : "error"}
+					title={error.reading ? t("match.question") : t("match.failed")}
+					message={error.message}
+				>
+					{!error.fields && error.code !== "too_large" && (
+						<Button kind="secondary" label={t("common.retry")} onPress={() => refetch()} />
+					)}
+				</Banner>
+			)}
+			{reading && (
+				<FileReading {...{ reading, fields, choices }} asked={error?.fields} onChange={setChoices} />
+			)}
+			{isWaiting && <Skeleton />}
+			{!isWaiting && !error && <MatchLists result={data} />}
+		</Dialog>
+	);
+}
+
+export default function CheckTheirList({ partnerId, period }) {
+	const { t } = useTranslation();
+	const { file, pick, forget } = usePickedFile();
+	return (
+		<Card title={t("match.title")}>
+			<Text variant="small">{t("match.hint")}</Text>
+			<Button writes kind="secondary" icon="swap-horizontal" label={t("match.check")} onPress={pick} />
+			{file && (
+				<MatchDialog key={file.serial} {...{ partnerId, period, file }} onPick={pick} onClose={forget} />
+			)}
+		</Card>
+	);
+}
