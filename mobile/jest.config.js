@@ -1,4 +1,6 @@
 // The same tests run under each phone platform's preset, against the real server.
+const { transformIgnorePatterns } = require("jest-expo/jest-preset");
+
 const project = (platform) => ({
 	preset: `jest-expo/${platform}`,
 	displayName: platform,
@@ -13,11 +15,12 @@ const project = (platform) => ({
 			{ caller: { name: "metro", bundler: "jest", platform }, plugins: ["dynamic-import-node"] },
 		],
 	},
-	// The presets would pick these libraries' ES modules.
-	moduleNameMapper: {
-		"^uuid$": require.resolve("uuid"),
-		"^country-to-currency$": require.resolve("country-to-currency"),
-	},
+	// This library comes only as an ES module, so it joins those that the presets transform.
+	transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
+		pattern.replace("(?!(", "(?!(country-to-currency|"),
+	),
+	// The presets would pick its browser build, which is an ES module.
+	moduleNameMapper: { "^uuid$": require.resolve("uuid") },
 });
 
 module.exports = { projects: ["ios", "android"].map(project), testTimeout: 180_000, maxWorkers: 2 };
