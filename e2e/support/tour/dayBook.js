@@ -12,6 +12,13 @@ export async function dayBook(page, look) {
 	await button(page, "Find a booking").click();
 	await field(page, "Name, phone or reference").fill("muster");
 	await look("search", button(dialog(page), /Muster/));
+	await field(page, "Name, phone or reference").fill("V-1004");
+	await button(dialog(page), /V-1004.*Finished/).click();
+	for (const step of ["Head count", "Bill"]) {
+		await button(page, step).click();
+		await look(step.toLowerCase().replace(" ", "-"), heading(page, step));
+		await close(page);
+	}
 	await close(page);
 
 	await tab(page, "List").click();
