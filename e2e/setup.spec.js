@@ -28,10 +28,15 @@ test("a new manager signs in, sets up the venue and adds tables", async ({ page,
 	await expect(heading(page, "Venue Setup")).toBeVisible();
 	await expect(button(page, "Time zone: Europe/Amsterdam")).toBeVisible();
 	await expect(button(page, "Country: Netherlands")).toBeVisible();
+	await button(page, /^Country/).click();
+	await field(page, "Search").fill("japan");
+	await button(page, "Japan").click();
+	await expect(button(page, "Currency: JPY")).toBeVisible();
 	await button(page, /^Time zone/).click();
 	await field(page, "Search").fill("berlin");
 	await button(page, "Europe/Berlin").click();
 	await expect(button(page, "Country: Germany")).toBeVisible();
+	await expect(button(page, "Currency: EUR")).toBeVisible();
 
 	await field(page, "Every day opens").fill("1800");
 	await toggle(page, "Same hours every day").click();

@@ -29,6 +29,10 @@ for (const [moment, [when, today]] of Object.entries(MOMENTS)) {
 			rows.map(({ came }) => came > 10),
 			[true, true, true],
 		);
+		for (const { partnerId, amount } of rows) {
+			assert.ok(amount > 0);
+			assert.equal((await ok(manager.get(`/partners/${partnerId}/statements`))).items[0].state, "paid");
+		}
 		await ok(
 			clientOf(server.send, LINE_SECRET).post("/telephony/events", {
 				externalId: "1",

@@ -1,4 +1,4 @@
-import { button, field, heading, openFromMenu, text, toggle } from "../actions.js";
+import { button, close, field, heading, openFromMenu, text, toggle } from "../actions.js";
 
 export async function settings(page, look, { address }) {
 	await openFromMenu(page, "Settings");
@@ -18,6 +18,9 @@ export async function settings(page, look, { address }) {
 	}
 	await button(page, /Hotel Example/).click();
 	await look("partner", text(page, /covers/));
+	await button(page, /^€2.50 a cover/).click();
+	await look("partner-terms", field(page, "Per cover (EUR)"));
+	await close(page);
 	await button(page, "Edit").click();
 	await look("partner-edit", field(page, "Commission note"));
 }

@@ -5,6 +5,7 @@ import { useAction } from "../../../hooks/useAction";
 import { useMoment } from "../../../hooks/useMoment";
 import { useVenue } from "../../../hooks/useVenue";
 import { savePartner } from "../../../services/partners";
+import { SharedNumbers } from "../../numbers";
 import { PartnerDialog, PartnerMonth } from "../../partners";
 import PartnerLink from "../../partners/PartnerLink";
 import TermsCard from "../../partners/TermsCard";
@@ -28,6 +29,7 @@ export default function Partner({ route }) {
 	return (
 		<Screen title={name} subtitle={t("source.partner")}>
 			<Page>
+				<SharedNumbers partner={partner} />
 				{archived && (
 					<Banner icon="archive" title={t("partner.archived")} message={t("partner.archivedHint")} />
 				)}
