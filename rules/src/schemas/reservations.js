@@ -92,6 +92,7 @@ export const waitEntrySchema = z.object({
 	wantedAt: instantField.nullable().optional(),
 	source: bookingInputs.source.default("walkin"),
 	partnerId: bookingInputs.partnerId,
+	partnerRef: bookingInputs.partnerRef,
 });
 
 export const waitSeatSchema = z.object({
