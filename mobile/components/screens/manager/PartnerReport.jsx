@@ -8,6 +8,8 @@ import { useKeptPeriod } from "../../../hooks/usePeriod";
 import { useVenue } from "../../../hooks/useVenue";
 import { formatPeriod } from "../../../utils/format";
 import { PeriodPicker } from "../../calendar";
+import { CheckTheirList } from "../../matching";
+import { UncreditedRequests } from "../../numbers";
 import {
 	BillField,
 	CommissionCard,
@@ -69,6 +71,7 @@ export default function PartnerReport({ route: { params } }) {
 			{rows && (
 				<>
 					<Unresolved rows={rows} />
+					<UncreditedRequests period={period} partnerId={partnerId} />
 					<MissingBills rows={rows} onFill={run.start} />
 					<PeriodMoney monthEnd={monthEnd} />
 					<Totals totals={totals} />
@@ -81,6 +84,7 @@ export default function PartnerReport({ route: { params } }) {
 						</Card>
 					)}
 					{(!hasMonthEnd || exports.length > 0) && <FilesMade files={exports} rows={rows} />}
+					<CheckTheirList partnerId={partnerId} period={period} />
 					<Text variant="section" role="heading">
 						{t("outcome.bookings")}
 					</Text>

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { useKeptPeriod } from "../../../hooks/usePeriod";
 import { formatPeriod } from "../../../utils/format";
 import { PeriodPicker } from "../../calendar";
+import { UncreditedRequests } from "../../numbers";
 import { ExportButtons, PartnersOverview } from "../../reports";
 import { Card, Page, Screen, Segmented, Text } from "../../ui";
 
@@ -20,7 +21,12 @@ export default function Reports({ navigation, route: { params } }) {
 			<Page>
 				<Segmented items={types} value={type} onChange={(chosen) => navigation.setParams({ type: chosen })} />
 				<PeriodPicker state={periodState} />
-				{type === "partners" && period && <PartnersOverview period={period} />}
+				{type === "partners" && period && (
+					<>
+						<UncreditedRequests period={period} />
+						<PartnersOverview period={period} />
+					</>
+				)}
 				{type === "venue" && (
 					<Card title={t("reportType.venue")}>
 						<Text>{t("report.venueHint")}</Text>
