@@ -12,5 +12,5 @@ export const LIMITS = {
 	money: 100_000_000_000,
 	periodYears: 5,
 	pdfRows: 20_000,
-	excelRows: 20_000,
+	excelRows: 10_000,
 };

@@ -84,8 +84,8 @@ test("an Excel file of several batches has every row, and one past the limit is 
 		pluck(await readExcel((await report("venue", "xlsx", 5)).bytes), "id"),
 		ids.slice(0, 1250),
 	);
-	const { message } = await invalid(report("venue", "xlsx", 81), "format");
-	assert.match(message, /An Excel file holds at most 20,000 rows.*Use CSV/);
+	const { message } = await invalid(report("venue", "xlsx", 41), "format");
+	assert.match(message, /An Excel file holds at most 10,000 rows.*Use CSV/);
 });
 
 test("a failure in a late batch is an error, and no file is logged", async () => {

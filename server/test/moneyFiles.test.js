@@ -66,3 +66,21 @@ test("with no terms, no PDF speaks of money", async () => {
 	for (const type of ["partner", "partners", "venue"])
 		assert.doesNotMatch(await readPdf(await file("pdf", { type })), /€|Commission|Amount|Bill/);
 });
+
+test("a statement that takes money back says who pays, and its negative amount is a number", async () => {
+	const { serve, edit, manager, partnerId, travelTo } = await openWithPartner({ terms: { perCover: 250 } });
+	const booking = await serve({ partnerRef: "00123" });
+	await travelTo("2027-05-02 12:00");
+	const close = (from, to) => ok(manager.post(`/partners/${partnerId}/statements`, { from, to }));
+	await close("2027-03-01", "2027-03-31");
+	await ok(edit(booking, { arrivedSize: 1 }, manager));
+	const { id } = await close("2027-04-01", "2027-04-30");
+	const file = async (query) => (await manager.get(`/statements/${id}?format=${query}`)).bytes;
+
+	assert.deepEqual(pluck(readCsv(await file("csv")), "amount"), ["-2.50"]);
+	assert.deepEqual(pluck(readCsv(await file("csv&separator=semicolon"), ";"), "amount"), ["-2,50"]);
+	assert.deepEqual(pluck(await readExcel(await file("xlsx")), "amount"), [-2.5]);
+	const text = await readPdf(await file("pdf"));
+	assert.match(text, /Statement 2 for Hotel Astoria .* To pay: €2\.50 from Hotel Astoria to Test Kitchen/);
+	assert.match(text, /00123 .* €5\.00 €2\.50 −€2\.50 Total −€2\.50/);
+});
