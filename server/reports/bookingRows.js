@@ -7,17 +7,16 @@ import {
 	guestLabel,
 	isOnlineRequest,
 	isUnresolved,
-	LIMITS,
 	outcomeOf,
 	SOURCE_WORDS,
 	toIso,
 	wallClock,
 } from "@reservation-book/rules";
 import { sql } from "kysely";
-import { invalid } from "../base/refusals.js";
-import { all, first, inVenue } from "../db/rows.js";
+import { all, inVenue } from "../db/rows.js";
 import { termsByPartner } from "../partners/terms.js";
 import { inBatches } from "./batches.js";
+import { assertQueryFits } from "./rowLimits.js";
 
 export const ONLINE_TAKER = SOURCE_WORDS.online;
 
@@ -117,14 +116,5 @@ export async function rowMaker(ctx, { partnerId }) {
 	return { makeRow, commission };
 }
 
-export function assertRowsFit(format, count, advice) {
-	if (format !== "pdf" || count <= LIMITS.pdfRows) return;
-	const [most, has] = [LIMITS.pdfRows, count].map((number) => number.toLocaleString("en"));
-	throw invalid("format", `A PDF holds at most ${most} rows, and this period has ${has}. ${advice}`);
-}
-
-export async function assertFitsFormat(ctx, request) {
-	if (request.format !== "pdf") return;
-	const { count } = await first(bookingsIn(ctx, request).select(sql`count(*)`.as("count")));
-	assertRowsFit(request.format, count, "Use CSV or a shorter period.");
-}
+export const assertFitsFormat = (ctx, request) =>
+	assertQueryFits(request.format, bookingsIn(ctx, request), "period");

@@ -80,12 +80,12 @@ function lineOf(statement, booking, was, is) {
 	};
 }
 
-async function* linesOfPeriod(ctx, statement, terms) {
+async function* linesOfPeriod(ctx, statement) {
 	const told = await figuresTold(ctx, statement);
 	for await (const bookings of bookingBatches(ctx, statement, (booking) => booking)) {
 		const lines = [];
 		for (const booking of bookings) {
-			const [was, is] = [told.get(booking.id) ?? null, figuresNow(booking, terms)];
+			const [was, is] = [told.get(booking.id) ?? null, figuresNow(booking, statement.terms)];
 			told.delete(booking.id);
 			if (whatCounts(was) !== whatCounts(is)) lines.push(lineOf(statement, booking, was, is));
 		}
@@ -122,7 +122,7 @@ export async function* reviewPeriods(ctx, statements, checked = statements) {
 	for (const statement of checked) {
 		const { id, number } = statement;
 		const fingerprint = await fingerprintOf(ctx, statement, terms);
-		const batches = settled[number] === fingerprint ? [] : linesOfPeriod(ctx, statement, terms);
+		const batches = settled[number] === fingerprint ? [] : linesOfPeriod(ctx, { ...statement, terms });
 		yield { id, number, fingerprint, batches };
 	}
 }

@@ -2,7 +2,7 @@
 import { guestLabel, toIso } from "@reservation-book/rules";
 import { getOwn } from "../../db/ownership.js";
 import { atOneMoment } from "../batches.js";
-import { assertRowsFit, namesIn, PARTNER_COLUMNS, takerOf } from "../bookingRows.js";
+import { namesIn, PARTNER_COLUMNS, takerOf } from "../bookingRows.js";
 import { bookingsWithIds, isAnyChanged, reviewPeriods } from "./corrections.js";
 import { describeStatement, frozenRows, getStatement, linesOn, statementsOf, unpaidOf } from "./store.js";
 
@@ -58,7 +58,6 @@ export async function statementReport(ctx, { id, format }) {
 	const statement = await getStatement(ctx, id);
 	const { partnerId, number, currency, totals } = statement;
 	const lines = await namedLines(ctx, linesOn(ctx, id));
-	assertRowsFit(format, totals.bookings + lines.length, "Use Excel or CSV.");
 	const [{ name: partner }, staff] = [await getOwn(ctx, "partners", partnerId), await namesIn(ctx, "staff")];
 
 	async function* bookingRows() {
