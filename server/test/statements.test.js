@@ -195,7 +195,7 @@ test("closing for all takes the partners that are due, once, and names those clo
 });
 
 test("a long period is closed and corrected whole", async () => {
-	const { manager, hotel, ada, close, setTerms } = await openWithHotel();
+	const { manager, hotel, ada, close, setTerms, visit, pass, correct, ledgerOf } = await openWithHotel();
 	const stored = await server.db
 		.selectFrom("reservations")
 		.selectAll()
@@ -205,11 +205,15 @@ test("a long period is closed and corrected whole", async () => {
 		const copies = Array.from({ length: 250 }, () => ({ ...stored, seq: undefined, id: newId() }));
 		await server.db.insertInto("reservations").values(copies).execute();
 	}
-	assertHas(await close(hotel, JANUARY), { bookings: 2501, total: 2501 * 1200 });
+	const last = await pass(await visit(hotel, "01-31", 4, { outcome: "open" }), "seated");
+	assertHas(await close(hotel, JANUARY), { bookings: 2502, total: 2502 * 1200 });
+	await correct(last, { startAt: berlin("2027-01-01 19:00") });
+	assert.deepEqual((await ledgerOf(hotel)).waiting, [], "Moved within its period, it is worth the same");
 	await setTerms(hotel, { from: "2027-01-01", perCover: 250 });
 	const { id, total } = await close(hotel, FEBRUARY);
-	assert.equal(total, 2501 * -200);
+	assert.equal(total, 2502 * -200);
 	const sheet = readCsv((await manager.get(`/statements/${id}?format=csv`)).bytes);
-	assert.equal(new Set(pluck(sheet, "id")).size, 2501);
+	assert.equal(new Set(pluck(sheet, "id")).size, 2502);
+	assert.deepEqual((await ledgerOf(hotel)).waiting, []);
 	assertHas(sheet[0], { line: "adjustment", amount: "-2.00", statementNumber: "1", covers: "" });
 });

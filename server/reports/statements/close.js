@@ -1,12 +1,13 @@
 // Closing, marking and withdrawing.
 import { addDays, wallClock } from "@reservation-book/rules";
+import { sql } from "kysely";
 import { v7 as newId } from "uuid";
 import { createRecord, editRecord } from "../../activity/records.js";
 import { write } from "../../activity/write.js";
 import { conflict, invalid } from "../../base/refusals.js";
 import { byName } from "../../db/names.js";
 import { claimId, getOwn } from "../../db/ownership.js";
-import { all, insert, inVenue, update } from "../../db/rows.js";
+import { all, first, insert, inVenue, update } from "../../db/rows.js";
 import { draftStatements, tallyOf } from "./drafts.js";
 import { describeStatement, getStatement, statementsOf } from "./store.js";
 
@@ -18,14 +19,15 @@ function assertFinished({ today }, { to }) {
 	throw invalid("to", `This period is not over yet. A statement can run until ${addDays(today, -1)}.`);
 }
 
-// A partner with few bookings is worked out sooner than a sleeping report thread wakes.
 async function draftsFor(ctx, request) {
-	const theirs = ctx.db
-		.selectFrom("reservations")
-		.select("partnerId")
-		.where("partnerId", "in", request.partnerIds);
-	const isMany = (await all(theirs.limit(1).offset(FEW_BOOKINGS))).length > 0;
-	return isMany ? ctx.reports.run("statementDrafts", ctx, request) : draftStatements(ctx, request);
+	const { partnerIds, from, to } = request;
+	const theirs = ctx.db.selectFrom("reservations").where("partnerId", "in", partnerIds);
+	const beyondFew = await first(theirs.select("partnerId").limit(1).offset(FEW_BOOKINGS));
+	// Partners with few bookings are worked out sooner than a sleeping report thread wakes.
+	if (!beyondFew) return draftStatements(ctx, request);
+	const inPeriod = theirs.where("serviceDate", ">=", from).where("serviceDate", "<=", to);
+	const { rowCount } = await first(inPeriod.select(sql`count(*)`.as("rowCount")));
+	return ctx.reports.run("statementDrafts", ctx, { ...request, rowCount });
 }
 
 async function isStale(ctx, { partnerId, tally }) {

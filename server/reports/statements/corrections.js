@@ -52,13 +52,29 @@ const figuresNow = (booking, terms) =>
 		amount: earningOf(booking, terms).amount,
 	});
 
+/**
+ * `told` has each booking's figures as the partner last heard them, once `readUntil(date)` has reached its row.
+ * Read alongside today's bookings, a period of years needs little memory. Without a date, it reads the rest.
+ */
 async function figuresTold(ctx, { id }) {
-	const told = new Map();
-	for await (const rows of frozenRows(ctx, id)) for (const row of rows) told.set(row.id, figuresOf(row));
+	const [told, corrected] = [new Map(), new Set()];
 	for await (const lines of linesAbout(ctx, id)) {
-		for (const { reservationId, is } of lines) told.set(reservationId, is);
+		for (const { reservationId, is } of lines) {
+			told.set(reservationId, is);
+			corrected.add(reservationId);
+		}
 	}
-	return told;
+	const batches = frozenRows(ctx, id);
+	let reached = "";
+	async function readUntil(date) {
+		while (!date || reached <= date) {
+			const { value: rows, done } = await batches.next();
+			if (done) return;
+			for (const row of rows) if (!corrected.has(row.id)) told.set(row.id, figuresOf(row));
+			reached = rows.at(-1).date;
+		}
+	}
+	return { told, readUntil };
 }
 
 // Only a party that came is paid for, so a no-show's reference or a late "cancelled" needs no line.
@@ -81,14 +97,23 @@ function lineOf(statement, booking, was, is) {
 }
 
 async function* linesOfPeriod(ctx, statement) {
-	const told = await figuresTold(ctx, statement);
+	const { told, readUntil } = await figuresTold(ctx, statement);
+	function compare(booking) {
+		const [was, is] = [told.get(booking.id) ?? null, figuresNow(booking, statement.terms)];
+		told.delete(booking.id);
+		return whatCounts(was) === whatCounts(is) ? [] : lineOf(statement, booking, was, is);
+	}
+	// These are new to the period, or were moved from a later day of it.
+	const unmet = [];
 	for await (const bookings of bookingBatches(ctx, statement, (booking) => booking)) {
-		const lines = [];
-		for (const booking of bookings) {
-			const [was, is] = [told.get(booking.id) ?? null, figuresNow(booking, statement.terms)];
-			told.delete(booking.id);
-			if (whatCounts(was) !== whatCounts(is)) lines.push(lineOf(statement, booking, was, is));
-		}
+		await readUntil(bookings.at(-1)?.serviceDate);
+		unmet.push(...bookings.filter(({ id }) => !told.has(id)));
+		const lines = bookings.filter(({ id }) => told.has(id)).flatMap(compare);
+		if (lines.length > 0) yield lines;
+	}
+	await readUntil();
+	while (unmet.length > 0) {
+		const lines = unmet.splice(0, BATCH_ROWS).flatMap(compare);
 		if (lines.length > 0) yield lines;
 	}
 	const left = [...told.keys()].filter((id) => whatCounts(told.get(id)));

@@ -48,7 +48,8 @@ export function describeStatement({ totals, ...statement }, statements, isChange
 export const pack = (entries) => zlib.deflateRawSync(JSON.stringify(entries)).toString("base64");
 
 async function* unpacked(query) {
-	for (const { packed } of await all(query.select("packed").orderBy("position"))) {
+	for (const key of await all(query.select(["statementId", "position"]).orderBy("position"))) {
+		const { packed } = await first(query.select("packed").where((eb) => eb.and(key)));
 		yield JSON.parse(zlib.inflateRawSync(Buffer.from(packed, "base64")));
 	}
 }

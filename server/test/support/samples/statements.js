@@ -22,6 +22,6 @@ export const samples = {
 	}),
 	"POST /statements": (v) => ({ body: oneDay(addDays("2027-01-01", v.serial % 60)) }),
 	"GET /statements/:id": (v) => ({ id: v.statement, query: { format: "json", separator: "comma" } }),
-	"PATCH /statements/:id": (v) => ({ id: v.statement, body: { sentOn: TODAY, paidOn: null } }),
+	"PATCH /statements/:id": (v) => ({ id: v.statement, body: { sentOn: TODAY, paidOn: TODAY } }),
 	"DELETE /statements/:id": (v) => ({ id: v.statement }),
 };
