@@ -130,10 +130,11 @@ function describeColumns({ titles, found, hasTitles }, rows, chosen) {
 export async function readTable(bytes, { fields, needs, lacking }, options) {
 	const grids = await gridsOf(bytes);
 	const header = findHeader(gridsOnSheet(grids, options.sheet), recognisersOf(fields));
-	if (header.titles.filter(Boolean).length < 2 && !header.found.some(Boolean))
+	const rows = rowsUnder(header);
+	const rowsWithColumns = rows.filter(({ cells }) => cells.length > 1).length;
+	if (!header.found.some(Boolean) && rowsWithColumns * 2 <= rows.length)
 		throw noTable("It has no columns with titles.");
 
-	const rows = rowsUnder(header);
 	const reading = {
 		sheet: header.grid.sheet,
 		sheets: grids.map(({ sheet }) => sheet).filter(Boolean),
