@@ -36,7 +36,7 @@ const tidy = (text) =>
 function keep(rows, row, texts) {
 	const cells = texts.map(tidy);
 	// A ruled line says as little as an empty row.
-	if (cells.some((cell) => /[^\s`=_*~+|:-]/.test(cell))) rows.push({ row, cells });
+	if (cells.some((cell) => /[^\s`=_*~+|:,;-]/.test(cell))) rows.push({ row, cells });
 	if (rows.length > LIMITS.fileRows + TOP_ROWS) throw tooManyRows();
 }
 

@@ -1,76 +1,9 @@
 // Checks a partner's own list against the book. It only reads.
-import { setImmediate as letOthersRun } from "node:timers/promises";
-import { addDays, coversOf, guestLabel, outcomeOf, wallClock } from "@reservation-book/rules";
 import { getOwn } from "../db/ownership.js";
-import { inVenue } from "../db/rows.js";
-import { inBatches } from "../reports/batches.js";
 import { namesIn } from "../reports/bookingRows.js";
+import { otherBookings, ownBookings } from "./ourBookings.js";
 import { eachInTurn, keyed, markRepeats, pair, sharesName } from "./pairing.js";
 import { isMarkedAbsent, THEIR_LIST, theirBookings } from "./theirList.js";
-
-const DATES_PER_QUERY = 500;
-const NEARBY_DAYS = 62;
-const READ = [
-	...["id", "serviceDate", "startAt", "guestName", "guestDeleted", "partnerRef", "partnerId", "source"],
-	...["status", "partySize", "arrivedSize"],
-];
-
-function asOurs(booking, { timezone }, partners) {
-	const outcome = outcomeOf(booking);
-	const { date: calendarDate, time } = wallClock(booking.startAt, timezone);
-	const record = {
-		...booking,
-		date: booking.serviceDate,
-		time,
-		guestName: guestLabel(booking),
-		people: outcome === "came" ? coversOf(booking) : booking.partySize,
-		outcome,
-		partner: partners.get(booking.partnerId) ?? null,
-		// A partner may list a table after midnight under either day.
-		dates: [...new Set([booking.serviceDate, calendarDate])],
-	};
-	return keyed(record, { reference: booking.partnerRef, name: booking.guestName, dates: record.dates });
-}
-
-/** A replaced booking is left out, since the one that replaced it stands for the party. */
-async function load(ctx, query, partners) {
-	const bookings = [];
-	const after = (last) =>
-		query
-			.where("replacedBy", "is", null)
-			.where("serviceDate", ">=", last?.serviceDate ?? "")
-			.select(READ);
-	for await (const batch of inBatches(after, ["serviceDate", "startAt", "id"])) {
-		bookings.push(...batch.map((booking) => asOurs(booking, ctx.venue, partners)));
-		await letOthersRun();
-	}
-	return bookings;
-}
-
-/** Other sources' bookings that the unpaired rows could be about. */
-async function loadOthers(ctx, rows, { partnerId, from, to }, partners) {
-	const waiting = rows.filter(({ booking }) => !booking).map(({ record }) => record);
-	const dates = [...new Set(waiting.map(({ date }) => date).filter(Boolean))];
-	const queries = [];
-	for (let at = 0; at < dates.length; at += DATES_PER_QUERY)
-		queries.push(
-			inVenue(ctx, "reservations").where("serviceDate", "in", dates.slice(at, at + DATES_PER_QUERY)),
-		);
-	if (waiting.some(({ reference }) => reference)) {
-		queries.push(
-			inVenue(ctx, "reservations")
-				.where("partnerRef", "is not", null)
-				.where("serviceDate", ">=", addDays(from, -NEARBY_DAYS))
-				.where("serviceDate", "<=", addDays(to, NEARBY_DAYS)),
-		);
-	}
-	const others = new Map();
-	for (const query of queries) {
-		for (const booking of await load(ctx, query, partners))
-			if (booking.record.partnerId !== partnerId) others.set(booking.record.id, booking);
-	}
-	return [...others.values()];
-}
 
 const isWithin = ({ date }, { from, to }) => date >= from && date <= to;
 
@@ -113,7 +46,7 @@ async function pairAll(rows, own, scope, loadOthers) {
 	await pair(rows, own, ["date", "name"], closest);
 	await pair(rows, own, ["date"], onlyNamesake);
 	await pair(rows, own, ["reference", "name"], closest);
-	const others = await loadOthers();
+	const others = await loadOthers(rows.filter(({ booking }) => !booking));
 	await pair(rows, others, ["reference", "date", "name"], closest);
 	await pair(rows, others, ["date", "name"], closest);
 	await pair(rows, own, ["reference"], closest);
@@ -130,8 +63,8 @@ export async function matchList(ctx, partnerId, query, bytes) {
 
 	const scope = { partnerId, from: query.from, to: query.to };
 	const partners = await namesIn(ctx, "partners");
-	const own = await load(ctx, ctx.db.selectFrom("reservations").where("partnerId", "=", partnerId), partners);
-	const inPeriod = await pairAll(rows, own, scope, () => loadOthers(ctx, rows, scope, partners));
+	const own = await ownBookings(ctx, rows, scope, partners);
+	const inPeriod = await pairAll(rows, own, scope, (waiting) => otherBookings(ctx, waiting, scope, partners));
 	await markRepeats(rows);
 
 	const lists = { matched: [], differing: [], onlyTheirs: [] };

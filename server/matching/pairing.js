@@ -18,6 +18,8 @@ const wordsOf = (name) =>
 		.map((word) => word.replace(/([aou])e/g, "$1"))
 		.sort();
 
+export const personKey = (name) => wordsOf(name).join(" ");
+
 /** A row or booking with what it is compared by. */
 export function keyed(record, { reference, name, dates }) {
 	const words = wordsOf(name);
@@ -53,7 +55,7 @@ export async function eachInTurn(items, work) {
  */
 export async function pair(rows, bookings, by, choose) {
 	const waiting = rows.filter((row) => !row.booking);
-	if (waiting.length === 0) return;
+	if (waiting.length === 0 || bookings.length === 0) return;
 	const index = new Map();
 	await eachInTurn(bookings, (booking) => {
 		if (booking.isPaired) return;
