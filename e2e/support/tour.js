@@ -7,6 +7,7 @@ import { dayBook } from "./tour/dayBook.js";
 import { floorPlan } from "./tour/floorPlan.js";
 import { guests } from "./tour/guests.js";
 import { hallEditor } from "./tour/hallEditor.js";
+import { numbers } from "./tour/numbers.js";
 import { office } from "./tour/office.js";
 import { outside } from "./tour/outside.js";
 import { reports } from "./tour/reports.js";
@@ -14,7 +15,18 @@ import { settings } from "./tour/settings.js";
 import { waitingList } from "./tour/waitingList.js";
 
 // Each starts where the one before it ended. The last signs out.
-const AREAS = [dayBook, floorPlan, waitingList, guests, office, reports, hallEditor, settings, outside];
+const AREAS = [
+	dayBook,
+	floorPlan,
+	waitingList,
+	guests,
+	office,
+	reports,
+	hallEditor,
+	settings,
+	numbers,
+	outside,
+];
 
 export const TOUR_TIME = "2027-04-02T19:10:00+02:00";
 
