@@ -24,9 +24,9 @@ test("terms are typed as people write them, corrected and removed", async ({ pag
 	await ok(house.manager.post(`/partners/${id}/statements`, MARCH));
 	await button(page, "New terms").click();
 	await field(page, "Per cover (EUR)").fill("3");
-	await expect(page.getByText(/reaches into/)).toHaveCount(0);
+	await expect(page.getByText(/reach into/)).toHaveCount(0);
 	await dialog(page).getByLabel("From").fill("2027-03-16");
-	await expect(text(page, "This reaches into statement 1")).toBeVisible();
+	await expect(text(page, "These terms reach into statement 1")).toBeVisible();
 	await save(page);
 	await expect(button(page, /€2.50 a cover.*1 Mar 2027 – 15 Mar 2027/)).toBeVisible();
 
@@ -35,7 +35,7 @@ test("terms are typed as people write them, corrected and removed", async ({ pag
 	await save(page);
 	await button(page, /^€3.00 a cover.*From 20 Mar 2027/).click();
 	await button(page, "Remove").click();
-	await expect(text(page, /go back to €2.50 a cover[^]*reaches into statement 1/)).toBeVisible();
+	await expect(text(page, /go back to €2.50 a cover[^]*reach into statement 1/)).toBeVisible();
 	await button(dialog(page), "Remove").click();
 	await expect(button(page, /€2.50 a cover.*From 1 Mar 2027/)).toBeVisible();
 	expect(await stored()).toHaveLength(1);

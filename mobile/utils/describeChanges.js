@@ -17,7 +17,7 @@ const UNSAID = [
 	"state",
 ];
 const DATES = ["from", "to", "sentOn", "paidOn"];
-const SAID_WHEN_REMOVED = ["terms", "statement"];
+const IN_STATEMENT_NAME = ["partnerId", "number"];
 const GROUPED = { x: "position", y: "position", w: "size", h: "size" };
 
 function valueText(field, value, currency, { venue, halls, tableLabels, partnerName }) {
@@ -38,12 +38,13 @@ function valueText(field, value, currency, { venue, halls, tableLabels, partnerN
 /** A line for each changed field. Personal fields are logged by name only, and read "changed". */
 export function describeChanges({ action, entity, changes }, venueData) {
 	const isRemoval = action === "delete";
-	if (entity === "call" || (isRemoval && !SAID_WHEN_REMOVED.includes(entity))) return [];
+	if (entity === "call" || (isRemoval && entity !== "terms")) return [];
 	const isOneValue = isRemoval || ["create", "export"].includes(action);
 	const lines = Object.entries(changes).flatMap(([field, change]) => {
 		const hasValues = "to" in change && field !== "hours";
 		const value = isRemoval ? change.from : change.to;
 		if (UNSAID.includes(field) || (isOneValue && !hasValues)) return [];
+		if (entity === "statement" && IN_STATEMENT_NAME.includes(field)) return [];
 		if (isOneValue && entity === "terms" && !value) return [];
 		const name = t(`field.${GROUPED[field] ?? field}`);
 		if (!hasValues) return t("change.unsaid", { name });

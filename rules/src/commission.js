@@ -4,24 +4,9 @@ import { coversOf, outcomeOf } from "./status.js";
 
 export const termsOn = (date, termsList) => termsList.findLast(({ from }) => from <= date) ?? null;
 
-/** The list with `terms` in its place, instead of any that start on the same date. */
-export const withTerms = (termsList, terms) => [
-	...termsList.filter(({ from }) => from < terms.from),
-	terms,
-	...termsList.filter(({ from }) => from > terms.from),
-];
-
-/** Those of `periods` that hold a day whose rates differ between two lists of terms. */
-export function periodsRepriced(periods, before, after) {
-	const differsOn = (date) =>
-		["perBooking", "perCover", "percent"].some(
-			(kind) => (termsOn(date, before)?.[kind] ?? 0) !== (termsOn(date, after)?.[kind] ?? 0),
-		);
-	const starts = [...before, ...after].map(({ from }) => from);
-	return periods.filter(({ from, to }) =>
-		[from, ...starts.filter((date) => from < date && date <= to)].some(differsOn),
-	);
-}
+/** Whether terms that start on `start` hold on some day of the period, until later ones in the list take over. */
+export const reachesInto = ({ from, to }, start, termsList) =>
+	start <= to && !termsList.some((later) => start < later.from && later.from <= from);
 
 // A percentage has two decimals, so this is exact, and rounds half up.
 const shareOf = (bill, percent) =>

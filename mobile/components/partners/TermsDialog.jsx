@@ -1,12 +1,5 @@
 // Adds to a partner's `list` of terms, or corrects `terms`.
-import {
-	moneyText,
-	monthOf,
-	periodsRepriced,
-	termsOn,
-	typedTermsSchema,
-	withTerms,
-} from "@reservation-book/rules";
+import { moneyText, monthOf, reachesInto, termsOn, typedTermsSchema } from "@reservation-book/rules";
 import { useQuery } from "@tanstack/react-query";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -34,21 +27,20 @@ export default function TermsDialog({ partnerId, terms, list, onClose }) {
 	const { currency } = useVenue().venue;
 	const { today } = useMoment();
 	const statements = useQuery(statementsQuery(partnerId)).data?.items ?? [];
-	const schema = typedTermsSchema(currency);
 	// First terms are mostly set for the month that is about to be closed.
 	const usualStart = list.length > 0 ? today : monthOf(today, -1).from;
 	const saving = useSavingForm({
-		schema,
+		schema: typedTermsSchema(currency),
 		defaultValues: { from: terms?.from ?? usualStart, ...asTyped(terms ?? termsOn(today, list), currency) },
 		save: (values) => saveTerms(partnerId, terms?.id, values).then(onClose),
 	});
 	const { control } = saving;
-	const typed = useWatch({ control });
-	const { data: wanted } = schema.safeParse(typed);
+	const start = useWatch({ control, name: "from" });
 	const others = list.filter(({ id }) => id !== terms?.id);
 
-	function reachOf(after) {
-		const numbers = periodsRepriced(statements, list, after)
+	function reachOf(...dates) {
+		const numbers = statements
+			.filter((period) => dates.some((date) => date && reachesInto(period, date, others)))
 			.map(({ number }) => number)
 			.sort((a, b) => a - b);
 		return numbers.length > 0 && t("terms.reach", { count: numbers.length, numbers: numbers.join(", ") });
@@ -59,10 +51,10 @@ export default function TermsDialog({ partnerId, terms, list, onClose }) {
 		const result = earlier
 			? t("terms.removeToEarlier", { rates: describeRates(earlier, currency) })
 			: t("terms.removeToNothing");
-		return reachOf(others) ? `${result}\n\n${reachOf(others)}. ${t("terms.reachHint")}` : result;
+		return reachOf(terms.from) ? `${result}\n\n${reachOf(terms.from)}. ${t("terms.reachHint")}` : result;
 	}
 
-	const reach = wanted && reachOf(withTerms(others, wanted));
+	const reach = reachOf(start, terms?.from);
 	const remove = terms && (
 		<RemoveButton
 			label={t("terms.remove")}
@@ -85,7 +77,7 @@ export default function TermsDialog({ partnerId, terms, list, onClose }) {
 				label={t("terms.from")}
 				hint={t("terms.fromHint")}
 			/>
-			{!terms && others.some(({ from }) => from === typed.from) && <Banner title={t("terms.replaces")} />}
+			{!terms && others.some(({ from }) => from === start) && <Banner title={t("terms.replaces")} />}
 			{reach && <Banner title={reach} message={t("terms.reachHint")} />}
 			<Text variant="small">{t("terms.mix")}</Text>
 			<Bound

@@ -1,5 +1,5 @@
 // The files made for this partner and period, and how the book has moved on since each.
-import { formatMoney } from "@reservation-book/rules";
+import { formatMoney, OUTCOME_WORDS } from "@reservation-book/rules";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useStaffNames } from "../../hooks/useStaffNames";
@@ -18,7 +18,7 @@ function Difference({ kind, sent, current, moved }) {
 			`${formatDay(row.date)}, ${row.time}`,
 			formatPeople(row.partySize),
 			t("report.covers", { count: row.covers }),
-			row.outcome === "replaced" ? t("fileMade.replaced") : t(`status.${row.status}`),
+			["replaced", "noshow"].includes(row.outcome) ? OUTCOME_WORDS[row.outcome] : t(`status.${row.status}`),
 			row.partnerRef,
 			row.billAmount !== null && t("fileMade.bill", { amount: formatMoney(row.billAmount, row.currency) }),
 			row.amount !== null && t("fileMade.earns", { amount: formatMoney(row.amount, row.currency) }),
