@@ -12,7 +12,8 @@ export default function BookingActions({ booking }) {
 	const { staff, isManager } = useVenue();
 	const { today } = useMoment();
 	const navigation = useNavigation();
-	const mayCorrect = !isDayClosedTo(booking, { role: staff.role, today });
+	// A replaced booking is in no count, so corrections belong on its replacement.
+	const mayCorrect = !booking.replacedBy && !isDayClosedTo(booking, { role: staff.role, today });
 	const mayEdit = isActive(booking) && (mayCorrect || booking.status === "seated");
 	const takesBill = booking.partnerId && outcomeOf(booking) === "came";
 
@@ -43,8 +44,7 @@ export default function BookingActions({ booking }) {
 			onPress: opening("ReservationForm", { againId: booking.id }),
 		},
 		mayCorrect &&
-			hasArrived(booking) &&
-			!booking.replacedBy && {
+			hasArrived(booking) && {
 				writes: true,
 				icon: "people",
 				label: t("booking.headCount"),

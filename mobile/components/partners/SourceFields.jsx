@@ -1,4 +1,4 @@
-// Where a booking came from: a form's `source`, `partnerId` and, if it has one, `partnerRef`.
+// Where a booking came from: a form's `source`, `partnerId` and `partnerRef`.
 import { SOURCES } from "@reservation-book/rules";
 import { useEffect, useRef } from "react";
 import { useController, useWatch } from "react-hook-form";
@@ -41,7 +41,7 @@ export default function SourceFields({ control, sources = SOURCES, bookingId, of
 			{source === "partner" && (
 				<Bound control={control} name="partnerId" as={PartnerField} offersArchived={offersArchived} />
 			)}
-			{source === "partner" && partnerRef !== undefined && (
+			{source === "partner" && (
 				<Bound
 					control={control}
 					name="partnerRef"
