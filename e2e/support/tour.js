@@ -12,6 +12,7 @@ import { office } from "./tour/office.js";
 import { outside } from "./tour/outside.js";
 import { reports } from "./tour/reports.js";
 import { settings } from "./tour/settings.js";
+import { theirList } from "./tour/theirList.js";
 import { waitingList } from "./tour/waitingList.js";
 
 // Each starts where the one before it ended. The last signs out.
@@ -22,6 +23,7 @@ const AREAS = [
 	guests,
 	office,
 	reports,
+	theirList,
 	hallEditor,
 	settings,
 	numbers,

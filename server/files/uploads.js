@@ -13,9 +13,12 @@ export function acceptUploads(scope) {
 	scope.removeAllContentTypeParsers();
 	scope.addContentTypeParser("*", { parseAs: "buffer" }, (request, bytes, done) => done(null, bytes));
 	scope.addHook("onRoute", (route) => void (route.bodyLimit = LIMITS.fileBytes));
-	scope.setErrorHandler((error, request, reply) =>
-		sendError(error.statusCode === 413 ? tooLarge() : error, request, reply),
-	);
+	scope.setErrorHandler((error, request, reply) => {
+		if (error.statusCode !== 413) return sendError(error, request, reply);
+		// Closed while it is still sending, a client sees a broken pipe and never the limit.
+		reply.removeHeader("connection");
+		return sendError(tooLarge(), request, reply);
+	});
 }
 
 /** The query's fields that say how to read a file. */
