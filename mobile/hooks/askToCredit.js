@@ -15,7 +15,10 @@ export async function askToCredit(booking, status, { partners, isManager, today 
 		title: t("credit.ask", { partner: partner.name }),
 		message: t("credit.why", { name: partyName(booking), partner: partner.name }),
 		choices: [
-			{ label: t(`credit.${status}`), value: { partnerId: partner.id } },
+			{
+				label: status === "seated" ? t("credit.seated") : t("credit.confirmed"),
+				value: { partnerId: partner.id },
+			},
 			{ label: t("credit.keepOnline"), value: {}, kind: "secondary" },
 		],
 	});
