@@ -8,6 +8,7 @@ import { floorPlan } from "./tour/floorPlan.js";
 import { guests } from "./tour/guests.js";
 import { hallEditor } from "./tour/hallEditor.js";
 import { numbers } from "./tour/numbers.js";
+import { monthEnd } from "./tour/monthEnd.js";
 import { office } from "./tour/office.js";
 import { outside } from "./tour/outside.js";
 import { reports } from "./tour/reports.js";
@@ -23,6 +24,7 @@ const AREAS = [
 	guests,
 	office,
 	reports,
+	monthEnd,
 	theirList,
 	hallEditor,
 	settings,
