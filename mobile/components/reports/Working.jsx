@@ -8,7 +8,7 @@ export default function Working({ working, currency }) {
 	const { t } = useTranslation();
 	const starts = [...new Set(working.map(({ from }) => from))];
 	if (starts.length === 0) return <Text tone="secondary">{t("report.nothingEarned")}</Text>;
-	return starts.map((start) => (
+	const groups = starts.map((start) => (
 		<Stack key={start} gap={4}>
 			{starts.length > 1 && <Text variant="label">{t("report.sinceDay", { day: formatDate(start) })}</Text>}
 			{working
@@ -20,4 +20,11 @@ export default function Working({ working, currency }) {
 				))}
 		</Stack>
 	));
+	const hasPercent = working.some(({ kind }) => kind === "percent");
+	return (
+		<>
+			{groups}
+			{hasPercent && <Text variant="small">{t("report.rounded")}</Text>}
+		</>
+	);
 }
