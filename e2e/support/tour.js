@@ -11,6 +11,7 @@ import { numbers } from "./tour/numbers.js";
 import { monthEnd } from "./tour/monthEnd.js";
 import { office } from "./tour/office.js";
 import { outside } from "./tour/outside.js";
+import { partnerLink } from "./tour/partnerLink.js";
 import { reports } from "./tour/reports.js";
 import { settings } from "./tour/settings.js";
 import { theirList } from "./tour/theirList.js";
@@ -29,6 +30,7 @@ const AREAS = [
 	hallEditor,
 	settings,
 	numbers,
+	partnerLink,
 	outside,
 ];
 

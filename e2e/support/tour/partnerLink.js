@@ -1,0 +1,14 @@
+import { button, heading, text } from "../actions.js";
+
+export async function partnerLink(page, look, { address }) {
+	await page.goto(`${address}/app/settings/partners`);
+	await button(page, /Sample Tours/).click();
+	await button(page, "Make a link").click();
+	await button(page, "Turn off link").scrollIntoViewIfNeeded();
+	await look("partner-link", page.getByRole("img", { name: "QR code of the link" }));
+	const link = await text(page, /\/via\//).innerText();
+	await page.goto(link);
+	await look("partner-booking-page", heading(page, "Made-Up Bistro"));
+	await page.goto(`${link}0`);
+	await look("dead-link", text(page, /no longer in use/));
+}
