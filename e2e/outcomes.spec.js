@@ -107,3 +107,18 @@ test("a hostess is offered only settling on a day that is over", async ({ page, 
 	await page.goto(`${server.address}/app/booking?againId=${id}`);
 	await expect(button(page, /^Save · 17:\d\d · T1/)).toBeVisible();
 });
+
+test("a colleague's new partner and reference are filled into an open form together", async ({
+	page,
+	house,
+}) => {
+	const { id } = await bookForHotel(house, { startAt: friday("19:00") });
+	const tours = await house.addPartner({ name: "City Tours" });
+	await house.open({ path: `booking?id=${id}` });
+	await field(page, "Note for staff").fill("Window");
+	await ok(house.manager.patch(`/reservations/${id}`, { partnerId: tours.id, partnerRef: "T-9" }));
+	await save(page);
+	await expect(radio(page, "City Tours")).toBeChecked();
+	await save(page);
+	await expect.poll(house.day).toMatchObject([{ partnerId: tours.id, partnerRef: "T-9", note: "Window" }]);
+});

@@ -43,7 +43,12 @@ export default function SourceDialog({ booking, onClose }) {
 			saving={saving}
 			onClose={onClose}
 		>
-			<SourceFields control={saving.control} bookingId={booking.id} offersArchived={isManager} />
+			<SourceFields
+				control={saving.control}
+				bookingId={booking.id}
+				savedPartnerId={saving.form.formState.defaultValues.partnerId}
+				offersArchived={isManager}
+			/>
 		</FormDialog>
 	);
 }

@@ -51,7 +51,12 @@ export default function BookingEditor({ booking, defaultValues, onSaved }) {
 			<PhoneField form={form} bookingId={id} autoFocus={!booking && !defaultValues.phone} />
 			<Bound control={control} name="guestName" as={TextField} kind="name" label={t("booking.guestName")} />
 			<Bound control={control} name="partySize" as={PartySizeField} />
-			<SourceFields control={control} bookingId={id} offersArchived={isManager && Boolean(saved)} />
+			<SourceFields
+				control={control}
+				bookingId={id}
+				savedPartnerId={saved?.partnerId}
+				offersArchived={isManager && Boolean(saved)}
+			/>
 		</>
 	);
 	const where = (

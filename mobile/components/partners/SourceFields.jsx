@@ -8,27 +8,34 @@ import PartnerField from "./PartnerField";
 import ReferenceField from "./ReferenceField";
 
 // A reference is one partner's own. It leaves the field with its partner, and comes back with it.
-function useReferenceOfPartner(control, partnerId, partnerRef) {
+function useReferenceOfPartner(control, { partnerId, partnerRef, savedPartnerId }) {
 	const { onChange } = useController({ control, name: "partnerRef" }).field;
-	const shown = useRef({ partnerId, partnerRef });
+	const shown = useRef({ partnerId, savedPartnerId });
 	const setAside = useRef({});
 	useEffect(() => {
 		const before = shown.current;
-		shown.current = { partnerId, partnerRef };
-		// Both change at once when a colleague's correction is filled in.
-		if (!before.partnerId || before.partnerId === partnerId || before.partnerRef !== partnerRef) return;
+		shown.current = { partnerId, savedPartnerId };
+		// When a colleague's correction is filled in, what was typed here is kept for the user to check.
+		if (!before.partnerId || before.partnerId === partnerId || before.savedPartnerId !== savedPartnerId)
+			return;
 		setAside.current[before.partnerId] = partnerRef;
 		onChange(setAside.current[partnerId] ?? "");
-	}, [onChange, partnerId, partnerRef]);
+	}, [onChange, partnerId, partnerRef, savedPartnerId]);
 }
 
-export default function SourceFields({ control, sources = SOURCES, bookingId, offersArchived }) {
+export default function SourceFields({
+	control,
+	sources = SOURCES,
+	bookingId,
+	savedPartnerId,
+	offersArchived,
+}) {
 	const { t } = useTranslation();
 	const [source, partnerId, partnerRef, againOf] = useWatch({
 		control,
 		name: ["source", "partnerId", "partnerRef", "againOf"],
 	});
-	useReferenceOfPartner(control, partnerId, partnerRef);
+	useReferenceOfPartner(control, { partnerId, partnerRef, savedPartnerId });
 	return (
 		<>
 			<Bound
