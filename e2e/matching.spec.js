@@ -1,4 +1,4 @@
-import { button, close, dialog, openFromMenu, radio, text } from "./support/actions.js";
+import { back, button, dialog, openFromMenu, radio, text } from "./support/actions.js";
 import { chooseFile } from "./support/chooseFile.js";
 import { expect, test } from "./support/fixtures.js";
 
@@ -35,9 +35,11 @@ test("a partner's file gives four lists, and a difference opens our booking and 
 	await expect(text(page, "Ours: 11 Mar 2027 · 2 guests · 13 · Still open")).toBeVisible();
 
 	await button(dialog(page), /^Ben Sample/).click();
+	await button(dialog(page), /^Edit/).click();
+	await back(page);
+	await button(dialog(page), /^Ben Sample/).click();
 	await house.manager.patch(`/reservations/${ben.id}`, { partySize: 4 });
 	await button(dialog(page), /^Came/).click();
-	await close(page);
 	await expect(radio(page, "Matched: 2")).toBeVisible();
 	await radio(page, "Only theirs: 1").click();
 	await expect(text(dialog(page), "Zoë")).toBeVisible();
