@@ -66,9 +66,8 @@ export async function buildApp({
 	app.decorateRequest("ctx", null);
 	app.addHook("onRequest", (request, reply, done) => {
 		const now = clock();
-		const origin = `${request.protocol}://${request.host}`;
 		const caller = { account: null, staff: null, venue: null, today: null };
-		request.ctx = { db, settings, mailer, reports, files, backups, now, ip: request.ip, origin, ...caller };
+		request.ctx = { db, settings, mailer, reports, files, backups, now, request, ...caller };
 		// The app sets its clock by the Date header.
 		reply.headers({
 			date: new Date(now).toUTCString(),

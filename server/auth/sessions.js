@@ -1,7 +1,7 @@
 import { DAY, MINUTE } from "@reservation-book/rules";
 import { hashOf, newSecret } from "../base/secrets.js";
 import { insert, preparedFirst } from "../db/rows.js";
-import { VENUE_COLUMNS } from "../venue/venues.js";
+import { venueAt } from "../venue/venues.js";
 
 const IDLE_LIFETIME = 30 * DAY;
 // Noting every use would make every poll a write.
@@ -23,7 +23,7 @@ const sessionByHash = preparedFirst((db, { tokenHash }) =>
 			"staff.name as staffName",
 			"role",
 		])
-		.select(VENUE_COLUMNS)
+		.select(["venueId", "revision"])
 		.where("tokenHash", "=", tokenHash),
 );
 
@@ -51,11 +51,12 @@ export async function resumeSession(ctx, token) {
 	const tokenHash = hashOf(token);
 	const row = await sessionByHash(ctx.db, { tokenHash });
 	if (!row || ctx.now - row.lastUsedAt >= IDLE_LIFETIME) return null;
-	const { lastUsedAt, accountId, email, staffId, staffName, role, ...venue } = row;
+	const { lastUsedAt, accountId, email, staffId, staffName, role, venueId, revision } = row;
 	if (ctx.now - lastUsedAt >= NOTE_USE_EVERY) await noteUse(ctx, tokenHash);
 
 	const account = { id: accountId, email, tokenHash };
 	if (!staffId) return { account, staff: null, venue: null };
+	const venue = await venueAt(ctx.db, venueId, revision);
 	const staff = {
 		id: staffId,
 		venueId: venue.id,

@@ -9,7 +9,7 @@ import { hashOf } from "../base/secrets.js";
 export const CLOCK_TOLERANCE = MINUTE;
 
 /** One IPv6 customer holds a whole /64, so that counts as one address. */
-export function networkOf({ ip }) {
+export function networkOf({ request: { ip } }) {
 	if (!ipaddr.isValid(ip)) return ip;
 	const address = ipaddr.process(ip);
 	return address.kind() === "ipv6" ? address.parts.slice(0, 4).join(":") : address.toString();

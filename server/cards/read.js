@@ -19,8 +19,11 @@ export const HAS_OUTCOME = {
 	cancelled: sql`status = 'cancelled' and "replacedBy" is null`,
 };
 
-const bookingsThat = (outcome) =>
-	sql`(select count(*) from reservations where "guestId" = guests.id and ${HAS_OUTCOME[outcome]})`;
+// One pass over a guest's bookings gives all three counters.
+const COUNTERS = sql`(select ${sql.join(
+	["came", "noshow", "cancelled"].map((outcome) => sql`count(*) filter (where ${HAS_OUTCOME[outcome]})`),
+	sql` || ',' || `,
+)} from reservations where "guestId" = guests.id)`;
 
 export const CARD_COLUMNS = [
 	"id",
@@ -37,9 +40,7 @@ export const CARD_COLUMNS = [
 	sql`(select string_agg("tagId", ',' order by "tagId") from "guestTags" where "guestId" = guests.id)`.as(
 		"tags",
 	),
-	bookingsThat("came").as("visits"),
-	bookingsThat("noshow").as("noShows"),
-	bookingsThat("cancelled").as("cancels"),
+	COUNTERS.as("counters"),
 ];
 
 export const CARD = record({
@@ -60,14 +61,11 @@ export const CARD = record({
 });
 
 /** A card has no phone once a partner has taken over its last one. */
-export function cardOfRow({ tags, ...row }) {
+export function cardOfRow(row) {
 	const phones = row.phones?.split(",") ?? [];
-	return {
-		...row,
-		phone: phones[0] ?? null,
-		phones,
-		tagIds: tags?.split(",") ?? [],
-	};
+	const [visits, noShows, cancels] = row.counters.split(",").map(Number);
+	const tagIds = row.tags?.split(",") ?? [];
+	return Object.assign(row, { phone: phones[0] ?? null, phones, tagIds, visits, noShows, cancels });
 }
 
 const cardById = preparedFirst((db, { id, venueId }) =>

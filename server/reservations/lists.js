@@ -9,6 +9,7 @@ import { all, inVenue } from "../db/rows.js";
 import { searchBySeq } from "../db/search.js";
 import { IS_ONLINE_REQUEST } from "./active.js";
 import { hasReference } from "./checks.js";
+import { dayList } from "./dayList.js";
 import { BOOKING_COLUMNS } from "./replies.js";
 
 const IN_TIME_ORDER = { by: ["serviceDate", "startAt", "id"], size: 1000 };
@@ -28,6 +29,8 @@ async function startingPoint(ctx, { q, unseen, guestId, partnerId, partnerRef, f
 
 export async function listBookings(ctx, filters) {
 	const { from, to, unseen, partnerRef, cursor } = filters;
+	const isOneDay = Boolean(from) && from === to;
+	if (isOneDay && Object.keys(filters).length === 2) return dayList(ctx, from);
 	if (filters.partnerId) await requireOwn(ctx, "partners", filters.partnerId, "partnerId");
 	if (filters.guestId) await requireOwn(ctx, "guests", filters.guestId, "guestId");
 
@@ -41,8 +44,7 @@ export async function listBookings(ctx, filters) {
 	if (unseen) query = query.where(IS_ONLINE_REQUEST).where("seenAt", "is", null);
 	if (partnerRef) query = query.where(hasReference(partnerRef));
 
-	const isOneDay = order === IN_TIME_ORDER && from === to;
-	return isOneDay
+	return isOneDay && order === IN_TIME_ORDER
 		? wholeList(await all(query.orderBy("serviceDate").orderBy("startAt").orderBy("id")))
 		: pageOf(query, { ...order, cursor });
 }

@@ -1,6 +1,7 @@
 import { serviceDateOf } from "@reservation-book/rules";
 import { documentOf, flag, number, record, text } from "../base/shapes.js";
-import { first } from "../db/rows.js";
+import { keptPerDatabase } from "../db/kept.js";
+import { first, preparedFirst } from "../db/rows.js";
 
 const SHOWN = {
 	id: text,
@@ -19,12 +20,28 @@ const SHOWN = {
 
 export const VENUE = record({ ...SHOWN, lineConfigured: flag, publicUrl: text });
 
-export const VENUE_COLUMNS = [...Object.keys(SHOWN), "lineSecretHash", "revision"].map(
+const VENUE_COLUMNS = [...Object.keys(SHOWN), "lineSecretHash", "revision"].map(
 	(column) => `venues.${column}`,
 );
 
 export const venueWhere = (db, column, value) =>
 	first(db.selectFrom("venues").select(VENUE_COLUMNS).where(column, "=", value));
+
+const MOST_KEPT = 1000;
+const keptVenues = keptPerDatabase(MOST_KEPT);
+
+const venueById = preparedFirst((db, { id }) =>
+	db.selectFrom("venues").select(VENUE_COLUMNS).where("id", "=", id),
+);
+
+/** Every request needs its venue, which is read again only once a write has moved its revision on. */
+export async function venueAt(db, id, revision) {
+	const kept = keptVenues(db);
+	if (kept.get(id)?.revision === revision) return kept.get(id);
+	const venue = Object.freeze(await venueById(db, { id }));
+	kept.set(id, venue);
+	return venue;
+}
 
 /** The part of `ctx` that places a request at a venue. */
 export const atVenue = (venue, now) => ({ venue, today: serviceDateOf(now, venue) });
