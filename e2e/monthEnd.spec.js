@@ -98,6 +98,11 @@ test("bills are typed down the rows, and one that is unreadable or unsaved is ke
 	await button(page, "Try again").click();
 	await expect.poll(astoria.bills).toEqual([12050, null, 10000, null]);
 
+	// Typing over a bill replaces it.
+	await bill(page, "Ada").focus();
+	await page.keyboard.type("99\n121,50\n");
+	await expect.poll(astoria.bills).toEqual([9900, null, 12150, null]);
+
 	// The last bill is still under the cursor when the month is closed.
 	await button(page, "Back to the whole report").click();
 	await bill(page, "Dora").fill("80");
