@@ -58,15 +58,24 @@ export function ownBookings(ctx, rows, { partnerId, from, to }, partners) {
 
 /** Other sources' bookings with a row's name on a row's date, or with its reference near the period. */
 export async function otherBookings(ctx, rows, { partnerId, from, to }, partners) {
-	const [references, names, dates] = ["reference", "name", "date"].map((part) => keysIn(rows, part));
+	const references = keysIn(rows, "reference");
+	const namesByDate = new Map();
+	for (const {
+		keys: {
+			date: [date],
+			name: [name],
+		},
+	} of rows)
+		if (date && name) namesByDate.set(date, (namesByDate.get(date) ?? new Set()).add(name));
+
 	const found = new Map();
 	async function search(query, isWanted) {
 		for (const booking of await load(ctx, query, partners, isWanted)) found.set(booking.record.id, booking);
 	}
-	const isNamed = (booking) => booking.partnerId !== partnerId && names.has(personKey(booking.guestName));
-	for (const date of names.size > 0 ? dates : [])
+	for (const [date, names] of namesByDate) {
+		const isNamed = (booking) => booking.partnerId !== partnerId && names.has(personKey(booking.guestName));
 		await search(inVenue(ctx, "reservations").where("serviceDate", "=", date), isNamed);
-
+	}
 	for (const otherId of references.size > 0 ? partners.keys() : []) {
 		if (otherId === partnerId) continue;
 		const nearby = bookingsOf(ctx, otherId)
