@@ -28,6 +28,7 @@ test("the OpenAPI document is made from the route schemas", async () => {
 	assert.deepEqual(paths["/reports"].get.parameters.find(({ name }) => name === "format").schema.enum, [
 		"csv",
 		"pdf",
+		"xlsx",
 		"json",
 	]);
 });
