@@ -1,23 +1,29 @@
-// A booking in the day's list, with its next step one tap away.
+// A booking in the day's list, with its next step one tap away. No line wraps, so that many rows fit.
 import { isLeftOpen } from "@reservation-book/rules";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { RADIUS } from "../../constants/tokens";
 import { useMoment } from "../../hooks/useMoment";
 import { useSettle, useStatusMove } from "../../hooks/useStatusMove";
-import { partyName } from "../../utils/format";
-import { BookingRow } from "../bookings";
-import { Button } from "../ui";
+import { useStyles } from "../../hooks/useStyles";
+import { useVenue } from "../../hooks/useVenue";
+import { openBooking } from "../../src/stores/useOpenBookingStore";
+import { headCountOf } from "../../utils/dayLoad";
+import { formatDay, formatPeople, formatTime, joinFacts, partyName } from "../../utils/format";
+import { BookingBadges } from "../bookings";
+import { Button, Icon, Stack, Text, Touch } from "../ui";
 
 const NEXT_STEP = { pending: "seated", confirmed: "seated", seated: "finished" };
 
-function ArrivalRow({ booking }) {
+function NextStep({ booking }) {
 	const { t } = useTranslation();
 	const move = useStatusMove();
 	const settle = useSettle();
 	const isToSettle = isLeftOpen(booking, useMoment().now);
 	const status = NEXT_STEP[booking.status];
-	const label = isToSettle ? t("outcome.came") : status && t(`moves.${status}`);
-	const action = status && (
+	const label = isToSettle ? t("outcome.came") : t(`moves.${status}`);
+	return (
 		<Button
 			writes
 			kind={status === "seated" ? "seated" : "secondary"}
@@ -27,7 +33,66 @@ function ArrivalRow({ booking }) {
 			onPress={() => (isToSettle ? settle.run({ booking, outcome: "came" }) : move.run({ booking, status }))}
 		/>
 	);
-	return <BookingRow booking={booking} actions={action} />;
+}
+
+/** An `isWide` row has its badges beside the name. `showsDay` marks a party from another day. */
+function ArrivalRow({ booking, isWide, showsDay }) {
+	const styles = useStyles(stylesFor);
+	const { venue, tableLabels } = useVenue();
+	const { startAt, serviceDate, tableIds, partnerRef, wishes, status } = booking;
+	const facts = joinFacts(
+		showsDay && formatDay(serviceDate, "ccc"),
+		formatPeople(headCountOf(booking)),
+		tableLabels(tableIds),
+		isWide && partnerRef,
+	);
+	return (
+		<View testID="arrival" style={styles.row}>
+			<Touch style={styles.body} onPress={() => openBooking(booking)}>
+				<Stack isRow={isWide} gap={isWide ? 8 : 2}>
+					<Stack isRow fills={isWide} gap={8}>
+						<Text variant="strong" numberOfLines={1} style={styles.yields}>
+							{joinFacts(formatTime(startAt, venue), partyName(booking))}
+						</Text>
+						<Text variant="small" numberOfLines={1} style={styles.facts}>
+							{facts}
+						</Text>
+					</Stack>
+					<View style={isWide && styles.badges}>
+						<BookingBadges isOneLine booking={booking} />
+					</View>
+				</Stack>
+				{Boolean(wishes) && (
+					<Stack isRow gap={4}>
+						<Icon name="chatbox" size={12} />
+						<Text variant="small" numberOfLines={1} style={styles.yields}>
+							{wishes}
+						</Text>
+					</Stack>
+				)}
+			</Touch>
+			<View style={styles.step}>
+				{NEXT_STEP[status] ? <NextStep booking={booking} /> : <Icon name="chevron-forward" />}
+			</View>
+		</View>
+	);
 }
 
 export default memo(ArrivalRow);
+
+const stylesFor = (theme) =>
+	StyleSheet.create({
+		row: {
+			flexDirection: "row",
+			minHeight: 52,
+			borderRadius: RADIUS.md,
+			borderWidth: 1,
+			borderColor: theme.border,
+			backgroundColor: theme.card,
+		},
+		body: { flex: 1, justifyContent: "center", gap: 2, paddingLeft: 12, paddingVertical: 4 },
+		yields: { flexShrink: 1 },
+		facts: { flexShrink: 0, maxWidth: "50%" },
+		badges: { maxWidth: "55%" },
+		step: { minWidth: 78, alignItems: "flex-end", justifyContent: "center", paddingLeft: 6, paddingRight: 4 },
+	});

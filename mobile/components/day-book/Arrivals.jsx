@@ -1,24 +1,27 @@
-// The day as a list in time order, cancelled bookings and no-shows included. Today's closed ones go last.
-import { isActive, MINUTE, SOURCES } from "@reservation-book/rules";
+// The day as a list, with those still to come first. A past day is in time order.
+// The sources stand below it in the add button's strip, so that the button covers no row.
+import { SOURCES } from "@reservation-book/rules";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 import { SOURCE_ICONS } from "../../constants/icons";
+import { useArrivalOrder } from "../../hooks/useArrivalOrder";
 import { useMoment } from "../../hooks/useMoment";
+import { useScreenSize } from "../../hooks/useScreenSize";
+import { useStyles } from "../../hooks/useStyles";
 import { useVenue } from "../../hooks/useVenue";
 import { Choices, List } from "../ui";
+import { FAB_DOCK } from "../ui/Fab";
 import ArrivalRow from "./ArrivalRow";
-
-// Long enough that a row never moves under the finger that closed it.
-const SINKS_AFTER = 15 * MINUTE;
-
-const renderRow = (booking) => <ArrivalRow booking={booking} />;
 
 const isFrom = (origin) => (booking) => booking.source === origin || booking.partnerId === origin;
 
-export default function Arrivals({ bookings }) {
+export default function Arrivals({ date, bookings }) {
 	const { t } = useTranslation();
 	const { partners } = useVenue();
-	const { now, today } = useMoment();
+	const styles = useStyles(stylesFor);
+	const { today } = useMoment();
+	const { isPhone } = useScreenSize();
 	const [wanted, setWanted] = useState(null);
 
 	const origins = [
@@ -28,20 +31,43 @@ export default function Arrivals({ bookings }) {
 	// The last booking of a source can be corrected away, and its chip goes with it.
 	const origin = origins.some(({ value }) => value === wanted) ? wanted : null;
 
-	const isBehindUs = (booking) =>
-		booking.serviceDate === today && !isActive(booking) && booking.closedAt < now - SINKS_AFTER;
-	const shown = bookings
-		.filter((booking) => !origin || isFrom(origin)(booking))
-		.sort((a, b) => isBehindUs(a) - isBehindUs(b));
-
-	const header = (
-		<Choices
-			scrolls
-			label={t("booking.source")}
-			options={[{ value: null, label: t("common.all") }, ...origins]}
-			value={origin}
-			onChange={setWanted}
-		/>
+	const { toCome, others } = useArrivalOrder(bookings);
+	const shown = (date < today ? bookings : [...toCome, ...others]).filter(
+		(booking) => !origin || isFrom(origin)(booking),
 	);
-	return <List items={shown} header={header} renderRow={renderRow} />;
+	const renderRow = (booking) => (
+		<ArrivalRow booking={booking} isWide={!isPhone} showsDay={booking.serviceDate !== date} />
+	);
+
+	return (
+		<>
+			<List
+				isDense
+				items={shown}
+				renderRow={renderRow}
+				initialNumToRender={isPhone ? 8 : 11}
+				windowSize={3}
+			/>
+			<View style={styles.dock}>
+				<Choices
+					scrolls
+					label={t("booking.source")}
+					options={[{ value: null, label: t("common.all") }, ...origins]}
+					value={origin}
+					onChange={setWanted}
+				/>
+			</View>
+		</>
+	);
 }
+
+const stylesFor = (theme) =>
+	StyleSheet.create({
+		dock: {
+			...FAB_DOCK,
+			justifyContent: "center",
+			paddingLeft: 12,
+			borderTopWidth: 1,
+			borderColor: theme.border,
+		},
+	});

@@ -19,7 +19,7 @@ function HomeBar({ current, onNavigate }) {
 	const { isPhone, isWide } = useScreenSize();
 	const safeArea = isPhone
 		? { paddingBottom: insets.bottom + 6 }
-		: { paddingTop: insets.top + 10, paddingLeft: insets.left + 16, paddingRight: insets.right + 16 };
+		: { paddingTop: insets.top + 6, paddingLeft: insets.left + 16, paddingRight: insets.right + 16 };
 
 	// A tab keeps its place, such as the Day Book's date, until it is tapped a second time.
 	const handleChange = (screen) => onNavigate(screen, undefined, { merge: screen !== current });
@@ -51,7 +51,7 @@ const stylesFor = (theme) =>
 	StyleSheet.create({
 		bar: { borderColor: theme.border, backgroundColor: theme.card },
 		bottom: { paddingHorizontal: 6, paddingTop: 6, borderTopWidth: 1 },
-		top: { paddingBottom: 10, borderBottomWidth: 1 },
+		top: { paddingBottom: 6, borderBottomWidth: 1 },
 		whole: { flex: 1 },
 		name: { flex: 1 },
 		wideName: { fontSize: 32 },

@@ -54,7 +54,7 @@ export default function DayBook({ navigation, route }) {
 						onPressSlot={handlePressSlot}
 					/>
 				)}
-				{view === "list" && day.data.length > 0 && <Arrivals key={date} bookings={day.data} />}
+				{view === "list" && day.data.length > 0 && <Arrivals key={date} date={date} bookings={day.data} />}
 			</>
 		);
 	}
@@ -81,7 +81,9 @@ export default function DayBook({ navigation, route }) {
 		>
 			<DayToolbar date={date} view={view} onChangeDate={handleChangeDate} />
 			{renderDay()}
-			{activeTables.length > 0 && <Fab label={t("dayBook.add")} onPress={handleAdd} />}
+			{activeTables.length > 0 && (
+				<Fab isDocked={view === "list"} label={t("dayBook.add")} onPress={handleAdd} />
+			)}
 		</Screen>
 	);
 }

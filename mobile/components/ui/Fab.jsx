@@ -10,16 +10,24 @@ import Touch from "./Touch";
 
 export const FAB_CLEARANCE = 100;
 
-export default function Fab({ label, onPress }) {
+/** The strip at a screen's foot in which a button that `isDocked` stands. */
+export const FAB_DOCK = { height: 58, paddingRight: 84 };
+
+export default function Fab({ label, isDocked, onPress }) {
 	const theme = useTheme();
 	const styles = useStyles(stylesFor);
 	return (
-		<Touch aria-label={label} onPress={onPress} disabled={useIsOffline()} style={styles.fab}>
+		<Touch
+			aria-label={label}
+			onPress={onPress}
+			disabled={useIsOffline()}
+			style={[styles.fab, isDocked && styles.docked]}
+		>
 			<LinearGradient
 				colors={theme.gradients.primary}
 				start={{ x: 0, y: 0 }}
 				end={{ x: 1, y: 1 }}
-				style={styles.face}
+				style={[styles.face, isDocked && styles.dockedFace]}
 			>
 				<Icon name="add" size={30} tone="onBright" />
 			</LinearGradient>
@@ -36,5 +44,7 @@ const stylesFor = (theme) =>
 			borderRadius: 30,
 			boxShadow: `0 4px 18px ${tint(theme.amber, 0.45)}`,
 		},
+		docked: { bottom: 4 },
+		dockedFace: { width: 48, height: 48 },
 		face: { width: 60, height: 60, borderRadius: 30, alignItems: "center", justifyContent: "center" },
 	});

@@ -1,10 +1,11 @@
 // A long list of row cards. With a paged `query` it loads more as the end comes near.
+// One that `isDense` leaves no room for a floating button.
 import { FlatList, StyleSheet } from "react-native";
 import { FAB_CLEARANCE } from "./Fab";
 import NotLoaded from "./NotLoaded";
 import { PAGE_WIDTH } from "./Page";
 
-export default function List({ query, items = query.data, renderRow, header, empty, ...props }) {
+export default function List({ query, items = query.data, renderRow, header, empty, isDense, ...props }) {
 	const handleEndReached = () => query?.hasNextPage && !query.isFetchingNextPage && query.fetchNextPage();
 	return (
 		<FlatList
@@ -18,7 +19,7 @@ export default function List({ query, items = query.data, renderRow, header, emp
 			windowSize={5}
 			tabIndex={0}
 			keyboardShouldPersistTaps="handled"
-			contentContainerStyle={styles.rows}
+			contentContainerStyle={[styles.rows, isDense && styles.dense]}
 			{...props}
 		/>
 	);
@@ -33,4 +34,5 @@ const styles = StyleSheet.create({
 		padding: 16,
 		paddingBottom: FAB_CLEARANCE,
 	},
+	dense: { gap: 4, paddingHorizontal: 12, paddingTop: 0, paddingBottom: 8 },
 });
