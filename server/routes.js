@@ -1,6 +1,7 @@
 import activity from "./activity/routes.js";
 import auth from "./auth/routes.js";
 import backups from "./backups/routes.js";
+import blocks from "./blocks/routes.js";
 import bookingPage from "./booking-page/routes.js";
 import calls from "./calls/routes.js";
 import guests from "./guests/routes.js";
@@ -20,6 +21,7 @@ export const ROUTES = [
 	setup,
 	staff,
 	halls,
+	blocks,
 	reservations,
 	guests,
 	partners,

@@ -2,11 +2,12 @@ import { isManager, tableNames } from "@reservation-book/rules";
 import { useQueries } from "@tanstack/react-query";
 import { useMemo } from "react";
 import { POLL_MS } from "../constants/tokens";
+import { blocksQuery } from "../services/blocks";
 import { tagsQuery } from "../services/guests";
 import { partnersQuery } from "../services/partners";
 import { hallsQuery, tablesQuery } from "../services/venue";
 
-const QUERIES = [hallsQuery, tablesQuery, partnersQuery, tagsQuery];
+const QUERIES = [hallsQuery, tablesQuery, partnersQuery, tagsQuery, blocksQuery];
 
 const byId = (records) => new Map(records.map((record) => [record.id, record]));
 
@@ -23,10 +24,10 @@ export function useVenueData({ venue, staff }) {
 		refetchInterval: POLL_MS.book,
 	}));
 	const { lists, error } = useQueries({ queries, combine });
-	const [halls, tables, partners, tags] = lists;
+	const [halls, tables, partners, tags, blocks] = lists;
 
 	const data = useMemo(() => {
-		if (!venue || !halls || !tables || !partners || !tags) return null;
+		if (!venue || !halls || !tables || !partners || !tags || !blocks) return null;
 		const [tableById, partnerById] = [byId(tables), byId(partners)];
 		const tablesOf = (ids) => ids.map((id) => tableById.get(id)).filter(Boolean);
 		return {
@@ -40,11 +41,12 @@ export function useVenueData({ venue, staff }) {
 			),
 			tablesOf,
 			tableLabels: (ids) => tableNames(tablesOf(ids)),
+			blocks,
 			partners,
 			partnerName: (id) => partnerById.get(id)?.name,
 			tags,
 			tagsOf: (ids) => tags.filter((tag) => ids.includes(tag.id)),
 		};
-	}, [venue, staff, halls, tables, partners, tags]);
+	}, [venue, staff, halls, tables, partners, tags, blocks]);
 	return { data, error };
 }

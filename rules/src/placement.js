@@ -1,4 +1,5 @@
 // Whether a party may sit at the given tables. The form previews what the server enforces.
+import { blocksOn } from "./blocks.js";
 import { LIMITS } from "./limits.js";
 import { isOnSlotStep, isWithinHours } from "./serviceDay.js";
 import { seatsOf } from "./tableChoice.js";
@@ -42,12 +43,14 @@ export function durationProblem({ startAt, endAt }) {
 }
 
 /** Things that staff may do, but should be told about. */
-export function placementWarnings(booking, tables, { venue, now }) {
+export function placementWarnings(booking, tables, { venue, now, blocks = [] }) {
+	const tableIds = tables.map(({ id }) => id);
 	const isPlanned = booking.status !== "seated";
 	return [
 		booking.partySize < seatsOf(tables, "minSeats") && "below_min_seats",
 		isPlanned && booking.startAt < now && "in_past",
 		isPlanned && !isOnSlotStep(booking.startAt, venue) && "off_step",
 		isPlanned && !isWithinHours(booking, venue) && "outside_hours",
+		blocksOn(tableIds, booking, blocks).length > 0 && "blocked",
 	].filter(Boolean);
 }

@@ -11,6 +11,7 @@ const VALUES_KEPT = {
 	invite: ["name", "role"],
 	hall: ["name", "sortOrder"],
 	table: ["label", "hallId", "minSeats", "maxSeats", "shape", "combinable", "active"],
+	block: ["tableIds", "startAt", "endAt"],
 	tag: ["name", "color"],
 	partner: ["name", "archived"],
 	terms: ["from", "perBooking", "perCover", "percent"],

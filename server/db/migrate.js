@@ -4,12 +4,14 @@ import * as firstRelease from "./migrations/001-first-release.js";
 import * as signInCodes from "./migrations/002-sign-in-codes.js";
 import * as partnerMoney from "./migrations/003-partner-money.js";
 import * as statements from "./migrations/004-statements.js";
+import * as blocks from "./migrations/006-blocks.js";
 
 export const MIGRATIONS = {
 	"001-first-release": firstRelease,
 	"002-sign-in-codes": signInCodes,
 	"003-partner-money": partnerMoney,
 	"004-statements": statements,
+	"006-blocks": blocks,
 };
 
 export async function migrate(db, migrations = MIGRATIONS) {

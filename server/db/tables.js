@@ -7,6 +7,7 @@ import { bookingFieldsWhere } from "@reservation-book/rules";
 
 export const TABLES = {
 	activity: { json: ["changes"] },
+	blocks: { noun: "block", entity: "block", json: ["tableIds"] },
 	calls: { noun: "call", entity: "call", flags: ["guestDeleted"] },
 	guests: { noun: "guest", entity: "guest", flags: ["adConsent"] },
 	halls: { noun: "hall", entity: "hall", flags: ["active"] },

@@ -1,4 +1,5 @@
-import { slotsOn, slotsWithRoom } from "@reservation-book/rules";
+import { MINUTE, slotsOn, slotsWithRoom } from "@reservation-book/rules";
+import { blocksDuring } from "../venue/blocks.js";
 import { activeTables } from "../venue/tables.js";
 import { takenSpansOn } from "./active.js";
 
@@ -8,6 +9,8 @@ export async function openSlots(
 	{ date, partySize, durationMin = ctx.venue.defaultDurationMin, only = () => true },
 ) {
 	const starts = slotsOn(date, ctx.venue, durationMin).filter(only);
+	if (starts.length === 0) return [];
+	const blocks = await blocksDuring(ctx, { startAt: starts[0], endAt: starts.at(-1) + durationMin * MINUTE });
 	const [tables, takenSpans] = [await activeTables(ctx), await takenSpansOn(ctx, date)];
-	return slotsWithRoom(starts, { tables, takenSpans, partySize, durationMin });
+	return slotsWithRoom(starts, { tables, takenSpans, blocks, partySize, durationMin });
 }

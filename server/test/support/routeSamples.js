@@ -21,6 +21,7 @@ export const freshValues = (serial) => ({
 	newBooking: newId(),
 	newNote: newId(),
 	newEntry: newId(),
+	newBlock: newId(),
 });
 
 /** A venue with one of everything. `mark` goes into each name, so that a leak is easy to find. */
@@ -71,7 +72,13 @@ export async function furnish(server, mark = "Own") {
 			code: server.codeFor(emailOf("guest")),
 		},
 		// Where a client makes the id, a stranger can try one that exists.
-		exposedIds: { ...ids, newBooking: ids.booking, newNote: ids.note, newEntry: ids.entry },
+		exposedIds: {
+			...ids,
+			newBooking: ids.booking,
+			newNote: ids.note,
+			newEntry: ids.entry,
+			newBlock: ids.block,
+		},
 	};
 }
 

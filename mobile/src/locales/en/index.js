@@ -1,6 +1,7 @@
 // A file for each area of the app. A top-level key belongs to one of them.
 import { DELETED_GUEST, SOURCE_WORDS, STATUS_WORDS } from "@reservation-book/rules";
 import account from "./account.json";
+import blocks from "./blocks.json";
 import bookings from "./bookings.json";
 import calls from "./calls.json";
 import common from "./common.json";
@@ -18,6 +19,7 @@ import venue from "./venue.json";
 
 export default {
 	...account,
+	...blocks,
 	...bookings,
 	...calls,
 	...common,
