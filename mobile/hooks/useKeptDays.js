@@ -1,6 +1,7 @@
 import { addDays, MINUTE } from "@reservation-book/rules";
 import { useEffect } from "react";
 import { aroundQuery, dayQuery } from "../services/reservations";
+import { waitlistQuery } from "../services/waitlist";
 import { queryClient } from "../src/config/queryClient";
 import { forgetDaysBefore } from "../src/storage/keptData";
 import { useIsOffline } from "../src/stores/useConnectionStore";
@@ -10,7 +11,7 @@ const DAYS_AHEAD = 7;
 
 export const isKeptDay = (date, today) => date >= today && date <= addDays(today, DAYS_AHEAD);
 
-/** Loads today and the next 7 days every minute, so that they are at hand offline. */
+/** Loads the Waiting List, today and the next 7 days every minute, so that they are at hand offline. */
 export function useKeptDays() {
 	const { today } = useMoment();
 	const isOffline = useIsOffline();
@@ -19,6 +20,7 @@ export function useKeptDays() {
 		if (isOffline) return;
 		const days = Array.from({ length: DAYS_AHEAD + 1 }, (_, ahead) => addDays(today, ahead));
 		const queries = [
+			waitlistQuery,
 			...days.slice(0, 2).map((date) => aroundQuery(date, true)),
 			...days.map((date) => dayQuery(date, true)),
 		];

@@ -1,5 +1,5 @@
 import { bookingFieldsWhere } from "@reservation-book/rules";
-import { queryClient } from "../src/config/queryClient";
+import { replaceOlder, showSaved } from "./bookingLists";
 import { get, getItems, pagedQuery, send } from "./http";
 
 const INSTANTS = bookingFieldsWhere(({ type, shown }) => shown && type === "instant");
@@ -11,9 +11,15 @@ export function readBooking(sent) {
 	return booking;
 }
 
+function readList({ items }) {
+	const bookings = items.map(readBooking);
+	replaceOlder(bookings);
+	return bookings;
+}
+
 const listQuery = (key, path, query, isKept = false) => ({
 	queryKey: ["bookings", ...key],
-	queryFn: () => getItems(path, query, readBooking),
+	queryFn: () => get(path, query, { read: readList }),
 	meta: { isKept },
 });
 
@@ -38,16 +44,11 @@ export const bookingQuery = (id) => ({
 	queryFn: () => get(`/reservations/${id}`, {}, { read: readBooking }),
 });
 
-// Shows a change at once, ahead of the refetch that follows every write.
 async function saving(method, path, body) {
-	const saved = readBooking(await send(method, path, body));
-	const replaceIn = (list) => list?.map((booking) => (booking.id === saved.id ? saved : booking));
-	for (const query of queryClient.getQueryCache().findAll({ queryKey: ["bookings"] })) {
-		if (query.state.data?.some(({ id }) => id === saved.id))
-			queryClient.setQueryData(query.queryKey, replaceIn);
-	}
-	queryClient.setQueryData(["booking", saved.id], (known) => ({ ...known, ...saved }));
-	return saved;
+	const { swappedWith, ...reply } = await send(method, path, body);
+	const saved = (swappedWith ? [reply, swappedWith] : [reply]).map(readBooking);
+	await showSaved(saved, body?.finishIds);
+	return saved[0];
 }
 
 export const createBooking = (booking) => saving("POST", "/reservations", booking);
@@ -56,3 +57,5 @@ export const advanceBooking = (id, move) => saving("POST", `/reservations/${id}/
 export const settleBooking = (id, result) => saving("POST", `/reservations/${id}/settle`, result);
 export const reopenBooking = (id, move) => saving("POST", `/reservations/${id}/reopen`, move);
 export const markSeen = (id) => saving("POST", `/reservations/${id}/seen`);
+export const unseatBooking = (id) => saving("POST", `/reservations/${id}/unseat`);
+export const swapBookings = (id, withId) => saving("POST", `/reservations/${id}/swap`, { withId });

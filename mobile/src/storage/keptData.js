@@ -4,6 +4,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { DAY } from "@reservation-book/rules";
 import { experimental_createQueryPersister as createQueryPersister } from "@tanstack/react-query-persist-client";
 import { queryClient } from "../config/queryClient";
+import { addMissingLists, upgradeKept } from "./upgradeKept";
 
 const REWRITE_UNCHANGED_MS = 30_000;
 const PREFIX = "kept";
@@ -13,6 +14,7 @@ const keptKeys = async () => (await AsyncStorage.getAllKeys()).filter((key) => k
 const persister = createQueryPersister({
 	prefix: PREFIX,
 	maxAge: 9 * DAY,
+	deserialize: (text) => upgradeKept(JSON.parse(text)),
 	storage: {
 		getItem: (key) => AsyncStorage.getItem(key),
 		setItem: (key, value) => AsyncStorage.setItem(key, value),
@@ -33,7 +35,10 @@ queryClient.getQueryCache().subscribe(({ type, action, query }) => {
 	persister.persistQuery(query).catch(() => {});
 });
 
-export const restoreKeptData = () => persister.restoreQueries(queryClient);
+export async function restoreKeptData() {
+	await persister.restoreQueries(queryClient);
+	addMissingLists(queryClient);
+}
 
 /** Drops the kept days before this one, and their guests' names with them. */
 export async function forgetDaysBefore(date) {
