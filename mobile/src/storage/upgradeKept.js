@@ -1,9 +1,15 @@
 // An updated app may start with no server, on what an earlier release kept. This adds what that lacks.
-import { blankFields, bookingFieldsWhere, outcomeOf } from "@reservation-book/rules";
+import { blankFields, bookingFieldsWhere, currencyOf, outcomeOf } from "@reservation-book/rules";
 
 const BLANK_BOOKING = blankFields(bookingFieldsWhere(({ shown }) => shown));
 const INSTANTS = bookingFieldsWhere(({ type, shown }) => shown && type === "instant");
-const NEWER_VENUE_FIELDS = { lastSeatingMin: null, specialDays: [] };
+
+const upgradeVenue = (kept) => ({
+	currency: currencyOf(kept.country),
+	lastSeatingMin: null,
+	specialDays: [],
+	...kept,
+});
 
 function upgradeBooking(kept) {
 	const booking = { ...BLANK_BOOKING, outcome: outcomeOf(kept), ...kept };
@@ -14,7 +20,7 @@ function upgradeBooking(kept) {
 
 // By the first part of the query's key.
 const UPGRADES = {
-	me: (me) => ({ ...me, venue: me.venue && { ...NEWER_VENUE_FIELDS, ...me.venue } }),
+	me: (me) => ({ ...me, venue: me.venue && upgradeVenue(me.venue) }),
 	bookings: (bookings) => bookings.map(upgradeBooking),
 };
 
