@@ -34,6 +34,7 @@ const CLOCK_FACE = {
 // Asking Intl for an offset is slow, and clocks change only on a quarter hour.
 class RememberingZone extends IANAZone {
 	offsets = new Map();
+	instants = new Map();
 	clock = new Intl.DateTimeFormat("en-US", { ...CLOCK_FACE, timeZone: this.name });
 
 	// luxon would ask for labelled parts, which Hermes on iOS only guesses. Midnight can read as 24.
@@ -95,8 +96,13 @@ export function wallClock(instant, timezone) {
 
 /** A repeated time means the first. A skipped time moves forward, as the clock did. */
 export function instantNear(date, time, timezone) {
-	const readings = DateTime.fromISO(`${date}T${time}`, { zone: zoneNamed(timezone) });
-	return Math.min(...readings.getPossibleOffsets().map((reading) => reading.toMillis()));
+	const [zone, local] = [zoneNamed(timezone), `${date}T${time}`];
+	if (!zone.instants.has(local)) {
+		if (zone.instants.size >= MOST_REMEMBERED) zone.instants.clear();
+		const readings = DateTime.fromISO(local, { zone }).getPossibleOffsets();
+		zone.instants.set(local, Math.min(...readings.map((reading) => reading.toMillis())));
+	}
+	return zone.instants.get(local);
 }
 
 /** Null when a clock change skips that time. */
@@ -104,6 +110,14 @@ export function instantAt(date, time, timezone) {
 	const instant = instantNear(date, time, timezone);
 	return wallClock(instant, timezone).time === time ? instant : null;
 }
+
+/** The instant at which clocks in the zone `to` show what those in `from` showed at this one. */
+export function sameClockTime(instant, from, to) {
+	const { date, time } = wallClock(instant, from);
+	return instantNear(date, time, to) + (instant - Math.floor(instant / MINUTE) * MINUTE);
+}
+
+export const minutesOfDay = (time) => Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
 
 export const addDays = (date, days) => toIso(Date.parse(date) + days * DAY).slice(0, 10);
 

@@ -4,6 +4,7 @@ import * as firstRelease from "./migrations/001-first-release.js";
 import * as signInCodes from "./migrations/002-sign-in-codes.js";
 import * as partnerMoney from "./migrations/003-partner-money.js";
 import * as statements from "./migrations/004-statements.js";
+import * as hours from "./migrations/005-hours.js";
 import * as blocks from "./migrations/006-blocks.js";
 
 export const MIGRATIONS = {
@@ -11,6 +12,7 @@ export const MIGRATIONS = {
 	"002-sign-in-codes": signInCodes,
 	"003-partner-money": partnerMoney,
 	"004-statements": statements,
+	"005-hours": hours,
 	"006-blocks": blocks,
 };
 

@@ -25,6 +25,6 @@ export const TABLES = {
 	statements: { noun: "statement", entity: "statement", flags: ["withdrawn"], json: ["totals", "settled"] },
 	tables: { noun: "table", entity: "table", flags: ["active", "combinable"] },
 	tags: { noun: "tag", entity: "tag" },
-	venues: { entity: "venue", flags: ["onlineEnabled"], json: ["hours"] },
+	venues: { entity: "venue", flags: ["onlineEnabled"], json: ["hours", "specialDays"] },
 	waitEntries: { noun: "waiting list entry", entity: "waitEntry" },
 };

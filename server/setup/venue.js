@@ -22,6 +22,8 @@ export async function createVenue(ctx, { managerName, ...fields }) {
 	const venue = {
 		id: newId(),
 		slug: await freeSlug(ctx.db, fields.name),
+		lastSeatingMin: null,
+		specialDays: [],
 		...fields,
 		currency: fields.currency ?? currencyOf(fields.country),
 		...ONLINE_DEFAULTS,

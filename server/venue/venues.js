@@ -1,7 +1,15 @@
 import { serviceDateOf } from "@reservation-book/rules";
-import { documentOf, flag, number, record, text } from "../base/shapes.js";
+import { documentOf, flag, listOf, number, record, text, texts } from "../base/shapes.js";
 import { keptPerDatabase } from "../db/kept.js";
 import { first, preparedFirst } from "../db/rows.js";
+
+export const SPECIAL_DAY = record({
+	id: text,
+	from: text,
+	to: text,
+	hours: texts,
+	reason: text,
+});
 
 const SHOWN = {
 	id: text,
@@ -11,6 +19,8 @@ const SHOWN = {
 	country: text,
 	currency: text,
 	hours: documentOf("Opening times by weekday, or null for closed"),
+	lastSeatingMin: number,
+	specialDays: listOf(SPECIAL_DAY),
 	defaultDurationMin: number,
 	slotStepMin: number,
 	onlineEnabled: flag,

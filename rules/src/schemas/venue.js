@@ -4,7 +4,9 @@ import { CURRENCIES } from "../money.js";
 import { isCountry } from "../phones.js";
 import { isTimeZone, WEEKDAYS } from "../time.js";
 import {
+	asPeriod,
 	choiceField,
+	dateField,
 	durationField,
 	flagField,
 	idField,
@@ -19,10 +21,44 @@ export const SLOT_STEPS = [15, 30];
 export const TABLE_SHAPES = ["round", "square", "rect"];
 export const PLAN_EXTENT = 10_000;
 
-const dayHours = z
-	.tuple([timeOfDayField, timeOfDayField], "Give an opening and a closing time, or null for closed.")
-	.nullable()
-	.default(null);
+export const MOST_PERIODS = 3;
+
+const NO_HOURS = `Give an opening and a closing time for each of up to ${MOST_PERIODS} periods, or null for closed.`;
+
+/** The first time that is out of order, as [index, message], or null. */
+function disorderIn(hours) {
+	for (let index = 2; index < hours.length; index += 2) {
+		const [opened, closed, opens] = hours.slice(index - 2);
+		if (closed <= opened) return [index - 1, "Only the day's last period can close after midnight."];
+		if (opens < closed) return [index, `This period opens before the one before it closes, at ${closed}.`];
+	}
+	const [opens, closes] = hours.slice(-2);
+	if (closes > opens || closes <= hours[0]) return null;
+	return [hours.length - 1, `Close after ${opens}, or after midnight by ${hours[0]}.`];
+}
+
+export const dayHoursField = z
+	.array(timeOfDayField, NO_HOURS)
+	.check(({ value, issues }) => {
+		if (issues.length > 0) return;
+		const refuse = (path, message) => issues.push({ code: "custom", path, message, input: value });
+		if (value.length === 0 || value.length % 2 === 1 || value.length > 2 * MOST_PERIODS) {
+			return void refuse([], NO_HOURS);
+		}
+		const [index, message] = disorderIn(value) ?? [];
+		if (message) refuse([index], message);
+	})
+	.nullable();
+
+export const specialDaySchema = asPeriod(
+	z.object({
+		id: idField.optional(),
+		from: dateField,
+		to: dateField,
+		hours: dayHoursField,
+		reason: optionalLineField,
+	}),
+);
 
 const NO_CURRENCY = "Choose a currency, like EUR.";
 
@@ -37,9 +73,12 @@ const venueFields = {
 		.refine((code) => CURRENCIES.includes(code), NO_CURRENCY)
 		.optional(),
 	hours: z.strictObject(
-		Object.fromEntries(WEEKDAYS.map((day) => [day, dayHours])),
+		Object.fromEntries(WEEKDAYS.map((day) => [day, dayHoursField.default(null)])),
 		`Give the hours for ${WEEKDAYS.join(", ")}.`,
 	),
+	lastSeatingMin: wholeNumberField(0, LIMITS.maxDurationMin, "The last seating in minutes")
+		.nullable()
+		.optional(),
 	defaultDurationMin: durationField,
 	slotStepMin: z.literal(SLOT_STEPS, "The slot step is 15 or 30 minutes."),
 };
