@@ -64,6 +64,7 @@ const COMPUTED = {
 		"in_past",
 		"off_step",
 		"outside_hours",
+		"blocked",
 		"blacklisted",
 		"duplicate_partner_ref",
 	],

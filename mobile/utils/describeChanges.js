@@ -1,6 +1,7 @@
 // Turns the activity log's rows into sentences.
 import { formatMoney } from "@reservation-book/rules";
 import { t } from "../src/config/i18n";
+import { nameBlocked } from "./blocks";
 import { formatDate, formatMoment } from "./format";
 
 const WORDED = { status: "status", source: "source", role: "role", shape: "shape", type: "reportType" };
@@ -16,6 +17,8 @@ const UNSAID = [
 	"sortOrder",
 	"state",
 ];
+// Nothing else names these once they are gone.
+const SAID_WHEN_REMOVED = ["terms", "block"];
 const DATES = ["from", "to", "sentOn", "paidOn"];
 const IN_STATEMENT_NAME = ["partnerId", "number"];
 const GROUPED = { x: "position", y: "position", w: "size", h: "size" };
@@ -38,7 +41,7 @@ function valueText(field, value, currency, { venue, halls, tableLabels, partnerN
 /** A line for each changed field. Personal fields are logged by name only, and read "changed". */
 export function describeChanges({ action, entity, changes }, venueData) {
 	const isRemoval = action === "delete";
-	if (entity === "call" || (isRemoval && entity !== "terms")) return [];
+	if (entity === "call" || (isRemoval && !SAID_WHEN_REMOVED.includes(entity))) return [];
 	const isOneValue = isRemoval || ["create", "export"].includes(action);
 	const lines = Object.entries(changes).flatMap(([field, change]) => {
 		const hasValues = "to" in change && field !== "hours";
@@ -46,6 +49,7 @@ export function describeChanges({ action, entity, changes }, venueData) {
 		if (UNSAID.includes(field) || (isOneValue && !hasValues)) return [];
 		if (entity === "statement" && IN_STATEMENT_NAME.includes(field)) return [];
 		if (isOneValue && entity === "terms" && !value) return [];
+		if (entity === "block" && field === "tableIds") return nameBlocked(value, venueData);
 		const name = t(`field.${GROUPED[field] ?? field}`);
 		if (!hasValues) return t("change.unsaid", { name });
 		const text = (shown) => valueText(field, shown, change.currency, venueData);
@@ -69,6 +73,7 @@ export function describeAction({ action, entity, staffId, subject, changes }, st
 			: action === "status"
 				? changes.state.to
 				: action;
+	if (entity === "block") return t(`activity.did.${action === "create" ? "block" : "lift"}`, { who });
 	if (entity === "statement" && action === "create") return t("activity.did.close", { who, what });
 	if (entity === "statement" && action === "delete") return t("activity.did.withdraw", { who, what });
 	return t(`activity.did.${verb}`, { who, what });

@@ -1,0 +1,2 @@
+export { default as BlockDialog } from "./BlockDialog";
+export { default as BlocksButton } from "./BlocksButton";
