@@ -14,6 +14,7 @@ const WITHOUT_VENUE = ["GET /me", "POST /venue", "POST /invites/:id/accept", "PO
 const FOR_HOSTESS = [
 	/^GET \/(halls|tables|tags|partners|availability|calls\/incoming)$/,
 	/^\w+ \/waitlist/,
+	/^\w+ \/blocks/,
 	/^\w+ \/reservations(?!.*reopen)/,
 	/^(GET|PATCH|POST) \/guests(?!\/export)/,
 	/^POST \/calls\/:id\/take$/,
