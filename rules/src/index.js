@@ -7,6 +7,7 @@ export * from "./money.js";
 export * from "./occupancy.js";
 export * from "./phones.js";
 export * from "./placement.js";
+export * from "./plan.js";
 export * from "./rights.js";
 export * from "./schemas/auth.js";
 export * from "./schemas/fields.js";

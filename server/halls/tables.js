@@ -1,4 +1,13 @@
-import { LIMITS, nameBookings, nameKey, seatingProblem, tableSchema } from "@reservation-book/rules";
+import {
+	LIMITS,
+	nameBookings,
+	nameKey,
+	seatingProblem,
+	seatsOf,
+	sizeProblem,
+	tableSchema,
+	USUAL_SIDE,
+} from "@reservation-book/rules";
 import { createRecord, editRecord } from "../activity/records.js";
 import { write } from "../activity/write.js";
 import { conflict, duplicate, invalid } from "../base/refusals.js";
@@ -6,13 +15,25 @@ import { claimId, requireOwn } from "../db/ownership.js";
 import { bookingsNotEnded } from "../reservations/active.js";
 import { inTheWay } from "../reservations/replies.js";
 import { listTables } from "../venue/tables.js";
+import { placeTables } from "./places.js";
 
-const NEW_TABLE = { minSeats: 1, shape: "square", x: 0, y: 0, w: 90, h: 90, combinable: false, active: true };
+const NEW_TABLE = {
+	minSeats: 1,
+	shape: "square",
+	x: 0,
+	y: 0,
+	w: USUAL_SIDE,
+	h: USUAL_SIDE,
+	combinable: false,
+	active: true,
+};
 
 async function merged(ctx, current, change, at) {
 	if (!current) await claimId(ctx, "tables", change.id, `items.${at}.id`);
 	const { data: table, error } = tableSchema.safeParse({ ...(current ?? NEW_TABLE), ...change });
 	if (error) throw invalid(`items.${at}.${error.issues[0].path[0]}`, error.issues[0].message);
+	const tooSmall = sizeProblem(table, current);
+	if (tooSmall) throw invalid(`items.${at}.${tooSmall.field}`, tooSmall.message);
 	const hall = await requireOwn(ctx, "halls", table.hallId, `items.${at}.hallId`);
 	if (table.active && !hall.active) throw invalid(`items.${at}.hallId`, `${hall.name} has been removed.`);
 	return table;
@@ -30,15 +51,15 @@ function assertSoundLayout(tables) {
 	}
 }
 
+function isStranded({ partySize, arrivedSize, tableIds }, before, after) {
+	const [had, has] = [before, after].map((layout) => tableIds.map((id) => layout.get(id)));
+	// A party that already sits on extra chairs may keep them, but loses no more seats.
+	const seatsNeeded = Math.min(Math.max(partySize, arrivedSize ?? 0), seatsOf(had, "maxSeats"));
+	return Boolean(seatingProblem(seatsNeeded, has)) && !seatingProblem(seatsNeeded, had);
+}
+
 async function assertNoBookingStranded(ctx, before, after) {
-	const fitsIn = (layout, { partySize, tableIds }) =>
-		!seatingProblem(
-			partySize,
-			tableIds.map((id) => layout.get(id)),
-		);
-	const stranded = (await bookingsNotEnded(ctx)).filter(
-		(booking) => !fitsIn(after, booking) && fitsIn(before, booking),
-	);
+	const stranded = (await bookingsNotEnded(ctx)).filter((booking) => isStranded(booking, before, after));
 	if (stranded.length === 0) return;
 	const names = nameBookings(stranded, ctx.venue, [...before.values()], { withDates: true });
 	throw conflict("in_use", `Move these bookings first: ${names}.`, inTheWay(ctx, stranded));
@@ -51,15 +72,17 @@ const seatsFewer = (was, is) =>
 /** Applies all of the changes or none. Call it inside `write`. */
 export async function changeTables(ctx, changes) {
 	const before = new Map((await listTables(ctx)).map((table) => [table.id, table]));
-	const changed = new Map();
+	const [changed, requests] = [new Map(), new Map()];
 	for (const [at, change] of changes.entries()) {
 		changed.set(change.id, await merged(ctx, changed.get(change.id) ?? before.get(change.id), change, at));
+		requests.set(change.id, { at, hasPosition: change.x !== undefined || change.y !== undefined });
 	}
 	const after = new Map([...before, ...changed]);
 	assertSoundLayout([...after.values()]);
 	if ([...changed.values()].some((table) => seatsFewer(before.get(table.id), table))) {
 		await assertNoBookingStranded(ctx, before, after);
 	}
+	for (const table of placeTables({ before, after, requests })) changed.set(table.id, table);
 	for (const table of changed.values()) {
 		const current = before.get(table.id);
 		if (!current) await createRecord(ctx, "tables", table);

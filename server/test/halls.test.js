@@ -17,7 +17,7 @@ test("saving halls adds or updates those listed, and omitting one removes nothin
 
 test("a table keeps every property that it is given", async () => {
 	const { manager, hallId, list, hostess } = await openRestaurant(server);
-	const place = { x: 12.5, y: 40, w: 150, h: 90.25, shape: "rect" };
+	const place = { x: 12.5, y: 140, w: 150, h: 90.25, shape: "rect" };
 	const table = { id: newId(), hallId, label: "T10", minSeats: 4, maxSeats: 8, combinable: false, ...place };
 	await ok(manager.put("/tables", { items: [table] }));
 	const tables = await list("/tables", hostess);
