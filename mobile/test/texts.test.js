@@ -30,7 +30,18 @@ const MOVES = STATUSES.filter((status) => status !== "pending");
 
 /** The values that each computed key can take, with `*` for the computed part. */
 const COMPUTED = {
-	"activity.did.*": ["create", "edit", "delete", "reopen", "seen", "note", "export", "take", ...MOVES],
+	"activity.did.*": [
+		"create",
+		"edit",
+		"delete",
+		"reopen",
+		"unseat",
+		"seen",
+		"note",
+		"export",
+		"take",
+		...MOVES,
+	],
 	"booking.conflict.*": ["stale", "duplicate"],
 	"booking.time.*": ["unreadable", "skipped"],
 	"callState.*": ["ringing", "ended", "missed"],

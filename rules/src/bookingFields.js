@@ -1,5 +1,5 @@
 // Every stored field of a booking. Lists, replies, the log, erasure and reports all follow this table.
-//   type       text, number, flag, instant or ids
+//   type       text, number, flag, instant, ids or json
 //   shown      who gets it in a reply: "staff", "manager" or nobody
 //   logged     what the activity log keeps of a change: its "value", only its "name", or nothing
 //   personal   blanked when the guest is deleted
@@ -28,6 +28,7 @@ export const BOOKING_FIELDS = {
 	arrivedSize:  field("number",  "staff", "value", NO,      YES,    YES),
 	startAt:      field("instant", "staff", "value", NO,      YES,    NO),
 	endAt:        field("instant", "staff", "value", NO,      YES,    NO),
+	bookedAt:     field("instant", "staff", NO,      NO,      YES,    NO),
 	serviceDate:  field("text",    "staff", NO,      NO,      YES,    NO),
 	tableIds:     field("ids",     "staff", "value", NO,      YES,    NO),
 	source:       field("text",    "staff", "value", NO,      YES,    YES),
@@ -40,11 +41,13 @@ export const BOOKING_FIELDS = {
 	wishes:       field("text",    "staff", "name",  YES,     NO,     NO),
 	seenAt:       field("instant", "staff", NO,      NO,      NO,     NO),
 	seatedAt:     field("instant", "staff", NO,      NO,      NO,     NO),
+	seatedFrom:   field("text",    "staff", NO,      NO,      NO,     NO),
 	closedAt:     field("instant", "staff", NO,      NO,      NO,     NO),
 	createdBy:    field("text",    "staff", NO,      NO,      YES,    NO),
 	createdAt:    field("instant", "staff", NO,      NO,      YES,    NO),
 	updatedAt:    field("instant", "staff", NO,      NO,      NO,     NO),
 	version:      field("number",  "staff", NO,      NO,      NO,     NO),
+	beforeSeat:   field("json",    NO,      NO,      NO,      NO,     NO),
 	heldFromCard: field("flag",    NO,      NO,      NO,      NO,     NO),
 	adConsent:    field("flag",    NO,      NO,      YES,     NO,     NO),
 	requestHash:  field("text",    NO,      NO,      YES,     NO,     NO),

@@ -16,6 +16,7 @@ export * from "./schemas/partners.js";
 export * from "./schemas/reservations.js";
 export * from "./schemas/venue.js";
 export * from "./search.js";
+export * from "./seating.js";
 export * from "./serviceDay.js";
 export * from "./status.js";
 export * from "./tableChoice.js";

@@ -22,6 +22,12 @@ export const isUnresolved = (booking, now) => isActive(booking) && booking.endAt
 /** Its time is over and nobody has said whether the party came. */
 export const isLeftOpen = (booking, now) => isUnresolved(booking, now) && !hasArrived(booking);
 
+const isOverdue = ({ startAt }, now) => now >= startAt + NO_SHOW_AFTER_MIN * MINUTE;
+
+/** Still expected, though it could be called a no-show by now. */
+export const isLate = (booking, now) =>
+	isActive(booking) && !hasArrived(booking) && isOverdue(booking, now) && now < booking.endAt;
+
 export const OUTCOMES = ["came", "noshow", "cancelled", "open", "replaced"];
 
 /** What a booking counts as, everywhere. A status is final, but a head count of 0 or a replacement overrules it. */
@@ -42,8 +48,7 @@ export const coversOf = (booking) =>
 	outcomeOf(booking) === "came" ? (booking.arrivedSize ?? booking.partySize) : 0;
 
 export function allowedMoves(booking, now) {
-	const isLate = now >= booking.startAt + NO_SHOW_AFTER_MIN * MINUTE;
-	return (MOVES[booking.status] ?? []).filter((status) => status !== "noshow" || isLate);
+	return (MOVES[booking.status] ?? []).filter((status) => status !== "noshow" || isOverdue(booking, now));
 }
 
 /** The moves that lead to a status, since none may be skipped on the way to a table. */

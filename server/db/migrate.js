@@ -6,6 +6,7 @@ import * as partnerMoney from "./migrations/003-partner-money.js";
 import * as statements from "./migrations/004-statements.js";
 import * as hours from "./migrations/005-hours.js";
 import * as blocks from "./migrations/006-blocks.js";
+import * as realSeating from "./migrations/007-real-seating.js";
 
 export const MIGRATIONS = {
 	"001-first-release": firstRelease,
@@ -14,6 +15,7 @@ export const MIGRATIONS = {
 	"004-statements": statements,
 	"005-hours": hours,
 	"006-blocks": blocks,
+	"007-real-seating": realSeating,
 };
 
 export async function migrate(db, migrations = MIGRATIONS) {

@@ -19,7 +19,7 @@ export const TABLES = {
 		noun: "booking",
 		entity: "reservation",
 		flags: bookingFieldsWhere(({ type }) => type === "flag"),
-		json: bookingFieldsWhere(({ type }) => type === "ids"),
+		json: bookingFieldsWhere(({ type }) => ["ids", "json"].includes(type)),
 	},
 	staff: { noun: "staff member", entity: "staff", flags: ["active"] },
 	statements: { noun: "statement", entity: "statement", flags: ["withdrawn"], json: ["totals", "settled"] },

@@ -1,6 +1,6 @@
 // The bookings that a partner's rows could be about.
 import { setImmediate as letOthersRun } from "node:timers/promises";
-import { addDays, coversOf, guestLabel, outcomeOf, wallClock } from "@reservation-book/rules";
+import { addDays, bookedStartOf, coversOf, guestLabel, outcomeOf, wallClock } from "@reservation-book/rules";
 import { inVenue } from "../db/rows.js";
 import { inBatches } from "../reports/batches.js";
 import { keyed, personKey, referenceKey } from "./pairing.js";
@@ -8,12 +8,12 @@ import { keyed, personKey, referenceKey } from "./pairing.js";
 const NEARBY_DAYS = 62;
 const READ = [
 	...["id", "serviceDate", "startAt", "guestName", "guestDeleted", "partnerRef", "partnerId", "source"],
-	...["status", "partySize", "arrivedSize"],
+	...["status", "partySize", "arrivedSize", "bookedAt"],
 ];
 
 function asOurs(booking, { timezone }, partners) {
 	const outcome = outcomeOf(booking);
-	const { date: calendarDate, time } = wallClock(booking.startAt, timezone);
+	const { date: calendarDate, time } = wallClock(bookedStartOf(booking), timezone);
 	const record = {
 		...booking,
 		date: booking.serviceDate,

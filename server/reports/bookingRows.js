@@ -1,5 +1,6 @@
 // The rows that the partner report and the venue report share.
 import {
+	bookedStartOf,
 	bookingFieldsWhere,
 	Commission,
 	coversOf,
@@ -95,7 +96,7 @@ export async function rowMaker(ctx, { partnerId }) {
 	}
 	const makeRow = (booking) => ({
 		date: booking.serviceDate,
-		time: wallClock(booking.startAt, ctx.venue.timezone).time,
+		time: wallClock(bookedStartOf(booking), ctx.venue.timezone).time,
 		guestName: guestLabel(booking),
 		partySize: booking.partySize,
 		covers: coversOf(booking),
@@ -107,7 +108,7 @@ export async function rowMaker(ctx, { partnerId }) {
 		id: booking.id,
 		source: booking.source,
 		partnerId: booking.partnerId,
-		startAt: toIso(booking.startAt),
+		startAt: toIso(bookedStartOf(booking)),
 		unresolved: isUnresolved(booking, ctx.now),
 		outcome: outcomeOf(booking),
 		replacedBy: booking.replacedBy,

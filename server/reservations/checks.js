@@ -14,9 +14,19 @@ import { sql } from "kysely";
 import { conflict, invalid, refuseIf } from "../base/refusals.js";
 import { requireOwn } from "../db/ownership.js";
 import { first } from "../db/rows.js";
+import { blocksDuring } from "../venue/blocks.js";
 import { tablesByIds } from "../venue/tables.js";
 import { bookingsOnTables, occupyingBookings } from "./active.js";
-import { inTheWay } from "./replies.js";
+import { asSaved, inTheWay } from "./replies.js";
+
+export function assertVersion(ctx, booking, version) {
+	if (version === undefined || version === booking.version) return;
+	throw conflict(
+		"stale",
+		"Someone else has changed this booking. Check it, then save again.",
+		asSaved(ctx, booking),
+	);
+}
 
 /** Tables that the party occupied already, as `before`, are not asked about again. */
 export async function assertTablesVacant(ctx, booking, before) {
@@ -35,7 +45,10 @@ export async function assertTablesVacant(ctx, booking, before) {
 
 /** Returns the booking's tables. */
 export async function assertPlaceable(ctx, booking, before) {
-	refuseIf(durationProblem(booking));
+	const tooShortOrLong = durationProblem(booking);
+	// A visit that was to end at the next party's start has no length once that party has sat down.
+	if (tooShortOrLong) await assertTablesVacant(ctx, booking, before);
+	refuseIf(tooShortOrLong);
 	const tables = await tablesByIds(ctx, booking.tableIds);
 	refuseIf(seatingProblem(booking.partySize, tables));
 	const clashes = clashesWith(booking, await bookingsOnTables(ctx, booking));
@@ -77,7 +90,9 @@ const isReferenceRepeated = async ({ db }, { id, partnerId, partnerRef, replaced
 export const withWarnings = async (ctx, booking, { tables, card }) => ({
 	...booking,
 	warnings: [
-		...(tables ? placementWarnings(booking, tables, ctx) : []),
+		...(tables
+			? placementWarnings(booking, tables, { ...ctx, blocks: await blocksDuring(ctx, booking) })
+			: []),
 		...(card?.listStatus === "black" ? ["blacklisted"] : []),
 		...((await isReferenceRepeated(ctx, booking)) ? ["duplicate_partner_ref"] : []),
 	],

@@ -2,8 +2,10 @@ import {
 	ATTRIBUTION_FIELDS,
 	isActive,
 	isManager,
+	MINUTE,
 	NEEDS_NAME_OR_PHONE,
 	needsNameOrPhone,
+	ON_TIME_MIN,
 	serviceDateOf,
 } from "@reservation-book/rules";
 import { differences, isEmpty } from "../activity/changes.js";
@@ -11,7 +13,7 @@ import { write } from "../activity/write.js";
 import { conflict, invalid, phoneOrRefuse, requireManager } from "../base/refusals.js";
 import { cardWithPhone, linkCard, sortOutPhone } from "../cards/link.js";
 import { getOwn, requireOwn } from "../db/ownership.js";
-import { assertPartnerFits, assertPlaceable, withWarnings } from "./checks.js";
+import { assertPartnerFits, assertPlaceable, assertVersion, withWarnings } from "./checks.js";
 import {
 	assertHeadCountFits,
 	assertMayBookOn,
@@ -21,10 +23,9 @@ import {
 } from "./corrections.js";
 import { finishParties } from "./moves.js";
 import { releaseOriginal } from "./replacement.js";
-import { asSaved } from "./replies.js";
 import { updateBooking } from "./store.js";
 
-const isSameSet = (a, b) => a.length === b.length && a.every((item) => b.includes(item));
+export const isSameSet = (a, b) => a.length === b.length && a.every((item) => b.includes(item));
 
 // What the edit asks for, with what follows from it.
 async function wantedValues(ctx, current, fields) {
@@ -61,6 +62,11 @@ async function relinkGuest(ctx, current, next) {
 	return { guestDeleted, guestId: card?.id ?? null, guestName: next.guestName ?? card?.name ?? null };
 }
 
+function assertStartFits({ now }, { status }, startAt) {
+	if (status !== "seated" || startAt <= now + ON_TIME_MIN * MINUTE) return;
+	throw invalid("startAt", "This party is seated, so its visit cannot start later.");
+}
+
 export const editBooking = (ctx, id, { version, finishIds, ...fields }) =>
 	write(ctx, async (ctx) => {
 		if (fields.billAmount !== undefined) requireManager(ctx, "record a bill");
@@ -69,13 +75,7 @@ export const editBooking = (ctx, id, { version, finishIds, ...fields }) =>
 		const changes = differences(current, await wantedValues(ctx, current, fields));
 		if (isEmpty(changes)) return withWarnings(ctx, current, {});
 		assertMayChange(ctx, current, changes);
-		if (version !== undefined && version !== current.version) {
-			throw conflict(
-				"stale",
-				"Someone else has changed this booking. Check it, then save again.",
-				asSaved(ctx, current),
-			);
-		}
+		assertVersion(ctx, current, version);
 
 		const changed = Object.keys(changes);
 		const isAttributionOnly = changed.every((field) => ATTRIBUTION_FIELDS.includes(field));
@@ -91,7 +91,10 @@ export const editBooking = (ctx, id, { version, finishIds, ...fields }) =>
 			await assertPartnerFits(ctx, { ...current, ...changes }, { mayBeArchived });
 		}
 
-		if ("startAt" in changes) changes.serviceDate = serviceDateOf(changes.startAt, ctx.venue);
+		if ("startAt" in changes) {
+			assertStartFits(ctx, current, changes.startAt);
+			changes.serviceDate = serviceDateOf(changes.startAt, ctx.venue);
+		}
 		const next = { ...current, ...changes };
 		if (next.serviceDate !== current.serviceDate) {
 			assertMayBookOn(ctx, next.serviceDate);

@@ -12,7 +12,7 @@ const wordFor = (status) => WORDS[status] ?? status;
 
 export const badMove = (ctx, booking, message) => conflict("bad_transition", message, asSaved(ctx, booking));
 
-function assertMoveAllowed(ctx, booking, status) {
+export function assertMoveAllowed(ctx, booking, status) {
 	if (allowedMoves(booking, ctx.now).includes(status)) return;
 	if (allowedMoves(booking, Infinity).includes(status)) {
 		throw badMove(
@@ -36,6 +36,7 @@ export async function enterStatus(ctx, booking, status) {
 		heldFromCard: booking.heldFromCard && !isTakenOn,
 		seenAt: booking.seenAt ?? (isOnlineRequest(booking) ? ctx.now : null),
 		seatedAt: { seated: booking.seatedAt ?? ctx.now, finished: booking.seatedAt }[status] ?? null,
+		seatedFrom: null,
 		closedAt: isActive({ status }) ? null : ctx.now,
 	};
 }

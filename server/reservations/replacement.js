@@ -1,7 +1,7 @@
 // A party that is booked again on the day it missed counts once. Call these inside `write`.
 import { isMissed } from "@reservation-book/rules";
 import { conflict } from "../base/refusals.js";
-import { requireOwn } from "../db/ownership.js";
+import { getOwn, requireOwn } from "../db/ownership.js";
 import { first, inVenue } from "../db/rows.js";
 import { asSaved } from "./replies.js";
 import { updateBooking } from "./store.js";
@@ -26,7 +26,7 @@ export async function originalOf(ctx, againOf, serviceDate) {
 export const setReplacement = (ctx, original, replacedBy) =>
 	updateBooking(ctx, original, { replacedBy }, "edit");
 
-/** A booking that leaves its day is another visit, so the one that it replaced counts again. */
+/** A booking that leaves its day is another visit, so the one that it replaced counts again. Returns its id. */
 export async function releaseOriginal(ctx, { id, serviceDate }) {
 	const replaced = await first(
 		inVenue(ctx, "reservations")
@@ -35,4 +35,11 @@ export async function releaseOriginal(ctx, { id, serviceDate }) {
 			.where("replacedBy", "=", id),
 	);
 	if (replaced) await setReplacement(ctx, replaced, null);
+	return replaced?.id;
+}
+
+/** For a booking that is back on its day, unless the original has been reopened or booked again since. */
+export async function replaceAgain(ctx, originalId, { id, serviceDate }) {
+	const original = await getOwn(ctx, "reservations", originalId);
+	if (isMissed(original) && original.serviceDate === serviceDate) await setReplacement(ctx, original, id);
 }

@@ -14,7 +14,9 @@ import {
 	SOURCES,
 	statusChangeSchema,
 	STATUSES,
+	swapSchema,
 	typedNumber,
+	unseatSchema,
 } from "@reservation-book/rules";
 import { z } from "zod";
 import { instant, number, pagedList, record, text, texts } from "../base/shapes.js";
@@ -27,7 +29,9 @@ import { createBooking } from "./create.js";
 import { editBooking } from "./edit.js";
 import { countByDay, getBooking, listBookings } from "./lists.js";
 import { BOOKING, BOOKING_WITH_HISTORY, SAVED_BOOKING } from "./replies.js";
+import { unseatBooking } from "./seat.js";
 import { advanceBooking, changeStatus, markSeen, reopenBooking, settleBooking } from "./status.js";
+import { swapTables } from "./swap.js";
 
 const listFilters = z.object({
 	from: dateField,
@@ -111,6 +115,22 @@ export default [
 		body: advanceSchema,
 		reply: BOOKING,
 		run: (ctx, { id, body }) => advanceBooking(ctx, id, body),
+	},
+	{
+		route: "POST /reservations/:id/unseat",
+		summary: "Undo Seat within ten minutes, back to the booked time",
+		access: "staff",
+		body: unseatSchema,
+		reply: BOOKING,
+		run: (ctx, { id, body }) => unseatBooking(ctx, id, body?.tableIds),
+	},
+	{
+		route: "POST /reservations/:id/swap",
+		summary: "Exchange two bookings' tables, both or neither",
+		access: "staff",
+		body: swapSchema,
+		reply: SAVED_BOOKING.extend({ swappedWith: SAVED_BOOKING }),
+		run: (ctx, { id, body }) => swapTables(ctx, id, body),
 	},
 	{
 		route: "POST /reservations/:id/settle",

@@ -1,5 +1,6 @@
 import {
 	canReopen,
+	hasArrived,
 	isActive,
 	movesTo,
 	OUTCOME_WORDS,
@@ -8,13 +9,17 @@ import {
 } from "@reservation-book/rules";
 import { differences, isEmpty } from "../activity/changes.js";
 import { write } from "../activity/write.js";
+import { conflict } from "../base/refusals.js";
 import { getOwn } from "../db/ownership.js";
 import { update } from "../db/rows.js";
 import { assertPlaceable } from "./checks.js";
 import { assertHeadCountFits, assertMayChange, finishIfNobodyCame, headCount } from "./corrections.js";
 import { creditRequest } from "./credit.js";
+import { isSameSet } from "./edit.js";
 import { badMove, enterStatus, finishParties, moveTo } from "./moves.js";
 import { assertNotReplaced } from "./replacement.js";
+import { asSaved } from "./replies.js";
+import { seatParty, sitDown, standUp } from "./seat.js";
 import { updateBooking } from "./store.js";
 
 async function correctHeadCount(ctx, current, changes) {
@@ -31,6 +36,7 @@ export const changeStatus = (ctx, id, { status, arrivedSize }) =>
 		if (status === current.status) return correctHeadCount(ctx, current, changes);
 		if (!isEmpty(changes)) assertMayChange(ctx, current, changes);
 		assertHeadCountFits(ctx, { ...current, status }, changes);
+		if (status === "seated" && changes.arrivedSize !== 0) return seatParty(ctx, current, { changes });
 		return finishIfNobodyCame(ctx, await moveTo(ctx, current, status, changes));
 	});
 
@@ -54,15 +60,33 @@ export const settleBooking = (ctx, id, { outcome, arrivedSize }) =>
 	});
 
 /** Takes every step on the way to a status, or none. */
-export const advanceBooking = (ctx, id, { status, partnerId, finishIds }) =>
+export const advanceBooking = (ctx, id, { status, partnerId, tableIds, finishIds }) =>
 	write(ctx, async (ctx) => {
 		await finishParties(ctx, finishIds);
 		let booking = await getOwn(ctx, "reservations", id);
 		if (partnerId) booking = await creditRequest(ctx, booking, partnerId);
-		if (booking.status === status) return booking;
-		for (const step of movesTo(booking, status).slice(0, -1)) booking = await moveTo(ctx, booking, step);
-		return moveTo(ctx, booking, status);
+		if (booking.status === status) {
+			if (!tableIds || isSameSet(tableIds, booking.tableIds)) return booking;
+			throw conflict("stale", "This party has been seated already, at another table.", asSaved(ctx, booking));
+		}
+		const from = booking.status;
+		// A visit that has begun and is only being closed keeps its time.
+		const sitsDown = status === "seated" || booking.startAt > ctx.now;
+		for (const step of [...movesTo(booking, status).slice(0, -1), status]) {
+			booking = await (step === "seated" && sitsDown
+				? seatParty(ctx, booking, { from, tableIds })
+				: moveTo(ctx, booking, step));
+		}
+		return booking;
 	});
+
+/** A party that turns up after all sits down now. One that was finished too soon has its visit back. */
+async function placeReopened(ctx, booking, status) {
+	if (status === "confirmed") return standUp(ctx, booking, status);
+	if (!hasArrived(booking)) return sitDown(ctx, booking);
+	await assertPlaceable(ctx, { ...booking, status }, booking);
+	return {};
+}
 
 export const reopenBooking = (ctx, id, { status, finishIds }) =>
 	write(ctx, async (ctx) => {
@@ -79,9 +103,9 @@ export const reopenBooking = (ctx, id, { status, finishIds }) =>
 				"A booking can be reopened only on its own day or the day it was closed. Book it again.",
 			);
 		}
-		await assertPlaceable(ctx, { ...current, status }, current);
 		// A head count of 0 would make the reopened booking a no-show.
 		const changes = {
+			...(await placeReopened(ctx, current, status)),
 			...(await enterStatus(ctx, current, status)),
 			arrivedSize: current.arrivedSize || null,
 		};

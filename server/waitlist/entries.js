@@ -1,3 +1,4 @@
+import { addDays, isStillWaiting, tableNames } from "@reservation-book/rules";
 import { v7 as newId } from "uuid";
 import { differences, isEmpty } from "../activity/changes.js";
 import { createRecord, editRecord } from "../activity/records.js";
@@ -8,6 +9,9 @@ import { claimId, getOwn } from "../db/ownership.js";
 import { all, inVenue } from "../db/rows.js";
 import { assertPartnerFits } from "../reservations/checks.js";
 import { takeBooking } from "../reservations/create.js";
+import { isSameSet } from "../reservations/edit.js";
+import { asSaved } from "../reservations/replies.js";
+import { tablesByIds } from "../venue/tables.js";
 
 export const WAIT_ENTRY = record({
 	id: text,
@@ -32,8 +36,9 @@ const noLongerWaiting = ({ guestName, state }) =>
 	);
 
 export async function listWaiting(ctx) {
-	const today = inVenue(ctx, "waitEntries").selectAll().where("serviceDate", "=", ctx.today);
-	return all(today.where("state", "=", "waiting").orderBy("addedAt").orderBy("id"));
+	const recent = inVenue(ctx, "waitEntries").selectAll().where("serviceDate", ">=", addDays(ctx.today, -1));
+	const waiting = await all(recent.where("state", "=", "waiting").orderBy("addedAt").orderBy("id"));
+	return waiting.filter((entry) => isStillWaiting(entry, ctx));
 }
 
 export const addToWaitlist = (
@@ -70,10 +75,22 @@ export const removeFromWaitlist = (ctx, id) =>
 		await editRecord(ctx, "waitEntries", entry, { state: "removed" }, "delete");
 	});
 
+// A repeat after a lost reply is a success only if the party sits where it asks.
+async function repeatOfSeating(ctx, entry, tableIds) {
+	const booking = await getOwn(ctx, "reservations", entry.reservationId);
+	if (isSameSet(booking.tableIds, tableIds)) return { ...entry, reservation: booking };
+	const where = tableNames(await tablesByIds(ctx, booking.tableIds));
+	throw conflict(
+		"duplicate",
+		`${entry.guestName ?? "This party"} has already been seated, at ${where}.`,
+		asSaved(ctx, booking),
+	);
+}
+
 export const seatFromWaitlist = (ctx, id, { tableIds, reservationId, endAt, finishIds }) =>
 	write(ctx, async (ctx) => {
 		const entry = await getOwn(ctx, "waitEntries", id);
-		if (entry.reservationId === reservationId) return entry;
+		if (entry.reservationId === reservationId) return repeatOfSeating(ctx, entry, tableIds);
 		if (entry.state !== "waiting") throw noLongerWaiting(entry);
 		if (await claimId(ctx, "reservations", reservationId, "reservationId")) {
 			throw conflict("duplicate", "Another booking has this id. Make a new one.");
@@ -81,10 +98,11 @@ export const seatFromWaitlist = (ctx, id, { tableIds, reservationId, endAt, fini
 		const { guestName, phone, partySize, source, partnerId, partnerRef } = entry;
 		const party = { guestName, phone, partySize, source, partnerId, partnerRef };
 		// The partner sent them before it was archived.
-		await takeBooking(
+		const { booking } = await takeBooking(
 			ctx,
 			{ id: reservationId, ...party, tableIds, endAt, finishIds, seatNow: true },
 			{ mayBeArchived: true },
 		);
-		return editRecord(ctx, "waitEntries", entry, { state: "seated", reservationId }, "status");
+		const seated = await editRecord(ctx, "waitEntries", entry, { state: "seated", reservationId }, "status");
+		return { ...seated, reservation: booking };
 	});

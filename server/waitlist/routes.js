@@ -2,12 +2,13 @@ import { waitEntrySchema, waitSeatSchema } from "@reservation-book/rules";
 import { pagedList } from "../base/shapes.js";
 import { wholeList } from "../db/paging.js";
 import { created } from "../http/router.js";
+import { BOOKING } from "../reservations/replies.js";
 import { addToWaitlist, listWaiting, removeFromWaitlist, seatFromWaitlist, WAIT_ENTRY } from "./entries.js";
 
 export default [
 	{
 		route: "GET /waitlist",
-		summary: "The parties waiting today",
+		summary: "The parties waiting now",
 		access: "staff",
 		polled: true,
 		reply: pagedList(WAIT_ENTRY),
@@ -35,7 +36,7 @@ export default [
 		summary: "Seat a waiting party and close its entry",
 		access: "staff",
 		body: waitSeatSchema,
-		reply: WAIT_ENTRY,
+		reply: WAIT_ENTRY.extend({ reservation: BOOKING }),
 		run: (ctx, { id, body }) => seatFromWaitlist(ctx, id, body),
 	},
 ];

@@ -25,6 +25,7 @@ export const needsNameOrPhone = ({ source, seatNow }) => source !== "walkin" && 
 const tableIds = idListField(LIMITS.activeTables).min(1, "Choose a table.");
 /** Seated parties to finish first, in the same transaction. */
 const finishIds = idListField(LIMITS.activeTables).optional();
+const version = z.int("The version is a whole number.");
 export const headCountField = wholeNumberField(0, LIMITS.partySize, "The head count");
 const arrivedSize = headCountField.nullable().optional();
 
@@ -60,16 +61,30 @@ export const bookingEditSchema = z
 		arrivedSize,
 		billAmount: moneyField.nullable(),
 		finishIds,
-		version: z.int("The version is a whole number."),
+		version,
 	})
 	.partial();
 
 export const statusChangeSchema = z.object({ status: choiceField(STATUSES), arrivedSize });
 
-export const advanceSchema = z.object({
-	status: choiceField(STATUSES),
-	partnerId: idField.optional(),
-	finishIds,
+export const advanceSchema = z
+	.object({
+		status: choiceField(STATUSES),
+		partnerId: idField.optional(),
+		tableIds: tableIds.optional(),
+		finishIds,
+	})
+	.refine(({ status, tableIds }) => status === "seated" || !tableIds, {
+		path: ["tableIds"],
+		error: "Tables can be chosen here only when seating.",
+	});
+
+export const unseatSchema = z.object({ tableIds: tableIds.optional() }).nullish();
+
+export const swapSchema = z.object({
+	withId: idField,
+	version: version.optional(),
+	withVersion: version.optional(),
 });
 
 export const settleSchema = z
