@@ -57,5 +57,5 @@ export const advanceBooking = (id, move) => saving("POST", `/reservations/${id}/
 export const settleBooking = (id, result) => saving("POST", `/reservations/${id}/settle`, result);
 export const reopenBooking = (id, move) => saving("POST", `/reservations/${id}/reopen`, move);
 export const markSeen = (id) => saving("POST", `/reservations/${id}/seen`);
-export const unseatBooking = (id) => saving("POST", `/reservations/${id}/unseat`);
-export const swapBookings = (id, withId) => saving("POST", `/reservations/${id}/swap`, { withId });
+export const unseatBooking = (id, body) => saving("POST", `/reservations/${id}/unseat`, body);
+export const swapBookings = (id, swap) => saving("POST", `/reservations/${id}/swap`, swap);
