@@ -1,7 +1,5 @@
-import { MINUTE, slotsOn, slotsWithRoom } from "@reservation-book/rules";
-import { blocksDuring } from "../venue/blocks.js";
-import { activeTables } from "../venue/tables.js";
-import { takenSpansOn } from "./active.js";
+import { slotsOn, slotsWithRoom } from "@reservation-book/rules";
+import { floorOn } from "./dayFloor.js";
 
 /** Each of the date's slots that has room, with its best tables. `only` narrows the slots tried. */
 export async function openSlots(
@@ -10,7 +8,5 @@ export async function openSlots(
 ) {
 	const starts = slotsOn(date, ctx.venue, durationMin).filter(only);
 	if (starts.length === 0) return [];
-	const blocks = await blocksDuring(ctx, { startAt: starts[0], endAt: starts.at(-1) + durationMin * MINUTE });
-	const [tables, takenSpans] = [await activeTables(ctx), await takenSpansOn(ctx, date)];
-	return slotsWithRoom(starts, { tables, takenSpans, blocks, partySize, durationMin });
+	return slotsWithRoom(starts, { ...(await floorOn(ctx, date)), partySize, durationMin });
 }
