@@ -1,68 +1,147 @@
+import { withoutBlocked } from "./blocks.js";
+import { bitsOf, neighbourGraph } from "./neighbours.js";
 import { freeTables } from "./occupancy.js";
 import { MINUTE } from "./time.js";
 
-const MOST_JOINED = 3;
+const MOST_UNDER_MINIMUM_ONLINE = 1;
+// A search settles for the best so far after this much work, so that no floor can hold up the server.
+const STEPS_FOR_FEW = 10_000;
+const STEPS_FOR_MANY = 400;
+const UNDER_MINIMUM = 1e9;
 
 export const seatsOf = (tables, bound) => tables.reduce((sum, table) => sum + table[bound], 0);
 
-// Lower is better: the party reaches minSeats, then fewest seats, then fewest tables.
-const costOf = (minSeats, maxSeats, count, partySize) =>
-	(minSeats > partySize ? 1e6 : 0) + maxSeats * 10 + count;
-
-function bestSingle(tables, partySize) {
-	let best = { tables: null, cost: Infinity };
-	for (const table of tables) {
-		if (table.maxSeats < partySize) continue;
-		const cost = costOf(table.minSeats, table.maxSeats, 1, partySize);
-		if (cost < best.cost) best = { tables: [table], cost };
-	}
-	return best.tables;
+// Lower is better: the party reaches minSeats, then fewest seats, then the lowest `tieBreak`.
+function costOf(minSeats, maxSeats, tieBreak, { partySize, isOnline }) {
+	if (isOnline && minSeats - partySize > MOST_UNDER_MINIMUM_ONLINE) return Infinity;
+	return (minSeats > partySize ? UNDER_MINIMUM : 0) + maxSeats * 10 + tieBreak;
 }
 
-// Tables of one size are interchangeable, so the search runs over sizes and not over tables.
-function joinableBySizeByHall(tables) {
-	const halls = new Map();
-	for (const table of tables.filter(({ combinable }) => combinable)) {
-		const sizes = halls.get(table.hallId) ?? halls.set(table.hallId, new Map()).get(table.hallId);
-		(sizes.get(table.maxSeats) ?? sizes.set(table.maxSeats, []).get(table.maxSeats)).push(table);
+// Among equals a combinable table is kept back, since a larger party may need it.
+function bestSingle(free, party) {
+	let [best, lowest] = [null, Infinity];
+	for (const table of free) {
+		if (table.maxSeats < party.partySize) continue;
+		const cost = costOf(table.minSeats, table.maxSeats, table.combinable ? 1 : 0, party);
+		if (cost < lowest) [best, lowest] = [[table], cost];
 	}
-	return [...halls.values()].map((sizes) =>
-		[...sizes.values()].map((alike) => alike.sort((a, b) => a.minSeats - b.minSeats)),
-	);
+	return best;
 }
 
-function bestJoined(tables, partySize) {
-	let best = { tables: null, cost: Infinity };
-	const chosen = [];
+// A set takes at most two of a table's neighbours, so a third of the same size adds nothing.
+function freeNeighbours(place, { tables, neighbours }, isFree) {
+	const near = [];
+	for (const other of neighbours[place]) {
+		if (!isFree[other]) continue;
+		const table = tables[other];
+		const earlier = near.length > 1 && near[near.length - 2];
+		if (earlier.maxSeats !== table.maxSeats || earlier.minSeats !== table.minSeats) near.push(table);
+	}
+	return near;
+}
 
-	function extend(sizes, fromSize, usedOfThatSize, minSeats, maxSeats) {
-		if (maxSeats >= partySize) {
-			const cost = costOf(minSeats, maxSeats, chosen.length, partySize);
-			if (cost < best.cost) best = { tables: [...chosen], cost };
-			return;
+/** The best two or three: a table with one or two of its neighbours. */
+function bestFew(graph, isFree, party) {
+	const { partySize } = party;
+	const perfect = costOf(0, partySize, 2, party);
+	let [best, lowest, steps] = [null, Infinity, 0];
+	for (let place = 0; place < isFree.length && lowest > perfect && steps < STEPS_FOR_FEW; place++) {
+		if (!isFree[place]) continue;
+		const middle = graph.tables[place];
+		const near = freeNeighbours(place, graph, isFree);
+		steps += graph.neighbours[place].length;
+		for (let second = 0; second < near.length && steps < STEPS_FOR_FEW; second++) {
+			const least = middle.minSeats + near[second].minSeats;
+			const most = middle.maxSeats + near[second].maxSeats;
+			if (most >= partySize) {
+				const cost = costOf(least, most, 2, party);
+				if (cost < lowest) [best, lowest] = [[middle, near[second]], cost];
+				continue;
+			}
+			for (let third = second + 1; third < near.length && most + near[third].maxSeats >= partySize; third++) {
+				const cost = costOf(least + near[third].minSeats, most + near[third].maxSeats, 3, party);
+				if (cost < lowest) [best, lowest] = [[middle, near[second], near[third]], cost];
+				steps++;
+			}
 		}
-		if (chosen.length === MOST_JOINED) return;
-		for (let size = fromSize; size < sizes.length; size++) {
-			const used = size === fromSize ? usedOfThatSize : 0;
-			const table = sizes[size][used];
-			if (!table) continue;
-			chosen.push(table);
-			extend(sizes, size, used + 1, minSeats + table.minSeats, maxSeats + table.maxSeats);
-			chosen.pop();
-		}
 	}
-
-	for (const sizes of joinableBySizeByHall(tables)) extend(sizes, 0, 0, 0, 0);
-	return best.tables;
+	return best;
 }
 
-/** The smallest table that fits, else the smallest joinable set. Null when there is no room. */
-export const bestTables = (free, partySize) => bestSingle(free, partySize) ?? bestJoined(free, partySize);
+/** From `seed`, adds the largest free neighbour until a smaller one would do. Short of seats if none is left. */
+function grownFrom(seed, { tables, neighbourBits }, isFree, partySize) {
+	const reached = bitsOf([seed], tables.length);
+	const inReach = new Uint8Array(tables.length);
+	const places = [];
+	let missing = partySize;
+	for (let next = seed; next >= 0;) {
+		places.push(next);
+		inReach[next] = 0;
+		missing -= tables[next].maxSeats;
+		if (missing <= 0) break;
+		const near = neighbourBits[next];
+		for (let word = 0; word < near.length; word++) {
+			for (let bits = near[word] & ~reached[word]; bits !== 0; bits &= bits - 1) {
+				const place = word * 32 + 31 - Math.clz32(bits & -bits);
+				inReach[place] = isFree[place];
+			}
+			reached[word] |= near[word];
+		}
+		next = inReach.indexOf(1);
+		for (let other = next + 1; next >= 0 && tables[other]?.maxSeats >= missing; other++) {
+			if (inReach[other] && tables[other].maxSeats < tables[next].maxSeats) next = other;
+		}
+	}
+	return { places, missing };
+}
+
+/** Finds a set whenever neighbours have the seats: the fewest tables, then the fewest seats, of those tried. */
+function bestMany(graph, isFree, { partySize }) {
+	const isHopeless = new Uint8Array(isFree.length);
+	let [best, steps] = [null, 0];
+	for (let seed = 0; seed < isFree.length && steps < STEPS_FOR_MANY; seed++) {
+		if (!isFree[seed] || isHopeless[seed]) continue;
+		const grown = grownFrom(seed, graph, isFree, partySize);
+		if (grown.missing > 0) {
+			for (const place of grown.places) isHopeless[place] = 1;
+			continue;
+		}
+		steps += grown.places.length + graph.neighbours[seed].length;
+		if (!best || (grown.places.length - best.places.length || best.missing - grown.missing) < 0) best = grown;
+	}
+	return best && best.places.map((place) => graph.tables[place]);
+}
+
+function bestJoined(free, floor, party) {
+	const graph = neighbourGraph(floor);
+	const isFree = new Uint8Array(graph.tables.length);
+	const joinable = free.filter(({ combinable }) => combinable);
+	if (seatsOf(joinable, "maxSeats") < party.partySize) return null;
+	for (const table of joinable) isFree[graph.placeOf.get(table)] = 1;
+	const best = bestFew(graph, isFree, party) ?? (party.isOnline ? null : bestMany(graph, isFree, party));
+	const chosen = new Set(best);
+	return best && joinable.filter((table) => chosen.has(table));
+}
+
+/**
+ * The smallest table that fits, else joined neighbours. Null when there is no room.
+ * `floor` is every table that stands, of which `free` are some. `isOnline` joins at most three.
+ */
+export function bestTables(free, partySize, { floor = free, isOnline = false } = {}) {
+	const party = { partySize, isOnline };
+	return bestSingle(free, party) ?? bestJoined(free, floor, party);
+}
 
 /** Each of these starts that has room, with its best tables. */
-export const slotsWithRoom = (starts, { tables, takenSpans, partySize, durationMin }) =>
-	starts.flatMap((startAt) => {
+export function slotsWithRoom(starts, { tables, takenSpans, blocks = [], partySize, durationMin, isOnline }) {
+	let before = null;
+	return starts.flatMap((startAt) => {
 		const visit = { startAt, endAt: startAt + durationMin * MINUTE };
-		const best = bestTables(freeTables(tables, takenSpans, visit), partySize);
-		return best ? [{ startAt, tableIds: best.map(({ id }) => id) }] : [];
+		const free = withoutBlocked(freeTables(tables, takenSpans, visit), visit, blocks);
+		if (free.length !== before?.free.length || free.some((table, at) => table !== before.free[at])) {
+			const best = bestTables(free, partySize, { floor: tables, isOnline });
+			before = { free, tableIds: best?.map(({ id }) => id) };
+		}
+		return before.tableIds ? [{ startAt, tableIds: before.tableIds }] : [];
 	});
+}

@@ -33,6 +33,7 @@ export async function onlineSlots(ctx, { date, partySize, startAt: wanted }) {
 	return openSlots(ctx, {
 		date,
 		partySize,
+		isOnline: true,
 		only: (startAt) => startAt > now && (wanted ?? startAt) === startAt,
 	});
 }

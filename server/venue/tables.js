@@ -4,13 +4,18 @@ import { invalid } from "../base/refusals.js";
 import { preparedAll, preparedFirst } from "../db/rows.js";
 
 const SEATING_COLUMNS = ["id", "hallId", "label", "minSeats", "maxSeats", "combinable", "active"];
+const PLAN_COLUMNS = ["x", "y", "w", "h"];
 
 const tablesOfVenue = preparedAll((db, { venueId }) =>
 	db.selectFrom("tables").selectAll().where("venueId", "=", venueId),
 );
 
 const activeTablesOfVenue = preparedAll((db, { venueId }) =>
-	db.selectFrom("tables").select(SEATING_COLUMNS).where("venueId", "=", venueId).where("active", "=", 1),
+	db
+		.selectFrom("tables")
+		.select([...SEATING_COLUMNS, ...PLAN_COLUMNS])
+		.where("venueId", "=", venueId)
+		.where("active", "=", 1),
 );
 
 const tableOfVenue = preparedFirst((db, { venueId, id }) =>
