@@ -1,20 +1,12 @@
 // A row's bill, saved when the cursor leaves it. `bills` is a `useBills`, and `run` a `useBillRun`.
 import { useTranslation } from "react-i18next";
-import { Platform, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { formatDay } from "../../utils/format";
 import { MoneyField } from "../ui";
-
-// react-native-web selects a field's text from a timer, which can swallow the first digits typed after Next.
-const SELECTS_LATE = Platform.OS === "web";
 
 export default function BillField({ row, bills, run }) {
 	const { t } = useTranslation();
 	const { text, error, isSaving } = bills.draftOf(row);
-
-	function handleFocus({ target }) {
-		if (SELECTS_LATE) target.select();
-		run.markBegun();
-	}
 
 	return (
 		<View style={styles.field}>
@@ -26,8 +18,7 @@ export default function BillField({ row, bills, run }) {
 				value={text}
 				error={error}
 				autoFocus={run.startsAt(row)}
-				selectTextOnFocus={!SELECTS_LATE}
-				onFocus={handleFocus}
+				onFocus={() => run.markBegun()}
 				enterKeyHint={run.isLast(row) ? "done" : "next"}
 				submitBehavior="submit"
 				// A browser knows only this older name.

@@ -5,6 +5,7 @@ import { useStyles } from "../../hooks/useStyles";
 import Field from "./Field";
 import IconButton from "./IconButton";
 import { inputStylesFor } from "./inputStyles";
+import { selectOnFocus } from "./selectOnFocus";
 import Stack from "./Stack";
 
 export default function Stepper({ label, value, onChange, min = 1, max = Infinity, step = 1, ...field }) {
@@ -26,7 +27,7 @@ export default function Stepper({ label, value, onChange, min = 1, max = Infinit
 				<TextInput
 					aria-label={label}
 					inputMode="numeric"
-					selectTextOnFocus
+					{...selectOnFocus()}
 					value={String(value)}
 					onChangeText={(text) => onChange(/^\d{1,9}$/.test(text) ? Number(text) : text)}
 					style={[input.text, styles.value]}

@@ -4,6 +4,7 @@ import { useStyles } from "../../hooks/useStyles";
 import { useTheme } from "../../hooks/useTheme";
 import Field from "./Field";
 import { inputStylesFor } from "./inputStyles";
+import { selectOnFocus } from "./selectOnFocus";
 
 const VERBATIM = { autoCapitalize: "none", autoCorrect: false };
 const KINDS = {
@@ -12,12 +13,13 @@ const KINDS = {
 	email: { inputMode: "email", autoComplete: "email", ...VERBATIM },
 	url: { inputMode: "url", ...VERBATIM },
 	code: { inputMode: "numeric", autoComplete: "one-time-code" },
-	number: { inputMode: "numeric", selectTextOnFocus: true },
+	number: { inputMode: "numeric" },
 	// A number pad has no colon, so 1930 is read as 19:30.
-	time: { inputMode: "numeric", selectTextOnFocus: true },
+	time: { inputMode: "numeric" },
 	verbatim: VERBATIM,
 	lines: { multiline: true },
 };
+const TYPED_OVER = ["number", "time"];
 
 export default function TextField({
 	kind,
@@ -45,6 +47,7 @@ export default function TextField({
 				style={[styles.box, styles.text, kind === "lines" && styles.lines, error && styles.invalid]}
 				{...KINDS[kind]}
 				{...props}
+				{...(TYPED_OVER.includes(kind) && selectOnFocus(props.onFocus))}
 			/>
 		</Field>
 	);
