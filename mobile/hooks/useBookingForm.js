@@ -1,5 +1,5 @@
-import { isActive, partySizeField } from "@reservation-book/rules";
-import { useRef, useState } from "react";
+import { isActive, nightOf, partySizeField, serviceDateOf } from "@reservation-book/rules";
+import { useEffect, useRef, useState } from "react";
 import { useWatch } from "react-hook-form";
 import { ApiError } from "../services/http";
 import { createBooking, editBooking, readBooking } from "../services/reservations";
@@ -18,13 +18,15 @@ import { formatDay } from "../utils/format";
 import { newId } from "../utils/newId";
 import { useMoment } from "./useMoment";
 import { useSavingForm } from "./useSavingForm";
-import { assertSeatable, makingRoom, tableJustTaken, useSeating } from "./useSeating";
+import { assertSeatable, makingRoom, refusalOf, tableJustTaken, useSeating } from "./useSeating";
 import { useVenue } from "./useVenue";
 
 function nullUnlessOffline(error) {
 	if (error.code === "offline") throw error;
 	return null;
 }
+
+const changesNothing = (request) => Object.keys(request).every((field) => field === "version");
 
 const mayDropDate = (date) =>
 	askFirst({
@@ -34,7 +36,7 @@ const mayDropDate = (date) =>
 		kind: "seated",
 	});
 
-/** The reservation form's state. `booking` is the one being edited, if any. */
+/** The reservation form's state. `booking` is the one being edited, if any. `onSaved` gets null if nothing changed. */
 export function useBookingForm({ booking, defaultValues, onSaved }) {
 	const venueData = useVenue();
 	const { now, today } = useMoment();
@@ -42,6 +44,7 @@ export function useBookingForm({ booking, defaultValues, onSaved }) {
 	// One id for the form's whole life, so that a retried save cannot make a second booking.
 	const [id] = useState(() => booking?.id ?? newId());
 	const [saved, setSaved] = useState(booking ?? null);
+	const [firstVersion] = useState(booking?.version);
 	const unansweredEdit = useRef(null);
 
 	const saving = useSavingForm({
@@ -53,14 +56,19 @@ export function useBookingForm({ booking, defaultValues, onSaved }) {
 	const values = useWatch({ control: form.control });
 	const isNow = isSeatingNow(values, saved);
 	const visit = visitOf(values, { saved, venue, now });
+	const serviceDate = visit.problem ? values.date : serviceDateOf(visit.startAt, venue);
 	const seating = useSeating({
 		id,
-		date: isNow ? today : values.date,
+		date: serviceDate,
 		visit,
 		partySize: partySizeField.safeParse(values.partySize).data ?? 1,
 		chosenIds: values.tableIds,
 		wishedIds: defaultValues.wishedIds,
 	});
+
+	// A colleague can mend a refusal too, by freeing the table.
+	const [obstacle, { setRefusal }] = [refusalOf(seating, venueData), saving];
+	useEffect(() => () => setRefusal((shown) => (shown === obstacle ? null : shown)), [obstacle, setRefusal]);
 
 	// The form becomes an edit of what the server has, and keeps what was typed.
 	function continueFrom(current) {
@@ -87,8 +95,14 @@ export function useBookingForm({ booking, defaultValues, onSaved }) {
 
 	async function save(checked) {
 		if (visit.problem) throw new ApiError({ fields: { time: t(`booking.time.${visit.problem}`) } });
+		if (saved?.startAt === visit.startAt && values.date !== valuesOf(saved, venue).date) {
+			throw new ApiError({ fields: { time: t("choice.notMoved") } });
+		}
+		const isFirstTry = saved?.version === firstVersion && !unansweredEdit.current;
+		if (saved && isFirstTry && changesNothing(editRequest(checked, seating, saved))) return onSaved(null);
 		assertSeatable(seating, venueData);
-		if (isNow && values.date !== today && !(await mayDropDate(values.date))) return;
+		if (isNow && ![today, nightOf(now, venue)].includes(values.date) && !(await mayDropDate(values.date)))
+			return;
 		try {
 			const result = await makingRoom((finishIds) =>
 				saved
@@ -112,5 +126,5 @@ export function useBookingForm({ booking, defaultValues, onSaved }) {
 		}
 	}
 
-	return { saving, values, saved, isNow, seating, id };
+	return { saving, values, saved, isNow, seating, serviceDate, id };
 }

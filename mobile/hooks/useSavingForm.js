@@ -1,5 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useRef, useState } from "react";
+import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { useForm } from "react-hook-form";
 import { refreshAll } from "../src/config/queryClient";
 
@@ -12,7 +12,8 @@ const firstMessage = (errors) =>
 				.find(Boolean);
 
 /**
- * A form that checks with `schema` and then calls `save(values)`. What was typed stays on any failure.
+ * A form that checks with `schema` and then calls `save(values)`. What was typed stays on any failure,
+ * and a refusal stays until something is changed.
  * A server's message lands on its field, and `problem` repeats the first one beside the Save button.
  */
 export function useSavingForm({ schema, defaultValues, save }) {
@@ -20,6 +21,17 @@ export function useSavingForm({ schema, defaultValues, save }) {
 	const [refusal, setRefusal] = useState(null);
 	const isInFlight = useRef(false);
 	const { errors, isSubmitting, isDirty, dirtyFields } = form.formState;
+
+	// One field can mend another's error, as a phone does a missing name. Only the schema's errors have a type.
+	const reconsider = useEffectEvent((changedName) => {
+		if (refusal) setRefusal(null);
+		const others = Object.keys(errors).filter((name) => name !== changedName && errors[name]?.type);
+		if (others.length > 0) form.trigger(others);
+	});
+	useEffect(
+		() => form.subscribe({ formState: { values: true }, callback: ({ name }) => name && reconsider(name) }),
+		[form],
+	);
 
 	async function trySave(values) {
 		try {
@@ -55,6 +67,7 @@ export function useSavingForm({ schema, defaultValues, save }) {
 		isSaving: isSubmitting,
 		isDirty,
 		refusal,
+		setRefusal,
 		problem: firstMessage(errors) ?? refusal,
 	};
 }

@@ -2,30 +2,47 @@ import {
 	bestTables,
 	clashesWith,
 	freeTables,
+	isActive,
+	occupies,
+	overlaps,
 	overlapMessage,
 	seatingProblem,
 	takenSpansByTable,
+	withoutBlocked,
 } from "@reservation-book/rules";
 import { useMemo } from "react";
 import { ApiError } from "../services/http";
-import { aroundQuery } from "../services/reservations";
 import { t } from "../src/config/i18n";
 import { ask } from "../src/stores/useOverlayStore";
 import { partyName } from "../utils/format";
-import { useLiveQuery } from "./useLiveQuery";
+import { useBookingsAround } from "./useBookingsAround";
 import { useMoment } from "./useMoment";
 import { useVenue } from "./useVenue";
 
-/** The bookings that could be in the way on a date, kept up to date. */
-export function useBookingsAround(date) {
-	const { today } = useMoment();
-	const query = aroundQuery(date, date === today);
-	return { queryKey: query.queryKey, query: useLiveQuery(query) };
+// A party that overstays needs a table for a while yet, although its visit has ended on paper.
+function stayOf(visit, own, moment) {
+	if (!own || !occupies(own, moment)) return visit;
+	const [[held]] = takenSpansByTable([{ ...own, ...visit }], moment).values();
+	return { ...visit, endAt: held.endAt };
+}
+
+/** By table, the first party still to come during `span`. */
+function dueByTable(tables, others, span) {
+	const due = new Map();
+	if (span.endAt <= span.startAt) return due;
+	const coming = others.filter(
+		(other) => isActive(other) && other.status !== "seated" && overlaps(other, span),
+	);
+	for (const booking of coming.sort((a, b) => b.startAt - a.startAt)) {
+		for (const table of tables) if (booking.tableIds.includes(table.id)) due.set(table, booking);
+	}
+	return due;
 }
 
 /**
  * Where a party could sit during `visit`, by the rules that the server will apply.
  * `chosenIds` is null to take the best free tables, if possible ones free until `wishedEndAt`.
+ * `blocked` tables are chosen only by hand, and `due` ones are booked before the party would leave.
  * `wishedIds` come first, while they are free and seat the party. The booking `id` is never in its own way.
  */
 export function useSeating({
@@ -37,7 +54,7 @@ export function useSeating({
 	chosenIds,
 	wishedIds,
 }) {
-	const { activeTables, tablesOf } = useVenue();
+	const { activeTables, tablesOf, blocks } = useVenue();
 	const moment = useMoment();
 	const { query } = useBookingsAround(date);
 	const bookings = query.data;
@@ -46,12 +63,24 @@ export function useSeating({
 
 	return useMemo(() => {
 		const visit = { startAt, endAt };
-		const free = freeTables(activeTables, takenSpans, visit);
-		const freeForLonger = wishedEndAt ? freeTables(free, takenSpans, { startAt, endAt: wishedEndAt }) : [];
+		const stay = stayOf(
+			visit,
+			bookings?.find((booking) => booking.id === id),
+			moment,
+		);
+		const usable = (tables, span) => withoutBlocked(freeTables(tables, takenSpans, span), span, blocks);
+		const free = usable(activeTables, stay);
+		const freeForLonger = wishedEndAt ? usable(free, { startAt, endAt: wishedEndAt }) : [];
+		const unbooked = freeTables(activeTables, takenSpans, visit);
+		const vacant = freeTables(unbooked, takenSpans, stay);
+		const due = dueByTable(unbooked, others, {
+			startAt: endAt,
+			endAt: Math.max(stay.endAt, wishedEndAt ?? endAt),
+		});
 		const wished = free.filter((table) => wishedIds?.includes(table.id));
 		const isWishMet = wished.length === wishedIds?.length && !seatingProblem(partySize, wished);
-		const choose = () =>
-			isWishMet ? wished : (bestTables(freeForLonger, partySize) ?? bestTables(free, partySize));
+		const bestOf = (tables) => bestTables(tables, partySize, { floor: activeTables });
+		const choose = () => (isWishMet ? wished : (bestOf(freeForLonger) ?? bestOf(free)));
 		const best = bookings ? choose() : null;
 		const tables = chosenIds ? tablesOf(chosenIds) : (best ?? []);
 		const tableIds = tables.map((table) => table.id);
@@ -63,6 +92,9 @@ export function useSeating({
 			others,
 			takenSpans,
 			free,
+			blocked: vacant.filter((table) => !free.includes(table)),
+			due,
+			stay,
 			best,
 			tables,
 			tableIds,
@@ -71,9 +103,12 @@ export function useSeating({
 		};
 	}, [
 		activeTables,
+		blocks,
 		bookings,
 		chosenIds,
 		endAt,
+		id,
+		moment,
 		others,
 		partySize,
 		startAt,
@@ -88,13 +123,16 @@ export const noRoomMessage = ({ partySize }) => t("seating.noRoom", { partySize 
 
 export const tableJustTaken = () => new ApiError({ message: t("seating.justTaken") });
 
-export function assertSeatable(seating, { venue, tables }) {
-	const refuse = (message) => {
-		throw new ApiError({ message });
-	};
-	if (seating.isAutomatic && seating.isLoaded && !seating.best) refuse(noRoomMessage(seating));
-	if (seating.problem) refuse(seating.problem.message);
-	if (seating.clashes.length > 0) refuse(overlapMessage(seating.clashes, venue, tables));
+/** Why this seating cannot be saved, or null. */
+export function refusalOf(seating, { venue, tables }) {
+	if (seating.isAutomatic && seating.isLoaded && !seating.best) return noRoomMessage(seating);
+	if (seating.problem) return seating.problem.message;
+	return seating.clashes.length > 0 ? overlapMessage(seating.clashes, venue, tables) : null;
+}
+
+export function assertSeatable(seating, venueData) {
+	const message = refusalOf(seating, venueData);
+	if (message) throw new ApiError({ message });
 }
 
 export const CHOSE_OTHER_TABLE = "otherTable";
@@ -120,3 +158,5 @@ export async function makingRoom(seat) {
 		return choice === "finish" ? seat(error.reservations.map(({ id }) => id)) : choice;
 	}
 }
+
+export { useBookingsAround };

@@ -10,15 +10,18 @@ import {
 	MINUTE,
 	NEEDS_NAME_OR_PHONE,
 	needsNameOrPhone,
+	nightOf,
 	phoneFieldFor,
 	readTimeOfDay,
 	slotsOn,
 	toIso,
+	wallClock,
 	WEEKDAYS,
 	withPartnerRule,
 } from "@reservation-book/rules";
 import { z } from "zod";
-import { formatTime } from "./format";
+import { t } from "../src/config/i18n";
+import { formatDay, formatTime } from "./format";
 
 const USUAL_TIME = "19:00";
 const PLAIN_FIELDS = Object.keys(bookingInputs);
@@ -49,7 +52,7 @@ export const bookingFormSchema = (venue, saved) =>
 
 export const valuesOf = (booking, venue) => ({
 	...Object.fromEntries(PLAIN_FIELDS.map((field) => [field, booking[field] ?? BLANK_VALUES[field]])),
-	date: booking.serviceDate,
+	date: nightOf(booking.startAt, venue),
 	time: formatTime(booking.startAt, venue),
 	durationMin: Math.round((booking.endAt - booking.startAt) / MINUTE),
 	tableIds: booking.tableIds,
@@ -106,12 +109,22 @@ export function visitOf(values, { saved, venue, now }) {
 	const time = readTimeOfDay(values.time);
 	let startAt = now;
 	if (before?.date === values.date && before.time === time) startAt = saved.startAt;
-	else if (!isSeatingNow(values, saved)) startAt = time && instantOnServiceDate(values.date, time, venue);
+	else if (!isSeatingNow(values, saved))
+		startAt = time && instantOnServiceDate(values.date, time, venue, now);
 	if (startAt === null) return { problem: time ? "skipped" : "unreadable" };
 
 	const isAsLong = before?.durationMin === values.durationMin;
 	const minutes = durationField.safeParse(values.durationMin).data ?? venue.defaultDurationMin;
 	return { startAt, endAt: startAt + (isAsLong ? saved.endAt - saved.startAt : minutes * MINUTE) };
+}
+
+/** A start by its real day: "Sat 3 Apr, 00:30 (Fri night)". `today` goes without saying. */
+export function nameStart(startAt, venue, today) {
+	const { date, time } = wallClock(startAt, venue.timezone);
+	const night = nightOf(startAt, venue);
+	const moment = `${formatDay(date)}, ${time}`;
+	if (night !== date) return t("choice.inNightOf", { moment, day: formatDay(night, "ccc") });
+	return date === today ? time : moment;
 }
 
 /** A form remembers its partner while another source is tried, but must not send it. */

@@ -10,7 +10,8 @@ import { useMoment } from "../../hooks/useMoment";
 import { useScreenSize } from "../../hooks/useScreenSize";
 import { useVenue } from "../../hooks/useVenue";
 import { useOverlayStore } from "../../src/stores/useOverlayStore";
-import { formatDay, formatTime, joinFacts } from "../../utils/format";
+import { nameStart } from "../../utils/bookingForm";
+import { joinFacts } from "../../utils/format";
 import { PartySizeField, PhoneField, TableChooser } from "../bookings";
 import { SourceFields } from "../partners";
 import { Banner, Bound, Card, Page, SaveBar, Screen, Stack, TextField } from "../ui";
@@ -23,7 +24,7 @@ export default function BookingEditor({ booking, defaultValues, onSaved }) {
 	const { isWide } = useScreenSize();
 	const isInView = useIsInView();
 	const state = useBookingForm({ booking, defaultValues, onSaved: (result) => handleSaved(result) });
-	const { saving, values, saved, isNow, seating, id } = state;
+	const { saving, saved, isNow, seating, serviceDate, id } = state;
 	const { control, form } = saving;
 	const liftGuard = useLeaveGuard(saving);
 
@@ -44,7 +45,7 @@ export default function BookingEditor({ booking, defaultValues, onSaved }) {
 		status: isNow ? "seated" : saved?.status,
 	};
 	const warnings = planned.startAt ? placementWarnings(planned, seating.tables, { venue, now }) : [];
-	const isDayClosed = !isNow && isDayClosedTo({ serviceDate: values.date }, { role: staff.role, today });
+	const isDayClosed = !isNow && isDayClosedTo({ serviceDate }, { role: staff.role, today });
 
 	const who = (
 		<>
@@ -88,10 +89,7 @@ export default function BookingEditor({ booking, defaultValues, onSaved }) {
 	);
 
 	// On a phone the day, time and table can be below the fold, so the button repeats them.
-	const when =
-		!isNow &&
-		planned.startAt &&
-		`${values.date === today ? "" : `${formatDay(values.date)}, `}${formatTime(planned.startAt, venue)}`;
+	const when = !isNow && planned.startAt && nameStart(planned.startAt, venue, today);
 	const verb = isNow ? t("moves.seated") : t("common.save");
 	const Column = isWide ? Card : Stack;
 	return (

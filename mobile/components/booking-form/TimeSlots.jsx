@@ -1,76 +1,96 @@
-// The day's starting times in two rows. Those with no room are struck through, but can be chosen.
-import { slotsWithRoom } from "@reservation-book/rules";
-import { useEffect, useEffectEvent, useMemo, useRef } from "react";
+// The day's hours and starting times. Those with no room are struck through, but can be chosen.
+import { periodsOn, slotsWithRoom, specialDayOn, wallClock } from "@reservation-book/rules";
+import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet } from "react-native";
-import { useMoment } from "../../hooks/useMoment";
+import { StyleSheet, View } from "react-native";
+import { RADIUS } from "../../constants/tokens";
 import { useVenue } from "../../hooks/useVenue";
 import { startsOn } from "../../utils/bookingForm";
-import { formatTime } from "../../utils/format";
+import { formatSpan, formatTime, joinFacts } from "../../utils/format";
 import { Chip, Stack, Text } from "../ui";
 
-const [CHIP_WIDTH, GAP] = [66, 6];
+// More than these are shown a part of the day at a time.
+const MOST_AT_ONCE = 25;
+
+function partOf(startAt, date, venue) {
+	const clock = wallClock(startAt, venue.timezone);
+	if (clock.date > date || clock.time >= "17:00") return "evening";
+	return clock.time < "11:00" ? "early" : "day";
+}
+
+function OpeningHours({ date }) {
+	const { t } = useTranslation();
+	const { venue } = useVenue();
+	const special = specialDayOn(date, venue);
+	const periods = periodsOn(date, venue)
+		.map((period) => formatSpan(period, venue))
+		.join(", ");
+	const open = special ? t("choice.special", { periods }) : t("choice.open", { periods });
+	return <Text variant="small">{joinFacts(periods ? open : t("booking.closedDay"), special?.reason)}</Text>;
+}
 
 export default function TimeSlots({ date, durationMin, seating, onChange }) {
 	const { t } = useTranslation();
-	const { venue, activeTables: tables } = useVenue();
-	const { now, today } = useMoment();
-	const strip = useRef(null);
+	const { venue, activeTables: tables, blocks } = useVenue();
 	const { takenSpans, partySize, visit } = seating;
+	// A part that was tapped stays open until the time changes.
+	const [tapped, setTapped] = useState(null);
 
 	const starts = useMemo(() => startsOn(date, venue), [date, venue]);
-	const withRoom = useMemo(
-		() =>
-			new Set(
-				slotsWithRoom(starts, { tables, takenSpans, partySize, durationMin }).map(({ startAt }) => startAt),
-			),
-		[starts, tables, takenSpans, partySize, durationMin],
+	const partByStart = useMemo(
+		() => starts.map((startAt) => partOf(startAt, date, venue)),
+		[starts, date, venue],
 	);
-	const columns = starts
-		.filter((_, at) => at % 2 === 0)
-		.map((_, column) => starts.slice(column * 2, column * 2 + 2));
+	const parts = starts.length > MOST_AT_ONCE ? [...new Set(partByStart)] : [];
+	const wanted =
+		tapped && tapped.at === visit.startAt ? tapped.part : visit.startAt && partOf(visit.startAt, date, venue);
+	const part = parts.includes(wanted) ? wanted : parts.at(-1);
 
-	const scrollToChosen = useEffectEvent(() => {
-		const from = visit.startAt ?? (date === today ? now : 0);
-		const column = Math.floor(starts.filter((startAt) => startAt < from).length / 2);
-		strip.current?.scrollTo({ x: Math.max(0, column - 1) * (CHIP_WIDTH + GAP), animated: false });
-	});
-	useEffect(() => {
-		const frame = requestAnimationFrame(scrollToChosen);
-		return () => cancelAnimationFrame(frame);
-	}, [date]);
+	const slots = useMemo(() => {
+		const shown = starts.filter((_, at) => !part || partByStart[at] === part);
+		const withRoom = slotsWithRoom(shown, { tables, takenSpans, blocks, partySize, durationMin });
+		return shown.map((startAt) => ({
+			startAt,
+			time: formatTime(startAt, venue),
+			isFull: !withRoom.some((slot) => slot.startAt === startAt),
+		}));
+	}, [starts, part, partByStart, tables, takenSpans, blocks, partySize, durationMin, venue]);
 
-	if (starts.length === 0) return <Text variant="small">{t("booking.closedDay")}</Text>;
 	return (
-		<ScrollView
-			ref={strip}
-			horizontal
-			keyboardShouldPersistTaps="handled"
-			contentContainerStyle={styles.columns}
-		>
-			{columns.map((column) => (
-				<Stack key={column[0]} gap={GAP}>
-					{column.map((startAt) => {
-						const [time, isFull] = [formatTime(startAt, venue), !withRoom.has(startAt)];
-						return (
-							<Chip
-								key={startAt}
-								label={time}
-								aria-label={isFull ? t("booking.fullAt", { time }) : time}
-								isStruck={isFull}
-								isChosen={startAt === visit.startAt}
-								onPress={() => onChange(time)}
-								style={styles.chip}
-							/>
-						);
-					})}
+		<>
+			<OpeningHours date={date} />
+			{parts.length > 1 && (
+				<Stack wraps gap={6}>
+					{parts.map((name) => (
+						<Chip
+							key={name}
+							label={t(`choice.part.${name}`)}
+							isChosen={name === part}
+							onPress={() => setTapped({ part: name, at: visit.startAt })}
+							style={styles.part}
+						/>
+					))}
 				</Stack>
-			))}
-		</ScrollView>
+			)}
+			<View style={styles.grid}>
+				{slots.map(({ startAt, time, isFull }) => (
+					<Chip
+						key={startAt}
+						label={time}
+						aria-label={isFull ? t("booking.fullAt", { time }) : time}
+						isStruck={isFull}
+						isChosen={startAt === visit.startAt}
+						onPress={() => onChange(time)}
+						style={styles.chip}
+					/>
+				))}
+			</View>
+		</>
 	);
 }
 
 const styles = StyleSheet.create({
-	columns: { gap: GAP, paddingBottom: 4 },
-	chip: { minWidth: CHIP_WIDTH, paddingHorizontal: 6 },
+	part: { flexGrow: 1, borderRadius: RADIUS.sm },
+	grid: { flexDirection: "row", flexWrap: "wrap", gap: 4 },
+	chip: { minWidth: 56, paddingHorizontal: 4 },
 });

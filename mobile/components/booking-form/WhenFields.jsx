@@ -12,8 +12,10 @@ export default function WhenFields({ state: { saving, values, saved, isNow, seat
 	const { venue } = useVenue();
 	const { today } = useMoment();
 	const { control, form } = saving;
-	const set = (field) => (value) =>
+	const set = (field) => (value) => {
 		form.setValue(field, value, { shouldDirty: true, shouldValidate: form.formState.isSubmitted });
+		form.clearErrors("time");
+	};
 	const durationMin = (seating.visit.endAt - seating.visit.startAt) / MINUTE || venue.defaultDurationMin;
 	const maySeatNow = !saved && values.source !== "walkin" && (values.date === today || values.seatNow);
 	return (

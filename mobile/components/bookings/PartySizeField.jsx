@@ -29,7 +29,12 @@ export default function PartySizeField({ value, onChange, error }) {
 						onPress={() => choose(size)}
 					/>
 				))}
-				<Chip label="7+" aria-label={t("booking.larger")} isChosen={isLarge} onPress={() => choose(7)} />
+				<Chip
+					label="7+"
+					aria-label={t("booking.larger")}
+					isChosen={isLarge}
+					onPress={() => isLarge || choose(7)}
+				/>
 			</Stack>
 			{isLarge && (
 				<Stepper label={t("booking.howMany")} value={value} max={LIMITS.partySize} onChange={onChange} />

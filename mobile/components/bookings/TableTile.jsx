@@ -6,18 +6,20 @@ import { useTheme } from "../../hooks/useTheme";
 import { joinFacts } from "../../utils/format";
 import { Text, Touch } from "../ui";
 
-export default function TableTile({ table, hallName, isChosen, isTaken, onPress }) {
+/** `caution` says why a table that is not taken should still be thought twice about. */
+export default function TableTile({ table, hallName, isChosen, isTaken, caution, onPress }) {
 	const { t } = useTranslation();
 	const theme = useTheme();
 	const styles = useStyles(stylesFor);
-	const caption = isTaken ? t("table.taken") : t("table.seats", table);
+	const caption = isTaken ? t("table.taken") : (caution ?? t("table.seats", table));
+	const captionColor = isTaken ? theme.error : caution && theme.accent;
 	return (
 		<Touch
 			role="checkbox"
 			aria-checked={isChosen}
 			aria-label={joinFacts(table.label, caption, hallName)}
 			onPress={onPress}
-			style={[styles.tile, isTaken && styles.taken, isChosen && styles.chosen]}
+			style={[styles.tile, captionColor && styles.taken, isChosen && styles.chosen]}
 		>
 			<Text
 				variant="strong"
@@ -29,7 +31,7 @@ export default function TableTile({ table, hallName, isChosen, isTaken, onPress 
 			</Text>
 			<Text
 				variant="caption"
-				color={isTaken ? theme.toneOf(theme.error).text : undefined}
+				color={captionColor && theme.toneOf(captionColor).text}
 				tone={isChosen ? "text" : undefined}
 			>
 				{caption}

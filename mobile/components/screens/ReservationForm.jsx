@@ -8,8 +8,8 @@ import { useVenue } from "../../hooks/useVenue";
 import { bookingQuery } from "../../services/reservations";
 import { showToast } from "../../src/stores/useOverlayStore";
 import { openBooking } from "../../src/stores/useOpenBookingStore";
-import { newValues, valuesOf, valuesToBookAgain } from "../../utils/bookingForm";
-import { formatDay, formatTime, joinFacts, partyName } from "../../utils/format";
+import { nameStart, newValues, valuesOf, valuesToBookAgain } from "../../utils/bookingForm";
+import { joinFacts, partyName } from "../../utils/format";
 import { BookingEditor } from "../booking-form";
 import { NotLoaded, Screen } from "../ui";
 
@@ -28,14 +28,14 @@ function LoadedForm({ navigation, routeKey, params, original }) {
 	});
 
 	function handleSaved(saved) {
+		if (!saved) {
+			showToast("warning", t("choice.unchanged"));
+			return navigation.goBack();
+		}
 		const warnings = saved.warnings
 			.filter((code) => LATE_WARNINGS.includes(code))
 			.map((code) => t(`warning.${code}`));
-		const facts = joinFacts(
-			formatDay(saved.serviceDate),
-			formatTime(saved.startAt, venue),
-			tableLabels(saved.tableIds),
-		);
+		const facts = joinFacts(nameStart(saved.startAt, venue), tableLabels(saved.tableIds));
 		showToast(
 			warnings.length > 0 ? "warning" : "success",
 			t("booking.saved", { name: partyName(saved) }),

@@ -4,6 +4,7 @@ import account from "./account.json";
 import blocks from "./blocks.json";
 import bookings from "./bookings.json";
 import calls from "./calls.json";
+import choice from "./choice.json";
 import common from "./common.json";
 import dayBook from "./dayBook.json";
 import floor from "./floor.json";
@@ -22,6 +23,7 @@ export default {
 	...blocks,
 	...bookings,
 	...calls,
+	...choice,
 	...common,
 	...dayBook,
 	...floor,
