@@ -4,11 +4,11 @@ import { GRID } from "../utils/timelineLayout";
 import { useIsInView } from "./useIsInView";
 
 // What is drawn changes in steps, so that most scroll events redraw nothing.
-const ROW_STEP = 2;
-const SIDE_STEP = GRID.halfHourWidth / 2;
-const SIDE_MARGIN = 2 * GRID.halfHourWidth;
+const ROW_MARGIN = 2;
+const SIDE_STEP = 26;
+const SIDE_MARGIN = 144;
 // The least that the header, toolbar and tab bar take of the window.
-const ABOVE_GRID = 230;
+const ABOVE_GRID = 220;
 
 const steppedUp = (x) => Math.ceil(x / SIDE_STEP) * SIDE_STEP;
 
@@ -55,14 +55,15 @@ export function useTimelineScroll({ viewKey, startX, gridWidth }) {
 
 	return {
 		sideways,
-		firstRow: Math.max(0, topRow - ROW_STEP),
-		lastRow: topRow + ROW_STEP + Math.ceil((window.height - ABOVE_GRID) / GRID.rowHeight),
+		topRow,
+		firstRow: Math.max(0, topRow - ROW_MARGIN),
+		lastRow: topRow + ROW_MARGIN + Math.ceil((window.height - ABOVE_GRID) / GRID.rowHeight),
 		scrolledTo,
 		nearFrom: scrolledTo - SIDE_MARGIN,
 		nearTo: scrolledTo + visibleWidth + SIDE_MARGIN,
 		headerShift: useMemo(() => Animated.multiply(scrollX, -1), [scrollX]),
 		handleSideScroll,
 		handleDownScroll: ({ nativeEvent }) =>
-			setTopRow(Math.max(0, Math.floor(nativeEvent.contentOffset.y / GRID.rowHeight / ROW_STEP) * ROW_STEP)),
+			setTopRow(Math.max(0, Math.round(nativeEvent.contentOffset.y / GRID.rowHeight))),
 	};
 }

@@ -1,5 +1,7 @@
 // How many people a day brings, and when.
 import { MINUTE } from "@reservation-book/rules";
+import { t } from "../src/config/i18n";
+import { formatPeople, joinFacts } from "./format";
 
 export const HALF_HOUR = 30 * MINUTE;
 
@@ -9,6 +11,9 @@ export const loadOf = (bookings) => ({
 	count: bookings.length,
 	covers: bookings.reduce((sum, booking) => sum + headCountOf(booking), 0),
 });
+
+export const formatLoad = ({ count, covers }) =>
+	joinFacts(t("common.bookings", { count }), formatPeople(covers));
 
 /** The people who arrive in each half hour from `startAt`. */
 export function coversByHalfHour(bookings, { startAt, hours }) {

@@ -1,21 +1,37 @@
-// Where things go on the Day Book's grid.
-import { HOUR, instantNear, MINUTE, openingSpan, wallClock } from "@reservation-book/rules";
+// Where things go on the Day Book's grid. An `axis` is { startAt, hours, hourWidth }.
+import {
+	HOUR,
+	instantNear,
+	MINUTE,
+	occupies,
+	openingSpan,
+	overlaps,
+	wallClock,
+} from "@reservation-book/rules";
 import { TOUCH_SIZE } from "../constants/tokens";
 
-export const GRID = { nameWidth: 72, headerHeight: 36, rowHeight: 64, halfHourWidth: 72 };
+export const GRID = { nameWidth: 72, headerHeight: 36, rowHeight: TOUCH_SIZE };
+export const HOUR_WIDTH = { phone: 104, tablet: 144 };
 
-const HALF_HOUR = 30 * MINUTE;
 const CLOSED_DAY = ["12:00", "23:00"];
-const SHORTEST_BLOCK = 15 * MINUTE;
+const SHORTEST_VISIT = 15 * MINUTE;
 
-export const widthOf = (duration) => (duration / HALF_HOUR) * GRID.halfHourWidth;
+export const xOf = (instant, { startAt, hourWidth }) => ((instant - startAt) / HOUR) * hourWidth;
+
+export const spanOf = ({ startAt, hours }) => ({ startAt, endAt: startAt + hours * HOUR });
+
+/** The part of `span` that is on the grid. */
+export function placeOf(span, axis) {
+	const left = Math.max(0, xOf(span.startAt, axis));
+	return { left, width: Math.min(xOf(span.endAt, axis), axis.hours * axis.hourWidth) - left };
+}
 
 const minutesPastHour = (instant, { timezone }) => Number(wallClock(instant, timezone).time.slice(3));
 
-/** The opening hours, widened to every booking and to whole hours. */
-export function timelineSpan(date, bookings, venue) {
+/** The opening hours, widened to every visit and to whole hours. */
+export function timelineSpan(date, visits, venue) {
 	const [startAt, endAt] = CLOSED_DAY.map((time) => instantNear(date, time, venue.timezone));
-	const spans = [openingSpan(date, venue) ?? { startAt, endAt }, ...bookings];
+	const spans = [openingSpan(date, venue) ?? { startAt, endAt }, ...visits];
 	const first =
 		Math.floor(spans.reduce((least, span) => Math.min(least, span.startAt), Infinity) / MINUTE) * MINUTE;
 	const last = spans.reduce((most, span) => Math.max(most, span.endAt), -Infinity);
@@ -23,30 +39,45 @@ export function timelineSpan(date, bookings, venue) {
 	return { startAt: from, hours: Math.ceil((last - from) / HOUR) };
 }
 
-export function slotAt(x, startAt, { slotStepMin }) {
-	const step = slotStepMin * MINUTE;
-	return startAt + Math.floor(x / widthOf(step)) * step;
+/** What the opening `periods` leave of the grid. */
+export function closedSpans(periods, axis) {
+	const whole = spanOf(axis);
+	return [whole.startAt, ...periods.map(({ endAt }) => endAt)]
+		.map((startAt, at) => ({ startAt, endAt: periods[at]?.startAt ?? whole.endAt }))
+		.filter(({ startAt, endAt }) => startAt < endAt);
 }
 
-/** A party that left early frees the rest of its block. */
-export function blockPlace(booking, startAt) {
-	const leftAt =
-		booking.status === "finished" ? Math.max(booking.closedAt, booking.startAt + SHORTEST_BLOCK) : Infinity;
-	const width = widthOf(Math.min(booking.endAt, leftAt) - booking.startAt) - 2;
-	return { left: widthOf(booking.startAt - startAt) + 1, width: Math.max(TOUCH_SIZE, width) };
+export function slotAt(x, { startAt, hourWidth }, { slotStepMin }) {
+	return startAt + Math.floor((x * 60) / hourWidth / slotStepMin) * slotStepMin * MINUTE;
 }
 
-/** A row for each table in use, and for each removed one that has a booking that day. */
-export function timelineRows(activeTables, allTables, bookings) {
-	const byTable = new Map(allTables.map(({ id }) => [id, []]));
-	// Finished bookings go first, so that a later booking of the table is drawn over them.
-	const isFinished = ({ status }) => status === "finished";
-	for (const booking of [
-		...bookings.filter(isFinished),
-		...bookings.filter((booking) => !isFinished(booking)),
-	]) {
-		for (const id of booking.tableIds) byTable.get(id)?.push(booking);
+/** How long a booking is drawn. A party that left early frees the rest, and one that stays on grows. */
+export function drawnVisit(booking, moment) {
+	const { startAt, endAt, status, closedAt } = booking;
+	if (status === "finished") {
+		return { booking, startAt, endAt: Math.min(endAt, Math.max(closedAt, startAt + SHORTEST_VISIT)) };
 	}
-	const removed = allTables.filter(({ id, active }) => !active && byTable.get(id).length > 0);
-	return [...activeTables, ...removed].map((table) => ({ table, bookings: byTable.get(table.id) }));
+	return { booking, startAt, endAt: occupies(booking, moment) ? Math.max(endAt, moment.now) : endAt };
+}
+
+// Where visits overlap, the later of these is drawn on top.
+const LAYERS = ["finished", "seated", "pending", "confirmed"];
+const layerOf = ({ booking }) => LAYERS.indexOf(booking.status);
+
+/** A row for each table in use, hall by hall, then one for each removed table that has a visit that day. */
+export function timelineRows({ halls, activeTables, tables, blocks }, visits, axis) {
+	const byTable = new Map(tables.map(({ id }) => [id, []]));
+	for (const visit of [...visits].sort((a, b) => layerOf(a) - layerOf(b))) {
+		for (const id of visit.booking.tableIds) byTable.get(id)?.push(visit);
+	}
+	const removed = tables.filter(({ id, active }) => !active && byTable.get(id).length > 0);
+	const dayBlocks = blocks.filter((block) => overlaps(block, spanOf(axis)));
+	const hallNames = new Map(halls.map(({ id, name }) => [id, name]));
+	return [...activeTables, ...removed].map((table, at, all) => ({
+		table,
+		hallName: hallNames.get(table.hallId),
+		startsHall: at > 0 && table.hallId !== all[at - 1].hallId,
+		visits: byTable.get(table.id),
+		blocks: dayBlocks.filter(({ tableIds }) => tableIds.includes(table.id)),
+	}));
 }

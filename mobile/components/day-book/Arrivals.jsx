@@ -42,6 +42,7 @@ export default function Arrivals({ date, bookings }) {
 	return (
 		<>
 			<List
+				testID="arrivals"
 				isDense
 				items={shown}
 				renderRow={renderRow}

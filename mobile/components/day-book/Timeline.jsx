@@ -1,56 +1,84 @@
-// Tables as rows and time as columns, with the names and hours pinned.
-import { HOUR, isExpectedOrCame } from "@reservation-book/rules";
+// Tables as rows and time as columns, with the names, hours and arriving covers pinned.
+import { HOUR, isExpectedOrCame, periodsOn } from "@reservation-book/rules";
 import { useCallback, useMemo } from "react";
 import { Animated, ScrollView, StyleSheet, View } from "react-native";
 import { useMoment } from "../../hooks/useMoment";
+import { useScreenSize } from "../../hooks/useScreenSize";
 import { useStyles } from "../../hooks/useStyles";
 import { useTimelineScroll } from "../../hooks/useTimelineScroll";
 import { useVenue } from "../../hooks/useVenue";
-import { GRID, slotAt, timelineRows, timelineSpan, widthOf } from "../../utils/timelineLayout";
+import {
+	closedSpans,
+	drawnVisit,
+	GRID,
+	HOUR_WIDTH,
+	slotAt,
+	timelineRows,
+	timelineSpan,
+	xOf,
+} from "../../utils/timelineLayout";
 import { FAB_CLEARANCE } from "../ui/Fab";
-import { HourLabels, HourRules, TableName } from "./TimelineAxes";
+import { Corner, HourLabels, HourRules, TableName } from "./TimelineAxes";
 import TimelineRow from "./TimelineRow";
 
 const LEAD_IN = HOUR / 2;
 
+function useGrid(date, bookings) {
+	const house = useVenue();
+	const { venue } = house;
+	const moment = useMoment();
+	const hourWidth = useScreenSize().isPhone ? HOUR_WIDTH.phone : HOUR_WIDTH.tablet;
+	const drawn = useMemo(() => bookings.filter(isExpectedOrCame), [bookings]);
+	const visits = useMemo(() => drawn.map((booking) => drawnVisit(booking, moment)), [drawn, moment]);
+	const { startAt, hours } = useMemo(() => timelineSpan(date, visits, venue), [date, visits, venue]);
+	const axis = useMemo(() => ({ startAt, hours, hourWidth }), [startAt, hours, hourWidth]);
+	const closed = useMemo(() => closedSpans(periodsOn(date, venue), axis), [date, venue, axis]);
+	const rows = useMemo(() => timelineRows(house, visits, axis), [house, visits, axis]);
+	return { drawn, axis, closed, rows };
+}
+
 /** `focusAt` is an instant to bring into view: that of a booking just saved. */
 export default function Timeline({ date, bookings, focusAt, onPressSlot }) {
 	const styles = useStyles(stylesFor);
-	const { venue, activeTables, tables } = useVenue();
+	const { venue } = useVenue();
 	const { now, today } = useMoment();
-	const drawn = useMemo(() => bookings.filter(isExpectedOrCame), [bookings]);
-	const rows = useMemo(() => timelineRows(activeTables, tables, drawn), [activeTables, tables, drawn]);
-	const { startAt, hours } = useMemo(() => timelineSpan(date, drawn, venue), [date, drawn, venue]);
-	const size = { width: widthOf(hours * HOUR), height: rows.length * GRID.rowHeight };
-	const opensAt = focusAt ?? (date === today ? now : (drawn[0]?.startAt ?? startAt));
-	const { sideways, firstRow, lastRow, headerShift, handleSideScroll, handleDownScroll, ...near } =
+	const { drawn, axis, closed, rows } = useGrid(date, bookings);
+	const size = { width: axis.hours * axis.hourWidth, height: rows.length * GRID.rowHeight };
+	const opensAt = focusAt ?? (date === today ? now : (drawn[0]?.startAt ?? axis.startAt));
+	const { sideways, topRow, firstRow, lastRow, headerShift, handleSideScroll, handleDownScroll, ...near } =
 		useTimelineScroll({
-			viewKey: `${date} ${focusAt}`,
-			startX: widthOf(opensAt - LEAD_IN - startAt),
+			viewKey: `${date} ${focusAt} ${axis.hourWidth}`,
+			startX: xOf(opensAt - LEAD_IN, axis),
 			gridWidth: size.width,
 		});
-	const [nearRows, nowLeft] = [rows.slice(firstRow, lastRow), widthOf(now - startAt)];
+	const [nearRows, nowLeft] = [rows.slice(firstRow, lastRow), xOf(now, axis)];
 
 	const handlePressEmpty = useCallback(
-		(table, x) => onPressSlot(table, slotAt(x, startAt, venue)),
-		[onPressSlot, startAt, venue],
+		(table, x) => onPressSlot(table, slotAt(x, axis, venue)),
+		[onPressSlot, axis, venue],
 	);
 
 	return (
 		<View style={styles.timeline}>
 			<View style={styles.header}>
-				<View style={styles.headerWindow}>
+				<Corner hallName={rows[topRow]?.hallName} />
+				<View testID="hours" style={styles.headerWindow}>
 					<Animated.View
 						style={[styles.hours, { width: size.width, transform: [{ translateX: headerShift }] }]}
 					>
-						<HourLabels startAt={startAt} hours={hours} />
+						<HourLabels axis={axis} bookings={drawn} />
 					</Animated.View>
 				</View>
 			</View>
-			<ScrollView onScroll={handleDownScroll} scrollEventThrottle={32} contentContainerStyle={styles.body}>
+			<ScrollView
+				testID="tables"
+				onScroll={handleDownScroll}
+				scrollEventThrottle={32}
+				contentContainerStyle={styles.body}
+			>
 				<View style={[styles.names, { height: size.height }]}>
-					{nearRows.map(({ table }, at) => (
-						<TableName key={table.id} table={table} index={firstRow + at} />
+					{nearRows.map(({ table, hallName, startsHall }, at) => (
+						<TableName key={table.id} table={table} hallName={startsHall && hallName} index={firstRow + at} />
 					))}
 				</View>
 				<Animated.ScrollView
@@ -61,13 +89,14 @@ export default function Timeline({ date, bookings, focusAt, onPressSlot }) {
 					scrollEventThrottle={16}
 				>
 					<View style={size}>
-						<HourRules hours={hours} />
+						<HourRules axis={axis} closed={closed} />
 						{nearRows.map((row, at) => (
 							<TimelineRow
 								key={row.table.id}
-								{...row}
+								row={row}
 								index={firstRow + at}
-								startAt={startAt}
+								axis={axis}
+								now={now}
 								{...near}
 								onPressEmpty={handlePressEmpty}
 							/>
@@ -88,8 +117,8 @@ const stylesFor = (theme) =>
 	StyleSheet.create({
 		timeline: { flex: 1 },
 		header: {
+			flexDirection: "row",
 			height: GRID.headerHeight,
-			paddingLeft: GRID.nameWidth,
 			borderBottomWidth: 1,
 			borderColor: theme.border,
 			backgroundColor: theme.raised,

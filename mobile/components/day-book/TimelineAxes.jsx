@@ -1,45 +1,99 @@
-// The grid's fixed parts: the hours above, the table names at the left, and the rules between.
-import { HOUR } from "@reservation-book/rules";
+// The grid's fixed parts: hours and covers above, halls and tables at the left, rules and closed times behind.
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useStyles } from "../../hooks/useStyles";
 import { useVenue } from "../../hooks/useVenue";
-import { formatTime } from "../../utils/format";
-import { GRID, widthOf } from "../../utils/timelineLayout";
+import { tint } from "../../src/styles/themes";
+import { coversByHalfHour, HALF_HOUR } from "../../utils/dayLoad";
+import { formatPeople, formatTime } from "../../utils/format";
+import { GRID, placeOf } from "../../utils/timelineLayout";
 import { Text } from "../ui";
 
-const countTo = (length) => Array.from({ length }, (_, at) => at);
+export const LINE = { variant: "caption", numberOfLines: 1, maxFontSizeMultiplier: 1.2 };
 
-export const HourLabels = memo(function HourLabels({ startAt, hours }) {
-	const styles = useStyles(stylesFor);
-	const { venue } = useVenue();
-	return countTo(hours).map((hour) => (
-		<Text key={hour} variant="caption" maxFontSizeMultiplier={1.4} style={styles.hour}>
-			{formatTime(startAt + hour * HOUR, venue)}
-		</Text>
-	));
-});
+// Three lines fill a row's height at their usual size.
+const TIGHT_LINE = { ...LINE, maxFontSizeMultiplier: 1 };
 
-export const HourRules = memo(function HourRules({ hours }) {
-	const styles = useStyles(stylesFor);
-	return countTo(hours * 2).map((half) => (
-		<View
-			key={half}
-			style={[styles.rule, half % 2 === 0 && styles.hourRule, { left: half * GRID.halfHourWidth }]}
-		/>
-	));
-});
-
-export const TableName = memo(function TableName({ table, index }) {
+/** Names the hall of the topmost row. */
+export const Corner = memo(function Corner({ hallName }) {
 	const { t } = useTranslation();
 	const styles = useStyles(stylesFor);
 	return (
-		<View style={[styles.name, { top: index * GRID.rowHeight }]}>
-			<Text variant="label" tone="text" numberOfLines={2} maxFontSizeMultiplier={1.2}>
+		<View style={styles.corner}>
+			<Text {...LINE}>{t("dayBook.arriving")}</Text>
+			<Text {...LINE} testID="top-hall" tone="accent" style={styles.bold}>
+				{hallName}
+			</Text>
+		</View>
+	);
+});
+
+export const HourLabels = memo(function HourLabels({ axis, bookings }) {
+	const { t } = useTranslation();
+	const styles = useStyles(stylesFor);
+	const { venue } = useVenue();
+	return coversByHalfHour(bookings, axis).map((covers, half) => {
+		const time = formatTime(axis.startAt + half * HALF_HOUR, venue);
+		const spoken = covers > 0 && {
+			accessible: true,
+			role: "img",
+			"aria-label": t("dayBook.arrivingAt", { people: formatPeople(covers), time }),
+		};
+		return (
+			<View key={half} {...spoken} style={[styles.half, { width: axis.hourWidth / 2 }]}>
+				<Text {...LINE} tone="text" style={styles.covers}>
+					{covers || " "}
+				</Text>
+				<Text {...LINE} style={styles.bold}>
+					{half % 2 === 0 ? time : "·"}
+				</Text>
+			</View>
+		);
+	});
+});
+
+export const HourRules = memo(function HourRules({ axis, closed }) {
+	const { t } = useTranslation();
+	const styles = useStyles(stylesFor);
+	return (
+		<>
+			{closed.map((span, at) => (
+				<View key={at} testID="closed-time" style={[styles.closed, placeOf(span, axis)]}>
+					<Text {...LINE} variant="section">
+						{t("dayBook.closed")}
+					</Text>
+				</View>
+			))}
+			{Array.from({ length: axis.hours * 2 }, (_, half) => (
+				<View
+					key={half}
+					style={[styles.rule, half % 2 === 0 && styles.hourRule, { left: (half * axis.hourWidth) / 2 }]}
+				/>
+			))}
+		</>
+	);
+});
+
+/** A hall's first table carries `hallName`, so that halls take no rows of their own. */
+export const TableName = memo(function TableName({ table, hallName, index }) {
+	const { t } = useTranslation();
+	const styles = useStyles(stylesFor);
+	const line = hallName ? TIGHT_LINE : LINE;
+	return (
+		<View
+			testID="table-name"
+			style={[styles.name, hallName && styles.hallStart, { top: index * GRID.rowHeight }]}
+		>
+			{Boolean(hallName) && (
+				<Text {...line} tone="accent" style={[styles.bold, styles.tight]}>
+					{hallName}
+				</Text>
+			)}
+			<Text {...line} variant="label" tone="text" numberOfLines={hallName ? 1 : 2} style={styles.tight}>
 				{table.label}
 			</Text>
-			<Text variant="caption" numberOfLines={1} maxFontSizeMultiplier={1.2}>
+			<Text {...line} style={styles.tight}>
 				{table.active ? t("table.seats", table) : t("table.removed")}
 			</Text>
 		</View>
@@ -48,7 +102,19 @@ export const TableName = memo(function TableName({ table, index }) {
 
 const stylesFor = (theme) =>
 	StyleSheet.create({
-		hour: { width: widthOf(HOUR), paddingLeft: 6, fontWeight: "700" },
+		corner: { width: GRID.nameWidth, justifyContent: "center", gap: 2, paddingLeft: 8 },
+		half: { paddingLeft: 6 },
+		covers: { fontSize: 13, fontWeight: "700" },
+		bold: { fontWeight: "700" },
+		tight: { lineHeight: 14 },
+		closed: {
+			position: "absolute",
+			top: 0,
+			bottom: 0,
+			alignItems: "center",
+			paddingTop: 15,
+			backgroundColor: tint(theme.secondary, 0.12),
+		},
 		rule: { position: "absolute", top: 0, bottom: 0, width: 1, backgroundColor: theme.rule },
 		hourRule: { backgroundColor: theme.border },
 		name: {
@@ -58,7 +124,9 @@ const stylesFor = (theme) =>
 			height: GRID.rowHeight,
 			justifyContent: "center",
 			paddingLeft: 8,
+			overflow: "hidden",
 			borderBottomWidth: 1,
-			borderColor: theme.border,
+			borderBottomColor: theme.border,
 		},
+		hallStart: { borderTopWidth: 1, borderTopColor: theme.toneOf(theme.amber).border },
 	});

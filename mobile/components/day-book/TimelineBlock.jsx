@@ -1,47 +1,50 @@
-// One booking on one table's row.
+// One booking on one table's row. The target is as high as the row, and the tint lies inside it.
 import { memo } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { RADIUS } from "../../constants/tokens";
 import { useTheme } from "../../hooks/useTheme";
 import { useVenue } from "../../hooks/useVenue";
 import { t } from "../../src/config/i18n";
 import { openBooking } from "../../src/stores/useOpenBookingStore";
+import { headCountOf } from "../../utils/dayLoad";
 import { formatPeople, formatTime, joinFacts, partyName } from "../../utils/format";
+import { GRID } from "../../utils/timelineLayout";
 import { Text, Touch } from "../ui";
+import { LINE } from "./TimelineAxes";
 
-const LINE = { variant: "caption", numberOfLines: 1, maxFontSizeMultiplier: 1.2 };
-
-/** `indent` keeps the text in sight when the block's start has scrolled away. */
-function TimelineBlock({ booking, tableLabel, left, width, indent }) {
+/** `indent` keeps the text in sight when the block's start has scrolled away. `overdue` says how late or over it is. */
+function TimelineBlock({ booking, tableLabel, left, width, indent, overdue }) {
 	const theme = useTheme();
 	const { venue, partnerName } = useVenue();
-	const tone = theme.toneOf(theme.status[booking.status]);
-	const [name, time, partner] = [
-		partyName(booking),
+	const isLate = Boolean(overdue) && booking.status !== "seated";
+	const tone = theme.toneOf(isLate ? theme.error : theme.status[booking.status]);
+	const [name, partner] = [partyName(booking), partnerName(booking.partnerId)];
+	const facts = joinFacts(
 		formatTime(booking.startAt, venue),
-		partnerName(booking.partnerId),
-	];
-	const facts = joinFacts(time, formatPeople(booking.partySize), t(`status.${booking.status}`));
+		formatPeople(headCountOf(booking)),
+		t(`status.${booking.status}`),
+		partner,
+	);
 	return (
 		<Touch
-			aria-label={joinFacts(name, tableLabel, facts, partner)}
+			aria-label={joinFacts(name, tableLabel, facts, overdue)}
 			onPress={() => openBooking(booking)}
-			style={[
-				styles.block,
-				{ left, width, paddingLeft: 6 + indent, backgroundColor: tone.ground, borderLeftColor: tone.solid },
-			]}
+			style={[styles.target, { left, width }]}
 		>
-			<Text {...LINE} tone="text" style={styles.name}>
-				{name}
-			</Text>
-			<Text {...LINE} color={tone.text}>
-				{facts}
-			</Text>
-			{partner && (
-				<Text {...LINE} color={tone.text}>
-					{partner}
+			<View
+				style={[
+					styles.block,
+					{ paddingLeft: 6 + indent, backgroundColor: tone.ground, borderLeftColor: tone.solid },
+				]}
+			>
+				<Text {...LINE} tone="text" style={styles.name}>
+					{name}
 				</Text>
-			)}
+				<Text {...LINE} color={tone.text}>
+					{Boolean(overdue) && <Text {...LINE} tone="text" style={styles.overdue}>{`${overdue} · `}</Text>}
+					{facts}
+				</Text>
+			</View>
 		</Touch>
 	);
 }
@@ -49,10 +52,16 @@ function TimelineBlock({ booking, tableLabel, left, width, indent }) {
 export default memo(TimelineBlock);
 
 const styles = StyleSheet.create({
-	block: {
+	target: {
 		position: "absolute",
-		top: 6,
-		height: 52,
+		top: 0,
+		height: GRID.rowHeight,
+		paddingTop: 3,
+		paddingBottom: 4,
+		paddingHorizontal: 1,
+	},
+	block: {
+		flex: 1,
 		justifyContent: "center",
 		paddingRight: 4,
 		overflow: "hidden",
@@ -60,4 +69,5 @@ const styles = StyleSheet.create({
 		borderRadius: RADIUS.sm,
 	},
 	name: { fontSize: 13, fontWeight: "700" },
+	overdue: { fontWeight: "700" },
 });

@@ -1,16 +1,22 @@
 // One service day's bookings. `date` and `focusAt` are route parameters, so a form can lead here.
-import { dateField, isExpectedOrCame, serviceDateOf } from "@reservation-book/rules";
-import { useCallback } from "react";
+import {
+	dateField,
+	isExpectedOrCame,
+	openingSpan,
+	serviceDateOf,
+	specialDayOn,
+} from "@reservation-book/rules";
+import { useCallback, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { useDayBookings } from "../../hooks/useDayBookings";
 import { useMoment } from "../../hooks/useMoment";
 import { useScreenSize } from "../../hooks/useScreenSize";
 import { useVenue } from "../../hooks/useVenue";
-
 import { isOffline, useConnectionStore } from "../../src/stores/useConnectionStore";
 import { usePreferencesStore } from "../../src/stores/usePreferencesStore";
-import { formatPeople, formatTime, joinFacts } from "../../utils/format";
-import { Arrivals, DayToolbar, DayTools, EmptyDay, Timeline } from "../day-book";
+import { formatLoad, loadOf } from "../../utils/dayLoad";
+import { formatTime, joinFacts } from "../../utils/format";
+import { Arrivals, DayToolbar, DayTools, EmptyDay, PeriodTotals, Timeline } from "../day-book";
 import { NoTables } from "../floor";
 import { Fab, NotLoaded, Screen, Text } from "../ui";
 
@@ -18,10 +24,12 @@ export default function DayBook({ navigation, route }) {
 	const { t } = useTranslation();
 	const { venue, activeTables } = useVenue();
 	const { today } = useMoment();
-	const { isPhone } = useScreenSize();
+	const { isPhone, isWide } = useScreenSize();
 	const view = usePreferencesStore(({ bookView }) => bookView);
 	const date = dateField.safeParse(route.params?.date).data ?? today;
-	const { day, queryKey } = useDayBookings(date);
+	const { day, carriedOver, queryKey } = useDayBookings(date);
+	const bookings = useMemo(() => day.data && [...carriedOver, ...day.data], [carriedOver, day.data]);
+	// A party carried over counts for its own day.
 	const expected = day.data?.filter(isExpectedOrCame);
 
 	// Today is stored as no date, so that the book turns over by itself.
@@ -42,19 +50,19 @@ export default function DayBook({ navigation, route }) {
 
 	function renderDay() {
 		if (!day.data) return <NotLoaded query={day} offlineTitle={t("dayBook.notLoaded")} />;
-		if (day.data.length === 0 && activeTables.length === 0) return <NoTables />;
+		if (bookings.length === 0 && activeTables.length === 0) return <NoTables />;
 		return (
 			<>
-				{day.data.length === 0 && <EmptyDay isCompact={view === "timeline"} onAdd={handleAdd} />}
+				{bookings.length === 0 && <EmptyDay isCompact={view === "timeline"} onAdd={handleAdd} />}
 				{view === "timeline" && (
 					<Timeline
 						date={date}
-						bookings={day.data}
+						bookings={bookings}
 						focusAt={Number(route.params?.focusAt) || null}
 						onPressSlot={handlePressSlot}
 					/>
 				)}
-				{view === "list" && day.data.length > 0 && <Arrivals key={date} date={date} bookings={day.data} />}
+				{view === "list" && bookings.length > 0 && <Arrivals key={date} date={date} bookings={bookings} />}
 			</>
 		);
 	}
@@ -64,22 +72,29 @@ export default function DayBook({ navigation, route }) {
 			{venue.name}
 		</Text>
 	) : undefined;
-	const load =
-		expected &&
-		joinFacts(
-			t("common.bookings", { count: expected.length }),
-			formatPeople(expected.reduce((sum, { partySize, arrivedSize }) => sum + (arrivedSize ?? partySize), 0)),
-		);
+	const closed = !openingSpan(date, venue) && t("dayBook.closed");
+	const subtitle = joinFacts(
+		closed,
+		specialDayOn(date, venue)?.reason,
+		expected && formatLoad(loadOf(expected)),
+	);
+	const totals = expected && <PeriodTotals date={date} bookings={expected} />;
 	return (
 		<Screen
 			isTab
 			title={t("screens.DayBook")}
 			heading={heading}
-			subtitle={load ?? " "}
+			subtitle={subtitle || " "}
 			dataKey={queryKey}
-			actions={<DayTools />}
+			actions={
+				<>
+					{isWide && totals}
+					<DayTools />
+				</>
+			}
 		>
 			<DayToolbar date={date} view={view} onChangeDate={handleChangeDate} />
+			{!isWide && totals}
 			{renderDay()}
 			{activeTables.length > 0 && (
 				<Fab isDocked={view === "list"} label={t("dayBook.add")} onPress={handleAdd} />
