@@ -39,7 +39,7 @@ function TimelineRow({ row, index, axis, now, scrolledTo, nearFrom, nearTo, onPr
 		);
 	}
 
-	// Staff may still book a blocked table, so a tap goes through to the cells.
+	// A tap goes through to the cells, which know its time.
 	function renderBlocked(block) {
 		const place = placeOf(block, axis);
 		return (
@@ -48,7 +48,7 @@ function TimelineRow({ row, index, axis, now, scrolledTo, nearFrom, nearTo, onPr
 					<Icon name="ban" size={14} />
 				</View>
 				<Text {...LINE} style={styles.reason}>
-					{joinFacts(t("dayBook.blocked"), block.reason)}
+					{joinFacts(t("blocks.blocked"), block.reason)}
 				</Text>
 			</View>
 		);

@@ -1,12 +1,14 @@
 // One service day's bookings. `date` and `focusAt` are route parameters, so a form can lead here.
 import {
+	blocksOn,
 	dateField,
 	isExpectedOrCame,
+	MINUTE,
 	openingSpan,
 	serviceDateOf,
 	specialDayOn,
 } from "@reservation-book/rules";
-import { useCallback, useMemo } from "react";
+import { useCallback, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useDayBookings } from "../../hooks/useDayBookings";
 import { useMoment } from "../../hooks/useMoment";
@@ -16,13 +18,15 @@ import { isOffline, useConnectionStore } from "../../src/stores/useConnectionSto
 import { usePreferencesStore } from "../../src/stores/usePreferencesStore";
 import { formatLoad, loadOf } from "../../utils/dayLoad";
 import { formatTime, joinFacts } from "../../utils/format";
+import { BlockDialog } from "../blocks";
 import { Arrivals, DayToolbar, DayTools, EmptyDay, PeriodTotals, Timeline } from "../day-book";
 import { NoTables } from "../floor";
 import { Fab, NotLoaded, Screen, Text } from "../ui";
 
 export default function DayBook({ navigation, route }) {
 	const { t } = useTranslation();
-	const { venue, activeTables } = useVenue();
+	const { venue, activeTables, blocks } = useVenue();
+	const [blockedSlot, setBlockedSlot] = useState(null);
 	const { today } = useMoment();
 	const { isPhone, isWide } = useScreenSize();
 	const view = usePreferencesStore(({ bookView }) => bookView);
@@ -36,17 +40,27 @@ export default function DayBook({ navigation, route }) {
 	const handleChangeDate = (chosen) =>
 		navigation.setParams({ date: chosen === today ? undefined : chosen, focusAt: undefined });
 	const handleAdd = () => navigation.navigate("ReservationForm", { date });
-	const handlePressSlot = useCallback(
-		(table, startAt) => {
-			if (isOffline(useConnectionStore.getState())) return;
+	const bookSlot = useCallback(
+		(table, startAt) =>
 			navigation.navigate("ReservationForm", {
 				date: serviceDateOf(startAt, venue),
 				time: formatTime(startAt, venue),
 				tableId: table.id,
-			});
-		},
+			}),
 		[navigation, venue],
 	);
+	const handlePressSlot = useCallback(
+		(table, startAt) => {
+			const [block] = blocksOn([table.id], { startAt, endAt: startAt + venue.slotStepMin * MINUTE }, blocks);
+			if (block) setBlockedSlot({ block, table, startAt });
+			else if (!isOffline(useConnectionStore.getState())) bookSlot(table, startAt);
+		},
+		[blocks, bookSlot, venue],
+	);
+	function handleBookBlocked() {
+		setBlockedSlot(null);
+		bookSlot(blockedSlot.table, blockedSlot.startAt);
+	}
 
 	function renderDay() {
 		if (!day.data) return <NotLoaded query={day} offlineTitle={t("dayBook.notLoaded")} />;
@@ -98,6 +112,13 @@ export default function DayBook({ navigation, route }) {
 			{renderDay()}
 			{activeTables.length > 0 && (
 				<Fab isDocked={view === "list"} label={t("dayBook.add")} onPress={handleAdd} />
+			)}
+			{blockedSlot && (
+				<BlockDialog
+					block={blockedSlot.block}
+					onBook={handleBookBlocked}
+					onClose={() => setBlockedSlot(null)}
+				/>
 			)}
 		</Screen>
 	);
