@@ -85,7 +85,7 @@ test("covers are counted by half hour and by period, by head count where there i
 	await expect(page.getByTestId("period-total")).toHaveText(["12:00–15:003 guests", "18:00–02:007 guests"]);
 });
 
-test("the break and a block are drawn where they are, and a blocked cell still opens the form", async ({
+test("the break and a block are drawn where they are, and a blocked cell can still be booked", async ({
 	page,
 	house,
 }) => {
@@ -105,6 +105,7 @@ test("the break and a block are drawn where they are, and a blocked cell still o
 	expect(await placeOf("closed-time")).toEqual([15, 3]);
 	expect(await placeOf("blocked-T2")).toEqual([19, 2]);
 	await page.getByTestId("cells-T2").click({ position: { x: 8 * 144 + 10, y: 20 } });
+	await button(page, "Use it anyway").click();
 	await expect(field(page, "Start time")).toHaveValue("20:00");
 });
 

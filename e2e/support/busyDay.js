@@ -1,5 +1,6 @@
 // A Friday with lunch and dinner in three halls, as it stands at 19:20. Everyone is made up.
-import { everyDay, newId, ok } from "../../server/test/support/client.js";
+import { v7 as newId } from "uuid";
+import { everyDay, ok } from "../../server/test/support/client.js";
 import { friday } from "./fixtures.js";
 
 export const LUNCH_AND_DINNER = { hours: everyDay(["12:00", "15:00", "18:00", "02:00"]) };

@@ -1,9 +1,9 @@
 // Where things go on the Day Book's grid. An `axis` is { startAt, hours, hourWidth }.
 import {
+	heldUntil,
 	HOUR,
 	instantNear,
 	MINUTE,
-	occupies,
 	openingSpan,
 	overlaps,
 	wallClock,
@@ -57,7 +57,7 @@ export function drawnVisit(booking, moment) {
 	if (status === "finished") {
 		return { booking, startAt, endAt: Math.min(endAt, Math.max(closedAt, startAt + SHORTEST_VISIT)) };
 	}
-	return { booking, startAt, endAt: occupies(booking, moment) ? Math.max(endAt, moment.now) : endAt };
+	return { booking, startAt, endAt: heldUntil(booking, moment) };
 }
 
 // Where visits overlap, the later of these is drawn on top.
