@@ -23,6 +23,8 @@ for (const [moment, [when, today]] of Object.entries(MOMENTS)) {
 		const count = async (url) => (await ok(hostess.get(url))).items.length;
 		assert.ok((await count(`/reservations?from=${today}&to=${today}`)) >= 20);
 		assert.deepEqual([await count("/reservations?unseen=true"), await count("/waitlist")], [2, 1]);
+		assert.equal(await count("/blocks"), 1);
+		assert.ok((await count(`/reservations?source=walkin&from=2027-01-01&to=${today}`)) >= 50);
 
 		const { rows } = await ok(manager.get("/reports?type=partners&from=2027-01-01&to=2027-12-31"));
 		assert.deepEqual(
