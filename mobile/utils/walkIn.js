@@ -1,5 +1,12 @@
 // A party that sits down now, on tables that may be booked later.
 import { LIMITS, MINUTE, nextBookingOn } from "@reservation-book/rules";
+import { formatDay, formatTime } from "./format";
+
+/** When a booking starts, with its day unless that is `today`. */
+export function dueTime({ startAt, serviceDate }, today, venue) {
+	const time = formatTime(startAt, venue);
+	return serviceDate === today ? time : `${formatDay(serviceDate)}, ${time}`;
+}
 
 export const shortestVisitFrom = (now) => ({ startAt: now, endAt: now + LIMITS.minDurationMin * MINUTE });
 

@@ -1,7 +1,7 @@
 // The open booking, over whichever screen opened it.
 import { useNavigation } from "@react-navigation/native";
 import { isOnlineRequest } from "@reservation-book/rules";
-import { useEffect } from "react";
+import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useLiveQuery } from "../../hooks/useLiveQuery";
 import { useVenue } from "../../hooks/useVenue";
@@ -17,11 +17,17 @@ import BookingFacts from "./BookingFacts";
 import BookingHistory from "./BookingHistory";
 import HeadCountDialog from "./HeadCountDialog";
 import MoveTableDialog from "./MoveTableDialog";
+import RetimeButtons from "./RetimeButtons";
+import RetimeDialog from "./RetimeDialog";
+import SeatElsewhereDialog from "./SeatElsewhereDialog";
 import SourceDialog from "./SourceDialog";
 import StatusButtons from "./StatusButtons";
+import UnseatDialog from "./UnseatDialog";
 
 const STEPS = {
 	move: MoveTableDialog,
+	seat: SeatElsewhereDialog,
+	unseat: UnseatDialog,
 	source: SourceDialog,
 	headCount: HeadCountDialog,
 	bill: BillDialog,
@@ -45,6 +51,7 @@ function OpenBooking({ id, known, step }) {
 	// A copy loaded earlier can be older than what the list shows.
 	const booking = !query.data || known?.version > query.data.version ? known : query.data;
 	const isUnseen = booking?.seenAt === null && isOnlineRequest(booking);
+	const [clashingChange, setClashingChange] = useState(null);
 	useCloseWithScreen();
 
 	// If this fails the request stays counted, and opening it again retries.
@@ -69,9 +76,13 @@ function OpenBooking({ id, known, step }) {
 			>
 				<BookingFacts booking={booking} />
 				<StatusButtons booking={booking} />
+				<RetimeButtons booking={booking} onClash={setClashingChange} />
 				<BookingActions booking={booking} />
 			</Dialog>
 			{Step && <Step booking={booking} onClose={() => showBookingStep(null)} />}
+			{clashingChange && (
+				<RetimeDialog booking={booking} change={clashingChange} onClose={() => setClashingChange(null)} />
+			)}
 		</>
 	);
 }

@@ -1,10 +1,11 @@
-import { formatMoney, formatPhone } from "@reservation-book/rules";
+import { formatMoney, formatPhone, serviceDateOf } from "@reservation-book/rules";
 import { useQuery } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 import { useVenue } from "../../hooks/useVenue";
 import { guestQuery } from "../../services/guests";
 import { openBookingById } from "../../src/stores/useOpenBookingStore";
 import { formatPeople, joinFacts } from "../../utils/format";
+import { dueTime } from "../../utils/walkIn";
 import { BookingBadges } from "../bookings";
 import { KnownGuest } from "../guests";
 import { Banner, Button, Divider, Fact, Stack } from "../ui";
@@ -14,6 +15,10 @@ export default function BookingFacts({ booking }) {
 	const { venue, tableLabels } = useVenue();
 	const { guestId, partySize, arrivedSize, phone, contactPhone, partnerRef, billAmount, replacedBy } =
 		booking;
+	const booked = booking.bookedAt && {
+		startAt: booking.bookedAt,
+		serviceDate: serviceDateOf(booking.bookedAt, venue),
+	};
 	const { data: guest } = useQuery({ ...guestQuery(guestId), enabled: Boolean(guestId) });
 	return (
 		<Stack gap={8}>
@@ -24,6 +29,9 @@ export default function BookingFacts({ booking }) {
 					arrivedSize !== null && t("booking.came", { count: arrivedSize }),
 					tableLabels(booking.tableIds),
 				)}
+			</Fact>
+			<Fact icon="time-outline">
+				{booked && t("seat.bookedFor", { time: dueTime(booked, booking.serviceDate, venue) })}
 			</Fact>
 			<Fact icon="call-outline">{phone && formatPhone(phone)}</Fact>
 			<Fact icon="business-outline">

@@ -1,8 +1,9 @@
 // Only the moves that are allowed right now.
-import { allowedMoves, canReopen, isLeftOpen } from "@reservation-book/rules";
+import { allowedMoves, canReopen, canUndoSeat, isLeftOpen } from "@reservation-book/rules";
 import { useTranslation } from "react-i18next";
 import { STATUS_ICONS } from "../../constants/icons";
 import { useMoment } from "../../hooks/useMoment";
+import { useUndoSeat } from "../../hooks/useSeat";
 import { useSettle, useStatusMove } from "../../hooks/useStatusMove";
 import { useVenue } from "../../hooks/useVenue";
 import { ask } from "../../src/stores/useOverlayStore";
@@ -17,7 +18,8 @@ export default function StatusButtons({ booking }) {
 	const { now, today } = useMoment();
 	const move = useStatusMove();
 	const settle = useSettle();
-	const isRunning = move.isRunning || settle.isRunning;
+	const undo = useUndoSeat();
+	const isRunning = move.isRunning || settle.isRunning || undo.isRunning;
 	const allowed = allowedMoves(booking, now);
 	const onwards = [
 		...allowed.filter((status) => !ENDINGS.includes(status)),
@@ -44,7 +46,7 @@ export default function StatusButtons({ booking }) {
 			label: t(`reopen.${value}`),
 		}));
 		const status = await ask({ title: t("reopen.title"), choices });
-		if (status) move.run({ booking, status, isSure: true, isReopening: true });
+		if (status) move.run({ booking, status, isReopening: true });
 	}
 
 	if (allowed.length === 0) {
@@ -75,6 +77,17 @@ export default function StatusButtons({ booking }) {
 				moveButton(status, isToSettle ? { kind: "secondary" } : { kind: status, isLarge: true }),
 			)}
 			<Stack wraps gap={8}>
+				{canUndoSeat(booking, now) && (
+					<Button
+						writes
+						fills
+						kind="secondary"
+						icon="refresh"
+						label={t("seat.undoSeat")}
+						disabled={isRunning}
+						onPress={() => undo.run(booking)}
+					/>
+				)}
 				{allowed
 					.filter((status) => ENDINGS.includes(status))
 					.map((status) => moveButton(status, { kind: "danger", fills: true }))}

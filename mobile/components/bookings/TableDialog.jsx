@@ -9,8 +9,11 @@ import TableChooser from "./TableChooser";
 
 const anyChoice = z.looseObject({});
 
-/** `party` is what `useSeating` takes, and `explain(seating)` may add a line above the tables. */
-export default function TableDialog({ party, saveLabel, explain, save, onClose, ...dialog }) {
+/**
+ * `party` is what `useSeating` takes. `explain(seating)` may add a line above the tables, and
+ * `waysOut(seating)` buttons above Save. `saveLabel` is a text, or a function of the seating.
+ */
+export default function TableDialog({ party, saveLabel, explain, waysOut, save, onClose, ...dialog }) {
 	const venueData = useVenue();
 	const saving = useSavingForm({
 		schema: anyChoice,
@@ -30,8 +33,14 @@ export default function TableDialog({ party, saveLabel, explain, save, onClose, 
 		if (result?.id) onClose();
 	}
 
+	const footer = (
+		<>
+			{waysOut?.(seating)}
+			<SaveBar saving={saving} label={typeof saveLabel === "function" ? saveLabel(seating) : saveLabel} />
+		</>
+	);
 	return (
-		<Dialog footer={<SaveBar saving={saving} label={saveLabel} />} onClose={onClose} {...dialog}>
+		<Dialog footer={footer} onClose={onClose} {...dialog}>
 			{explain?.(seating)}
 			<Bound control={saving.control} name="tableIds" as={TableChooser} seating={seating} />
 		</Dialog>

@@ -1,5 +1,12 @@
 // Seats a party at once: tapping its size is the save.
-import { bookingInputs, phoneFieldFor, toIso, withPartnerRule } from "@reservation-book/rules";
+import {
+	blocksOn,
+	bookingInputs,
+	MINUTE,
+	phoneFieldFor,
+	toIso,
+	withPartnerRule,
+} from "@reservation-book/rules";
 import { useState } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -28,7 +35,7 @@ const MOST_SIZE_BUTTONS = 2 * SIZES_IN_A_ROW;
 
 export default function WalkInDialog({ table, bookings, onClose }) {
 	const { t } = useTranslation();
-	const { venue, partners } = useVenue();
+	const { venue, partners, blocks } = useVenue();
 	const { now } = useMoment();
 	const [id] = useState(newId);
 	const room = roomForWalkIn(
@@ -37,12 +44,18 @@ export default function WalkInDialog({ table, bookings, onClose }) {
 		{ now, venue },
 	);
 
+	const visit = { startAt: now, endAt: room.endAt ?? now + venue.defaultDurationMin * MINUTE };
+	const [block] = blocksOn([table.id], visit, blocks);
+
 	function showBooking(booking) {
 		onClose();
 		openBooking(booking);
 	}
 
 	async function seat({ phone, partySize, ...values }) {
+		const justTaken = (reason = t("seat.chooseAnother")) =>
+			new ApiError({ message: t("walkIn.justTaken", { reason }) });
+		if (!room.isPossible) throw justTaken();
 		const party = {
 			id,
 			phone,
@@ -61,8 +74,9 @@ export default function WalkInDialog({ table, bookings, onClose }) {
 				showToast("warning", t("walkIn.seatedAlready"), t("walkIn.seatedAlreadyHint"));
 				return showBooking(readBooking(error.reservation));
 			}
-			if (error.code !== "overlap") throw error;
-			throw new ApiError({ message: t("walkIn.justTaken", { reason: error.message }) });
+			// The next party has come too close since the clock last moved.
+			if (error.fields?.endAt) throw justTaken();
+			throw error.code === "overlap" ? justTaken(error.message) : error;
 		}
 	}
 
@@ -112,6 +126,7 @@ export default function WalkInDialog({ table, bookings, onClose }) {
 			footer={footer}
 			onClose={async () => (await mayLeave({ ...saving, isDirty: phone !== "" })) && onClose()}
 		>
+			{block && <Banner icon="ban" title={t("warning.blocked")} message={block.reason} />}
 			<FreeUntil room={room}>
 				<Button kind="secondary" label={t("walkIn.openNext")} onPress={() => showBooking(room.next)} />
 			</FreeUntil>

@@ -1,19 +1,32 @@
-// The latest notice. Taps pass through it, so it never holds up the next guest.
+// The latest notice. Taps pass through all but its button, so it never holds up the next guest.
 import { StyleSheet, View } from "react-native";
 import { RADIUS } from "../../constants/tokens";
 import { useStyles } from "../../hooks/useStyles";
-import { useOverlayStore } from "../../src/stores/useOverlayStore";
+import { hideToast, useOverlayStore } from "../../src/stores/useOverlayStore";
 import Banner from "./Banner";
+import Button from "./Button";
 
 const TONES = { success: "success", warning: "accent", error: "error" };
 
 export default function Toast() {
 	const styles = useStyles(stylesFor);
 	const toast = useOverlayStore((overlays) => overlays.toast);
-	if (!toast) return null;
+	const isBusyElsewhere = useOverlayStore(
+		({ dialogIds, isFormShown }) => dialogIds.length > 0 || isFormShown,
+	);
+	// Over a dialog or the form, its button would catch a tap meant for theirs.
+	if (!toast || (toast.action && isBusyElsewhere)) return null;
+	const { kind, title, message, action } = toast;
+
+	function handleAction() {
+		hideToast();
+		action.onPress();
+	}
+
 	return (
 		<View style={styles.toast}>
-			<Banner tone={TONES[toast.kind]} title={toast.title} message={toast.message} />
+			<Banner tone={TONES[kind]} title={title} message={message} style={styles.notice} />
+			{action && <Button writes kind="quiet" label={action.label} onPress={handleAction} />}
 		</View>
 	);
 }
@@ -28,6 +41,7 @@ const stylesFor = (theme) =>
 			borderRadius: RADIUS.sm,
 			backgroundColor: theme.card,
 			boxShadow: `0 6px 20px ${theme.scrim}`,
-			pointerEvents: "none",
+			pointerEvents: "box-none",
 		},
+		notice: { pointerEvents: "none" },
 	});

@@ -26,11 +26,11 @@ const time = z.preprocess((typed) => typed.trim() || null, timeOfDayField.nullab
 export default function AddWaitDialog({ onClose }) {
 	const { t } = useTranslation();
 	const { venue } = useVenue();
-	const { today } = useMoment();
+	const { now, today } = useMoment();
 	const [id] = useState(newId);
 
 	async function add({ time: wanted, ...entry }) {
-		const wantedAt = wanted && instantOnServiceDate(today, wanted, venue);
+		const wantedAt = wanted && instantOnServiceDate(today, wanted, venue, now);
 		if (wanted && !wantedAt) throw new ApiError({ fields: { time: t("booking.time.skipped") } });
 		await addToWaitlist({ ...entry, ...attributionOf(entry), id, wantedAt: toIso(wantedAt) }).catch(
 			(error) => {

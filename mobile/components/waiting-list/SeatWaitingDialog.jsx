@@ -4,7 +4,10 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useMoment } from "../../hooks/useMoment";
 import { useVenue } from "../../hooks/useVenue";
+import { readBooking } from "../../services/reservations";
 import { seatFromWaitlist } from "../../services/waitlist";
+import { openBooking } from "../../src/stores/useOpenBookingStore";
+import { showToast } from "../../src/stores/useOverlayStore";
 import { formatPeople, partyName } from "../../utils/format";
 import { newId } from "../../utils/newId";
 import { roomForWalkIn, shortestVisitFrom } from "../../utils/walkIn";
@@ -13,7 +16,7 @@ import { FreeUntil } from "../floor";
 
 export default function SeatWaitingDialog({ entry, onClose }) {
 	const { t } = useTranslation();
-	const { venue } = useVenue();
+	const { venue, tableLabels } = useVenue();
 	const { now, today } = useMoment();
 	const [reservationId] = useState(newId);
 	const roomOf = ({ tableIds, others }) => roomForWalkIn(tableIds, others, { now, venue });
@@ -25,6 +28,15 @@ export default function SeatWaitingDialog({ entry, onClose }) {
 		wishedEndAt: now + venue.defaultDurationMin * MINUTE,
 	};
 
+	function showFirstTry(error) {
+		if (error.code !== "duplicate" || !error.reservation) throw error;
+		const booking = readBooking(error.reservation);
+		const where = { name: partyName(booking), tables: tableLabels(booking.tableIds) };
+		showToast("warning", t("walkIn.seatedAlready"), t("seat.firstTry", where));
+		onClose();
+		openBooking(booking);
+	}
+
 	function seat(seating, finishIds) {
 		const { endAt } = roomOf(seating);
 		return seatFromWaitlist(entry.id, {
@@ -32,7 +44,7 @@ export default function SeatWaitingDialog({ entry, onClose }) {
 			tableIds: seating.tableIds,
 			endAt: endAt && toIso(endAt),
 			finishIds,
-		});
+		}).catch(showFirstTry);
 	}
 
 	return (

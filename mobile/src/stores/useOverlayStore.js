@@ -2,6 +2,7 @@
 import { create } from "zustand";
 
 const TOAST_MS = { success: 3500, warning: 6000, error: 8000 };
+const TOAST_WITH_ACTION_MS = 8000;
 const DOUBLE_TAP_MS = 450;
 
 export const useOverlayStore = create(() => ({
@@ -21,10 +22,13 @@ const { getState, setState } = useOverlayStore;
 let hideTimer;
 let resumeTimer;
 
-export function showToast(kind, title, message) {
+export const hideToast = () => setState({ toast: null });
+
+/** `action` is { label, onPress }, for a button under the notice. */
+export function showToast(kind, title, message, action) {
 	clearTimeout(hideTimer);
-	setState({ toast: { kind, title, message } });
-	hideTimer = setTimeout(() => setState({ toast: null }), TOAST_MS[kind]);
+	setState({ toast: { kind, title, message, action } });
+	hideTimer = setTimeout(hideToast, action ? TOAST_WITH_ACTION_MS : TOAST_MS[kind]);
 }
 
 /** `choices` are { label, value, kind }. Resolves to the chosen value, or null. */

@@ -7,6 +7,7 @@ import calls from "./calls.json";
 import choice from "./choice.json";
 import common from "./common.json";
 import dayBook from "./dayBook.json";
+import door from "./door.json";
 import floor from "./floor.json";
 import guests from "./guests.json";
 import numbers from "./numbers.json";
@@ -26,6 +27,7 @@ export default {
 	...choice,
 	...common,
 	...dayBook,
+	...door,
 	...floor,
 	...guests,
 	...numbers,
