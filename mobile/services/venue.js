@@ -1,6 +1,6 @@
 import { queryClient } from "../src/config/queryClient";
 import { serverAddress } from "../src/stores/usePreferencesStore";
-import { get, getItems, send } from "./http";
+import { get, getItems, send, TIMEOUT_MS } from "./http";
 
 export const hallsQuery = { queryKey: ["halls"], queryFn: () => getItems("/halls"), meta: { isKept: true } };
 export const tablesQuery = {
@@ -11,7 +11,11 @@ export const tablesQuery = {
 export const backupsQuery = { queryKey: ["backups"], queryFn: () => get("/backups") };
 
 export const createVenue = (venue) => send("POST", "/venue", venue);
-export const editVenue = (changes) => send("PATCH", "/venue", changes);
+// A new time zone rewrites every booking.
+export const editVenue = (changes) =>
+	send("PATCH", "/venue", changes, changes.timezone ? TIMEOUT_MS.report : TIMEOUT_MS.write);
+export const saveSpecialDay = (day) => send("POST", "/special-days", day);
+export const removeSpecialDay = (id) => send("DELETE", `/special-days/${id}`);
 export const saveHall = (hall) => send("PUT", "/halls", { items: [hall] });
 export const removeHall = (id) => send("DELETE", `/halls/${id}`);
 

@@ -6,6 +6,7 @@ import {
 	isOnSlotStep,
 	isWithinHours,
 	MINUTE,
+	nightOf,
 	serviceDateOf,
 	serviceDaySpan,
 	slotsOn,
@@ -52,6 +53,39 @@ test("slots start on the step and end by closing, unless the venue never closes"
 	assert.deepEqual(slotTimes("2027-03-04", venueWith({ thu: ["18:10", "21:15"] }), 120), ["18:30", "19:00"]);
 	assert.deepEqual(slotTimes("2027-03-05", venueWith({ thu: ["18:00", "23:00"] }), 120), []);
 	assert.equal(slotTimes("2027-03-04", venueWith(daily(["00:00", "00:00"])), 120).at(-1), "23:30");
+});
+
+test("the small hours mean the night that was chosen, also past its close", () => {
+	const venue = venueWith({ ...daily(["12:00", "23:00"]), fri: ["18:00", "02:00"], mon: ["06:00", "14:00"] });
+	const at = (local) => Date.parse(`2027-03-${local}+01:00`);
+	for (const [date, time, local] of [
+		["2027-03-05", "02:00", "06T02:00"],
+		["2027-03-04", "00:00", "05T00:00"],
+		["2027-03-06", "00:30", "07T00:30"],
+		["2027-03-05", "09:00", "05T09:00"],
+		["2027-03-08", "05:30", "08T05:30"],
+	]) {
+		assert.equal(instantOnServiceDate(date, time, venue), at(local), `${date} ${time}`);
+		assert.equal(nightOf(at(local), venue), date);
+	}
+	assert.equal(instantOnServiceDate("2027-03-04", "00:30", venue, at("04T00:10")), at("04T00:30"));
+	assert.equal(instantOnServiceDate("2027-03-06", "00:30", venue, at("06T00:10")), at("07T00:30"));
+});
+
+test("each period has its own last seating, and a special day replaces the weekday", () => {
+	const specialDays = [{ from: "2027-03-08", to: "2027-03-08", hours: ["23:00", "01:00"] }];
+	const venue = venueWith({ fri: ["12:00", "14:00", "23:00", "01:00"] }, { lastSeatingMin: 60, specialDays });
+	assert.deepEqual(slotTimes("2027-03-05", venue, 120), [
+		"12:00",
+		"12:30",
+		"13:00",
+		"23:00",
+		"23:30",
+		"00:00",
+	]);
+	assert.deepEqual(slotTimes("2027-03-08", venue, 120), ["23:00", "23:30", "00:00"]);
+	assert.equal(serviceDateOf(Date.parse("2027-03-09T00:30+01:00"), venue), "2027-03-08");
+	assert.equal(slotTimes("2027-03-08", { ...venue, lastSeatingMin: 0 }, 120).at(-1), "00:30");
 });
 
 test("every slot is on the step, inside the hours and on its own service date", () => {

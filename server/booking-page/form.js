@@ -2,6 +2,7 @@
 import {
 	calendarDay,
 	dateField,
+	hoursOn,
 	onlineRequestSchema,
 	optionalLineField,
 	phoneFieldFor,
@@ -60,6 +61,7 @@ async function formView(ctx, typed, { errors = {}, notice = null, withTimes = tr
 		notice,
 		errors: { ...errors, ...(error && refusalOfIssues(error.issues).details.fields) },
 		day: search && longDate(search.date),
+		isClosed: search && !hoursOn(search.date, ctx.venue),
 		times: slots?.map(({ startAt }) => ({
 			value: toIso(startAt),
 			label: wallClock(startAt, ctx.venue.timezone).time,

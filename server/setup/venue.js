@@ -7,7 +7,10 @@ import { isSignUpOpen } from "../auth/signUp.js";
 import { conflict, forbidden, invalid } from "../base/refusals.js";
 import { slugOf } from "../base/slugs.js";
 import { first, insert, inVenue } from "../db/rows.js";
+import { upcomingWhere } from "../reservations/affected.js";
 import { atVenue, describeVenue, venueWhere } from "../venue/venues.js";
+import { isLeftOutside } from "./outsideHours.js";
+import { keepLocalTimes } from "./timeZone.js";
 
 const ONLINE_DEFAULTS = { onlineEnabled: false, onlineMaxParty: 8, onlineDaysAhead: 60 };
 
@@ -73,5 +76,13 @@ export const editVenue = (ctx, { managerName, ...fields }) =>
 		if (managerName) await editRecord(ctx, "staff", ctx.staff, { name: managerName });
 		const current = await venueWhere(ctx.db, "id", ctx.venue.id);
 		await assertCurrencyCanChange(ctx, current.currency, fields.currency);
-		return describeVenue(await editRecord(ctx, "venues", current, fields), ctx.settings);
+		const saved = await editRecord(ctx, "venues", current, fields);
+		const { timezone } = saved;
+		const altered =
+			timezone === current.timezone ? null : await keepLocalTimes(ctx, current.timezone, timezone);
+		const affected = await upcomingWhere(
+			ctx,
+			(booking) => altered?.has(booking.id) || isLeftOutside(booking, { ...current, timezone }, saved),
+		);
+		return { ...describeVenue(saved, ctx.settings), affected };
 	});

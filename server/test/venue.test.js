@@ -62,6 +62,7 @@ test("an edit changes only what it names, and never the page's address", async (
 	assert.deepEqual(await ok(manager.patch("/venue", { ...changes, slug: "other" })), {
 		...venue,
 		...changes,
+		affected: [],
 	});
 });
 

@@ -23,4 +23,11 @@ export async function settings(page, look, { address }) {
 	await close(page);
 	await button(page, "Edit").click();
 	await look("partner-edit", field(page, "Commission note"));
+
+	await page.goto(`${address}/app/settings/venue`);
+	await button(page, "Add a special day").click();
+	await toggle(page, "Closed all day").click();
+	await look("special-day", field(page, "Special day opens"));
+	await toggle(page, "Closed all day").click();
+	await close(page);
 }

@@ -1,5 +1,4 @@
 // For an account with no venue: accept an invite, or set up a new venue.
-import { venueSetupSchema } from "@reservation-book/rules";
 import { useQuery } from "@tanstack/react-query";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -9,7 +8,7 @@ import { meQuery } from "../../services/account";
 import { acceptInvite } from "../../services/staff";
 import { createVenue } from "../../services/venue";
 import { useSessionStore } from "../../src/stores/useSessionStore";
-import { suggestedVenue } from "../../utils/venueForm";
+import { suggestedVenue, venueFormSchema } from "../../utils/venueForm";
 import { SignOutButton } from "../home";
 import { Banner, Bound, Button, Page, SaveBar, Screen, TextField } from "../ui";
 import { VenueFields } from "../venue";
@@ -20,7 +19,7 @@ export default function VenueSetup() {
 	const [defaultValues] = useState(suggestedVenue);
 	const accept = useAction(acceptInvite);
 	const saving = useSavingForm({
-		schema: venueSetupSchema,
+		schema: venueFormSchema,
 		defaultValues,
 		async save(venue) {
 			await createVenue(venue);

@@ -1,15 +1,19 @@
-import { venueSetupSchema } from "@reservation-book/rules";
+import { useState } from "react";
 import { useVenueSettings } from "../../hooks/useVenueSettings";
-import { VenueFields } from "../venue";
+import { venueFormSchema } from "../../utils/venueForm";
+import { AffectedDialog } from "../bookings";
+import { SpecialDays, VenueFields } from "../venue";
 import FormPane from "./FormPane";
 
-const schema = venueSetupSchema.omit({ managerName: true });
+const schema = venueFormSchema.omit({ managerName: true });
 
 export default function VenuePane({ onDirty }) {
-	const saving = useVenueSettings(schema);
+	const [affected, setAffected] = useState([]);
+	const saving = useVenueSettings(schema, setAffected);
 	return (
 		<FormPane saving={saving} onDirty={onDirty}>
-			<VenueFields form={saving.form} />
+			<VenueFields form={saving.form} afterHours={<SpecialDays onAffected={setAffected} />} />
+			{affected.length > 0 && <AffectedDialog bookings={affected} onClose={() => setAffected([])} />}
 		</FormPane>
 	);
 }

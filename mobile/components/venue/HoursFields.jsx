@@ -1,81 +1,104 @@
-import { WEEKDAYS } from "@reservation-book/rules";
+import { LIMITS, WEEKDAYS } from "@reservation-book/rules";
 import { useState } from "react";
-import { useFormState, useWatch } from "react-hook-form";
+import { useController, useFormState, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
-import { USUAL_HOURS } from "../../utils/venueForm";
-import { Card, Chip, Field, Stack, Text, TextField, Toggle } from "../ui";
+import { commonestHours, daysUnlike } from "../../utils/venueForm";
+import { Card, Chip, Stepper, Text, Toggle } from "../ui";
+import PeriodFields from "./PeriodFields";
 
-const allAlike = (hours) => WEEKDAYS.every((day) => hours[day] && String(hours[day]) === String(hours.mon));
+const USUAL_LAST_SEATING_MIN = 60;
+
+const each = (days, hoursOf) => Object.fromEntries(days.map((day) => [day, hoursOf(day)]));
+
+function LastSeatingField({ control }) {
+	const { t } = useTranslation();
+	const { field, fieldState } = useController({ control, name: "lastSeatingMin" });
+	const isSet = field.value !== null;
+	return (
+		<>
+			<Toggle
+				label={t("hours.lastSeating")}
+				hint={t(isSet ? "hours.lastSeatingOn" : "hours.lastSeatingOff")}
+				value={isSet}
+				onChange={(isOn) => field.onChange(isOn ? USUAL_LAST_SEATING_MIN : null)}
+			/>
+			{isSet && (
+				<Stepper
+					label={t("hours.lastSeatingMin")}
+					min={0}
+					max={LIMITS.maxDurationMin}
+					step={15}
+					value={field.value}
+					error={fieldState.error?.message}
+					onChange={field.onChange}
+				/>
+			)}
+		</>
+	);
+}
 
 export default function HoursFields({ form }) {
 	const { t } = useTranslation();
 	const hours = useWatch({ control: form.control, name: "hours" });
-	const { errors, isSubmitted } = useFormState({ control: form.control });
-	const [isSameEveryDay, setIsSameEveryDay] = useState(() => allAlike(hours));
+	const { errors, isSubmitted, isDirty } = useFormState({ control: form.control });
+	const [isSameEveryDay, setIsSameEveryDay] = useState(
+		() => daysUnlike(hours, commonestHours(hours)).length === 0,
+	);
+	// The days' own hours, which come back when the switch is turned off again.
+	const [setAside, setSetAside] = useState({});
+	const asideNames = Object.keys(setAside).map((day) => t(`weekday.${day}`));
 
-	function setHours(days, span) {
-		const changed = Object.fromEntries(days.map((day) => [day, span]));
+	const change = (changed) =>
 		form.setValue("hours", { ...hours, ...changed }, { shouldDirty: true, shouldValidate: isSubmitted });
-	}
 
 	function handleSame(isOn) {
+		const shared = commonestHours(hours);
 		setIsSameEveryDay(isOn);
-		if (isOn) setHours(WEEKDAYS, WEEKDAYS.map((day) => hours[day]).find(Boolean) ?? USUAL_HOURS);
+		setSetAside(isOn ? each(daysUnlike(hours, shared), (day) => hours[day]) : {});
+		change(isOn ? each(WEEKDAYS, () => shared) : setAside);
 	}
 
 	function renderRow(days) {
-		const [span, problems] = [hours[days[0]], errors.hours?.[days[0]]];
+		const own = hours[days[0]];
 		const day = isSameEveryDay ? t("hours.everyDay") : t(`weekday.${days[0]}`);
-		const timeField = (end, spokenLabel) => (
-			<TextField
-				fills
-				kind="time"
-				spokenLabel={spokenLabel}
-				value={span[end]}
-				onChange={(time) => setHours(days, end ? [span[0], time] : [time, span[1]])}
+		const setHours = (changed) => change(each(days, () => changed));
+		const leading = isSameEveryDay ? (
+			<Text variant="strong">{day}</Text>
+		) : (
+			<Chip
+				role="checkbox"
+				label={day}
+				isChosen={Boolean(own)}
+				onPress={() => setHours(own ? null : commonestHours(hours))}
 			/>
 		);
+		const problems = errors.hours?.[days[0]];
 		return (
-			<Field key={days[0]} error={(problems?.[0] ?? problems?.[1])?.message}>
-				<Stack isRow gap={8}>
-					{isSameEveryDay ? (
-						<Text variant="strong" style={styles.day}>
-							{day}
-						</Text>
-					) : (
-						<Chip
-							role="checkbox"
-							label={day}
-							isChosen={Boolean(span)}
-							onPress={() => setHours(days, span ? null : USUAL_HOURS)}
-							style={styles.day}
-						/>
-					)}
-					{span ? (
-						<>
-							{timeField(0, t("hours.opens", { day }))}
-							<Text tone="secondary">–</Text>
-							{timeField(1, t("hours.closes", { day }))}
-						</>
-					) : (
-						<Text tone="secondary">{t("hours.closed")}</Text>
-					)}
-				</Stack>
-			</Field>
+			<PeriodFields
+				key={days[0]}
+				day={day}
+				leading={leading}
+				hours={own}
+				problems={problems}
+				onChange={setHours}
+			/>
 		);
 	}
 
 	return (
 		<Card title={t("hours.title")}>
-			<Toggle label={t("hours.same")} value={isSameEveryDay} onChange={handleSame} />
+			<Toggle
+				label={t("hours.same")}
+				hint={isDirty && asideNames.length > 0 && t("hours.replaces", { days: asideNames.join(", ") })}
+				value={isSameEveryDay}
+				onChange={handleSame}
+			/>
 			{isSameEveryDay ? renderRow(WEEKDAYS) : WEEKDAYS.map((day) => renderRow([day]))}
 			<Text variant="small" tone="muted">
 				{t("hours.hint")}
 				{!isSameEveryDay && ` ${t("hours.closeHint")}`}
 			</Text>
+			<LastSeatingField control={form.control} />
 		</Card>
 	);
 }
-
-const styles = StyleSheet.create({ day: { width: 104 } });

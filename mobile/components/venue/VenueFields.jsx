@@ -10,7 +10,7 @@ import HoursFields from "./HoursFields";
 const AS_TYPED = { shouldDirty: true, shouldValidate: true };
 
 /** While the venue `isNew`, its currency follows its country. Later that is only suggested. */
-export default function VenueFields({ form, isNew, children }) {
+export default function VenueFields({ form, isNew, children, afterHours }) {
 	const { t } = useTranslation();
 	const { control } = form;
 	const [zones, countries] = useMemo(() => [zoneOptions(), countryOptions()], []);
@@ -60,6 +60,7 @@ export default function VenueFields({ form, isNew, children }) {
 				/>
 			</Card>
 			<HoursFields form={form} />
+			{afterHours}
 			<Card title={t("venue.bookings")} gap={16}>
 				<Bound
 					control={control}

@@ -1,1 +1,2 @@
+export { default as SpecialDays } from "./SpecialDays";
 export { default as VenueFields } from "./VenueFields";

@@ -1,0 +1,57 @@
+// Dates with hours of their own. They are part of the venue, so that every rule and device has them.
+import { v7 as newId } from "uuid";
+import { editRecord } from "../activity/records.js";
+import { write } from "../activity/write.js";
+import { found, invalid } from "../base/refusals.js";
+import { upcomingWhere } from "../reservations/affected.js";
+import { venueWhere } from "../venue/venues.js";
+import { isLeftOutside } from "./outsideHours.js";
+
+const MOST_KEPT = 400;
+
+const without = (venue, id) => ({ ...venue, specialDays: venue.specialDays.filter((day) => day.id !== id) });
+
+function assertAlone({ from, to }, others) {
+	const other = others.find((day) => day.from <= to && from <= day.to);
+	if (!other) return;
+	const dates = other.from === other.to ? other.from : `${other.from} to ${other.to}`;
+	throw invalid(
+		other.from <= from ? "from" : "to",
+		`${other.reason ?? "Another special day"} already covers ${dates}. Change that one, or choose other dates.`,
+	);
+}
+
+/** The oldest makes room, once it is over. */
+function withRoom(days, today) {
+	if (days.length < MOST_KEPT) return days;
+	if (days[0].to < today) return days.slice(1);
+	throw invalid("from", `A venue has at most ${MOST_KEPT} special days ahead. Remove one first.`);
+}
+
+/** A known `id` replaces that special day. */
+export const saveSpecialDay = (ctx, { id = newId(), from, to, hours, reason = null }) =>
+	write(ctx, async (ctx) => {
+		const day = { id, from, to, hours, reason };
+		const current = await venueWhere(ctx.db, "id", ctx.venue.id);
+		const usual = without(current, id);
+		assertAlone(day, usual.specialDays);
+		const specialDays = [...withRoom(usual.specialDays, ctx.today), day];
+		specialDays.sort((a, b) => (a.from < b.from ? -1 : 1));
+		const saved = await editRecord(ctx, "venues", current, { specialDays });
+		// Comparing with the usual hours too gives a repeat the list that its lost reply had.
+		const affected = await upcomingWhere(ctx, (booking) =>
+			[current, usual].some((before) => isLeftOutside(booking, before, saved)),
+		);
+		return { day: { ...day, affected }, isNew: usual.specialDays.length === current.specialDays.length };
+	});
+
+export const removeSpecialDay = (ctx, id) =>
+	write(ctx, async (ctx) => {
+		const current = await venueWhere(ctx.db, "id", ctx.venue.id);
+		found(
+			current.specialDays.find((day) => day.id === id),
+			"special day",
+		);
+		const saved = await editRecord(ctx, "venues", current, { specialDays: without(current, id).specialDays });
+		return { affected: await upcomingWhere(ctx, (booking) => isLeftOutside(booking, current, saved)) };
+	});
