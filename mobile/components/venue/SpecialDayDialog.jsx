@@ -7,6 +7,7 @@ import { useSavingForm } from "../../hooks/useSavingForm";
 import { useVenue } from "../../hooks/useVenue";
 import { removeSpecialDay, saveSpecialDay } from "../../services/venue";
 import { namePeriod } from "../../utils/format";
+import { newId } from "../../utils/newId";
 import { commonestHours, specialDayFormSchema } from "../../utils/venueForm";
 import { Bound, DateField, FormDialog, RemoveButton, Stack, TextField, Toggle } from "../ui";
 import PeriodFields from "./PeriodFields";
