@@ -115,8 +115,8 @@ export const pagedQuery = (queryKey, path, query, readItem) => ({
 	getNextPageParam: ({ next }) => next,
 });
 
-export const send = async (method, path, body) =>
-	(await request(method, path, { body, timeoutMs: TIMEOUT_MS.write })).json;
+export const send = async (method, path, body, timeoutMs = TIMEOUT_MS.write) =>
+	(await request(method, path, { body, timeoutMs })).json;
 
 export const sendFile = async (path, query, bytes) =>
 	(await request("POST", withQuery(path, query), { upload: bytes, timeoutMs: TIMEOUT_MS.report })).json;

@@ -1,6 +1,8 @@
+import { isStillWaiting } from "@reservation-book/rules";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useLiveQuery } from "../../hooks/useLiveQuery";
+import { useMoment } from "../../hooks/useMoment";
 import { waitlistQuery } from "../../services/waitlist";
 import { formatPeople, joinFacts } from "../../utils/format";
 import { EmptyState, Fab, List, Screen } from "../ui";
@@ -8,7 +10,11 @@ import { AddWaitDialog, SeatWaitingDialog, WaitRow } from "../waiting-list";
 
 export default function WaitingList() {
 	const { t } = useTranslation();
-	const waiting = useLiveQuery(waitlistQuery);
+	const moment = useMoment();
+	// The kept list can be older than the day.
+	const waiting = useLiveQuery(waitlistQuery, {
+		select: (kept) => kept.filter((entry) => isStillWaiting(entry, moment)),
+	});
 	const [isAdding, setIsAdding] = useState(false);
 	const [beingSeated, setBeingSeated] = useState(null);
 	const entries = waiting.data ?? [];
