@@ -30,11 +30,7 @@ export default function FileButtons({ fetchFile, formats = Object.keys(NAMES), k
 					/>
 				);
 			})}
-			<IconButton
-				icon="settings-outline"
-				label={t("export.separator")}
-				onPress={() => setIsChoosing(true)}
-			/>
+			<IconButton icon="settings-outline" label={t("export.separator")} onPress={() => setIsChoosing(true)} />
 			{isChoosing && <SeparatorDialog onClose={() => setIsChoosing(false)} />}
 		</Stack>
 	);
