@@ -24,6 +24,7 @@ export async function saveTables(items) {
 	const saved = await send("PUT", "/tables", { items });
 	await queryClient.cancelQueries(tablesQuery);
 	queryClient.setQueryData(tablesQuery.queryKey, saved.items);
+	return saved.items;
 }
 
 /** Where the outside world finds a path: PUBLIC_URL if the server has one, else this device's way there. */

@@ -1,54 +1,81 @@
-// Where tables stand on a hall's plan. Positions and sizes are in plan units.
-import { nameKey, PLAN_EXTENT } from "@reservation-book/rules";
+// Drawing a hall's plan in the room that a screen has for it.
+import { GRID_STEP, nameKey, PLAN_EXTENT, USUAL_SIDE } from "@reservation-book/rules";
 import { TOUCH_SIZE } from "../constants/tokens";
 
-export const GRID_STEP = 30;
-
-const COLUMNS_WIDTH = 540;
 const LARGEST_SCALE = 1.8;
-// Below this a table's name and state no longer fit, so the plan scrolls instead.
-const SMALLEST_SCALE = 0.62;
+// Below this a table holds few words, so the plan scrolls down rather than shrink for its depth.
+const WORDY_SCALE = 0.75;
+const SMALLEST_SCALE = 0.02;
+const SCALE_STEP = 0.98;
+const EDGE = 4;
+// Room to drag a table beyond the others.
+const EDITING_MARGIN = 3 * GRID_STEP;
 
-export const sizeFor = (shape) => ({ w: shape === "rect" ? 150 : 90, h: 90 });
+export const sizeFor = (shape) => ({ w: shape === "rect" ? 5 * GRID_STEP : USUAL_SIDE, h: USUAL_SIDE });
 
 export const snap = (length) =>
 	Math.min(PLAN_EXTENT - (PLAN_EXTENT % GRID_STEP), Math.max(0, Math.round(length / GRID_STEP) * GRID_STEP));
 
-/** The plan's size, and the scale at which it fits `room` with every table still tappable. */
-export function fitPlan(tables, room, margin) {
-	const width = Math.max(0, ...tables.map(({ x, w }) => x + w)) + margin;
-	const height = Math.max(0, ...tables.map(({ y, h }) => y + h)) + margin;
-	const shortestSide = Math.min(...tables.flatMap(({ w, h }) => [w, h]));
-	const fitting = Math.max(SMALLEST_SCALE, Math.min(room.width / width, room.height / height, LARGEST_SCALE));
-	const scale = Math.max(fitting, Math.min(TOUCH_SIZE / shortestSide, 2 * LARGEST_SCALE));
-	return { scale, width: width * scale, height: height * scale };
+/** Where a table is drawn, in points. One too small for a thumb grows into the aisles round it. */
+export function frameOf({ x, y, w, h }, scale) {
+	const [width, height] = [Math.max(TOUCH_SIZE, w * scale), Math.max(TOUCH_SIZE, h * scale)];
+	return { left: (x + w / 2) * scale - width / 2, top: (y + h / 2) * scale - height / 2, width, height };
 }
 
-const touches = (a, b) =>
-	a.x < b.x + b.w + GRID_STEP &&
-	b.x < a.x + a.w + GRID_STEP &&
-	a.y < b.y + b.h + GRID_STEP &&
-	b.y < a.y + a.h + GRID_STEP;
+/** The least scale at which the frames of two tables stay apart along one axis. */
+function scaleToPart(a, b, at, side) {
+	const distance = Math.abs(a[at] + a[side] / 2 - b[at] - b[side] / 2);
+	if (distance < (a[side] + b[side]) / 2) return Infinity;
+	return TOUCH_SIZE / Math.min(distance, 2 * distance - Math.max(a[side], b[side]));
+}
 
-/** Free places for `count` tables of one size, row by row. */
-export function freePlaces(count, size, standing) {
-	const total = count + standing.length;
-	const right = Math.max(
-		COLUMNS_WIDTH,
-		Math.ceil(Math.sqrt(total)) * (size.w + GRID_STEP),
-		...standing.map(({ x, w }) => x + w),
-	);
-	const places = [];
-	for (let y = GRID_STEP; places.length < count; y += GRID_STEP) {
-		const near = [...standing, ...places].filter((table) => table.y + table.h + GRID_STEP > y);
-		for (let x = GRID_STEP; x + size.w <= right && places.length < count; x += GRID_STEP) {
-			const place = { x, y, ...size };
-			if (near.some((table) => touches(place, table))) continue;
-			places.push(place);
-			near.push(place);
-		}
+function leastScale(tables) {
+	let least = SMALLEST_SCALE;
+	for (const [at, a] of tables.entries())
+		for (const b of tables.slice(0, at))
+			least = Math.max(least, Math.min(scaleToPart(a, b, "x", "w"), scaleToPart(a, b, "y", "h")));
+	return Math.min(least, LARGEST_SCALE);
+}
+
+function planAt(tables, scale) {
+	const frames = tables.map((table) => frameOf(table, scale));
+	const edge = Math.max(EDGE, GRID_STEP * (scale - 0.4));
+	const left = Math.min(...frames.map((frame) => frame.left)) - edge;
+	const top = Math.min(...frames.map((frame) => frame.top)) - edge;
+	return {
+		scale,
+		left,
+		top,
+		width: Math.max(...frames.map((frame) => frame.left + frame.width)) + edge - left,
+		height: Math.max(...frames.map((frame) => frame.top + frame.height)) + edge - top,
+	};
+}
+
+/** The part of the plan that has tables, as large as fits `room`, and never with two tables under one thumb. */
+export function fitPlan(tables, room) {
+	if (tables.length === 0) return { scale: 1, left: 0, top: 0, ...room };
+	const least = leastScale(tables);
+	for (let scale = LARGEST_SCALE; scale > least; scale *= SCALE_STEP) {
+		const plan = planAt(tables, scale);
+		if (plan.width <= room.width && (plan.height <= room.height || scale <= WORDY_SCALE)) return plan;
 	}
-	return places;
+	return planAt(tables, least);
+}
+
+/** The plan from its corner, filling `room`, with tables at their true sizes. */
+export function fitPlanToEdit(tables, room) {
+	const width = Math.max(0, ...tables.map(({ x, w }) => x + w)) + EDITING_MARGIN;
+	const height = Math.max(0, ...tables.map(({ y, h }) => y + h)) + EDITING_MARGIN;
+	const shortestSide = Math.min(...tables.flatMap(({ w, h }) => [w, h]));
+	const fitting = Math.min(room.width / width, room.height / height, LARGEST_SCALE);
+	const scale = Math.max(fitting, TOUCH_SIZE / shortestSide);
+	return {
+		scale,
+		left: 0,
+		top: 0,
+		width: Math.max(room.width, width * scale),
+		height: Math.max(room.height, height * scale),
+	};
 }
 
 /** T1, T2 and so on, past those in use. */

@@ -1,33 +1,85 @@
-// A table during service: free, booked soon or seated, in colour and in words.
+// A table during service, in colour and in words. It shows one of `tableLooks`.
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 import { useTheme } from "../../hooks/useTheme";
 import { useVenue } from "../../hooks/useVenue";
-import { formatTime, joinFacts, partyName } from "../../utils/format";
-import { Touch } from "../ui";
+import { formatPeople, formatTime, joinFacts, partyName } from "../../utils/format";
+import { colorOfLook } from "../../utils/tableLook";
+import { Text, Touch } from "../ui";
 import TableShape, { placeOf } from "./TableShape";
 
 const ROOM_FOR_LONG_WORDS = 84;
 
-export default function FloorTable({ table, scale, state, booking, onPress }) {
+function PartySize({ size, color }) {
+	const theme = useTheme();
+	const tone = theme.toneOf(color);
+	return (
+		<View style={[styles.size, { backgroundColor: tone.text }]}>
+			<Text variant="caption" color={theme.card} allowFontScaling={false} style={styles.figure}>
+				{size}
+			</Text>
+		</View>
+	);
+}
+
+export default function FloorTable({ table, plan, look, booking, next, block, freeUntil, onPress }) {
 	const { t } = useTranslation();
 	const theme = useTheme();
 	const { venue } = useVenue();
-	const time = booking && formatTime(state === "seated" ? booking.endAt : booking.startAt, venue);
-	const until = time && t("floor.until", { time });
-	const details = {
-		free: [t("table.seats", table), until],
-		soon: [time, booking && partyName(booking)],
-		seated: [booking && partyName(booking), until],
-	}[state];
-	const word = t(`tableState.${state}`);
-	const shownWord = state === "soon" && table.w * scale < ROOM_FOR_LONG_WORDS ? t("floor.soonShort") : word;
+	const place = placeOf(table, plan);
+	const timeOf = (instant) => formatTime(instant, venue);
+
+	/** What the table says, the most needed first, since a small one has room for one line. */
+	function linesOf(isShort) {
+		const until = (instant) => t(isShort ? "floor.untilShort" : "floor.until", { time: timeOf(instant) });
+		if (look === "free") {
+			const seats = t(isShort ? "table.seatsShort" : "table.seats", table);
+			const lines = [seats, freeUntil && until(freeUntil)];
+			return isShort ? lines.reverse() : lines;
+		}
+		if (look === "blocked") return [block.reason];
+		if (look === "soon" || look === "late") return [timeOf(booking.startAt), partyName(booking)];
+		if (look === "seated" || !next || !freeUntil) return [partyName(booking), until(booking.endAt)];
+		const nextName = t(isShort ? "floor.nextShort" : "floor.next", { name: partyName(next) });
+		return [nextName, t("floor.due", { time: timeOf(next.startAt) })];
+	}
+
+	const isShort = place.width < ROOM_FOR_LONG_WORDS;
+	const word = t(`tableState.${look}`);
+	const size = look === "free" || look === "blocked" ? null : (booking.arrivedSize ?? booking.partySize);
+	const color = colorOfLook(look, theme);
+	const spoken = joinFacts(
+		table.label,
+		look === "over" && t("tableState.seated"),
+		word,
+		...linesOf(false),
+		size !== null && formatPeople(size),
+		block && look !== "blocked" && t("tableState.blocked"),
+	);
 	return (
-		<Touch
-			aria-label={joinFacts(table.label, word, ...details)}
-			onPress={onPress}
-			style={placeOf(table, scale)}
-		>
-			<TableShape table={table} scale={scale} color={theme.table[state]} lines={[shownWord, ...details]} />
+		<Touch aria-label={spoken} onPress={onPress} style={place}>
+			<TableShape
+				table={table}
+				plan={plan}
+				color={color}
+				wordColor={look === "over" ? theme.error : undefined}
+				isMarked={Boolean(block)}
+				lines={[isShort ? t(`tableStateShort.${look}`) : word, ...linesOf(isShort)]}
+			/>
+			{size !== null && <PartySize size={size} color={color} />}
 		</Touch>
 	);
 }
+
+const styles = StyleSheet.create({
+	size: {
+		position: "absolute",
+		top: -2,
+		right: -1,
+		minWidth: 14,
+		paddingHorizontal: 2,
+		alignItems: "center",
+		borderRadius: 7,
+	},
+	figure: { lineHeight: 14, fontWeight: "800", userSelect: "none" },
+});

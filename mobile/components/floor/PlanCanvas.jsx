@@ -1,14 +1,12 @@
-// A hall's plan, scaled to the room it has. `renderTable(table, scale)` draws each table.
-import { useState } from "react";
+// A hall's plan, scaled to the room it has. `renderTable(table, plan)` draws each table.
+import { GRID_STEP } from "@reservation-book/rules";
+import { useMemo, useState } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
 import { RADIUS } from "../../constants/tokens";
 import { useStyles } from "../../hooks/useStyles";
 import { useTheme } from "../../hooks/useTheme";
-import { fitPlan, GRID_STEP } from "../../utils/planLayout";
-
-// Room to drag a table beyond the others.
-const EDITING_MARGIN = 3 * GRID_STEP;
+import { fitPlan, fitPlanToEdit } from "../../utils/planLayout";
 
 function gridPath({ width, height, scale }) {
 	const step = GRID_STEP * scale;
@@ -23,12 +21,10 @@ export default function PlanCanvas({ tables, hasGrid, renderTable }) {
 	const theme = useTheme();
 	const styles = useStyles(stylesFor);
 	const [room, setRoom] = useState(null);
-	const fitted = room && fitPlan(tables, room, hasGrid ? EDITING_MARGIN : GRID_STEP);
-	// The editor's grid fills the panel. Without it the tables stand in the middle.
-	const plan =
-		fitted && hasGrid
-			? { ...fitted, width: Math.max(fitted.width, room.width), height: Math.max(fitted.height, room.height) }
-			: fitted;
+	const plan = useMemo(
+		() => room && (hasGrid ? fitPlanToEdit : fitPlan)(tables, room),
+		[tables, room, hasGrid],
+	);
 
 	// A covered screen measures nothing, and the plan should stay as it was.
 	function handleLayout({ nativeEvent: { layout } }) {
@@ -47,7 +43,7 @@ export default function PlanCanvas({ tables, hasGrid, renderTable }) {
 									<Path d={gridPath(plan)} stroke={theme.border} />
 								</Svg>
 							)}
-							{tables.map((table) => renderTable(table, plan.scale))}
+							{tables.map((table) => renderTable(table, plan))}
 						</View>
 					</ScrollView>
 				</ScrollView>

@@ -2,47 +2,55 @@
 import { StyleSheet, View } from "react-native";
 import Svg, { Ellipse, Rect } from "react-native-svg";
 import { useTheme } from "../../hooks/useTheme";
+import { frameOf } from "../../utils/planLayout";
 import { Text } from "../ui";
 
 const STROKE = 2;
 const LINE_HEIGHT = 14;
+const SMALL_BELOW = 72;
 const LARGE_FROM = 110;
 
 /** The style that puts a table's own view at its place on the plan. */
-export const placeOf = ({ x, y, w, h }, scale) => ({
-	position: "absolute",
-	left: x * scale,
-	top: y * scale,
-	width: w * scale,
-	height: h * scale,
-});
+export function placeOf(table, plan) {
+	const frame = frameOf(table, plan.scale);
+	return { ...frame, position: "absolute", left: frame.left - plan.left, top: frame.top - plan.top };
+}
 
-export default function TableShape({ table, scale, color, lines, isMarked }) {
-	const tone = useTheme().toneOf(color);
-	const [width, height] = [table.w * scale, table.h * scale];
+export default function TableShape({ table, plan, color, wordColor, lines, isMarked }) {
+	const theme = useTheme();
+	const tone = theme.toneOf(color);
+	const { width, height } = frameOf(table, plan.scale);
+	const isSmall = Math.min(width, height) < SMALL_BELOW;
 	const paint = {
 		fill: tone.ground,
 		stroke: tone.solid,
-		strokeWidth: STROKE,
+		strokeWidth: isSmall ? STROKE / 2 : STROKE,
 		strokeDasharray: isMarked ? [6, 4] : undefined,
 	};
 	const isLarge = height >= LARGE_FROM;
-	const linesThatFit = Math.max(1, Math.floor((height - 34) / LINE_HEIGHT));
+	const linesThatFit = isSmall ? 2 : Math.floor((height - 30) / LINE_HEIGHT);
 	return (
 		<>
 			<Svg width={width} height={height} aria-hidden>
 				{table.shape === "round" ? (
 					<Ellipse cx={width / 2} cy={height / 2} rx={width / 2 - 1} ry={height / 2 - 1} {...paint} />
 				) : (
-					<Rect x={1} y={1} width={width - STROKE} height={height - STROKE} rx={12} {...paint} />
+					<Rect
+						x={1}
+						y={1}
+						width={width - STROKE}
+						height={height - STROKE}
+						rx={isSmall ? 8 : 12}
+						{...paint}
+					/>
 				)}
 			</Svg>
-			<View style={styles.words}>
+			<View style={[styles.words, isSmall && styles.tight]}>
 				<Text
 					variant="strong"
 					numberOfLines={1}
 					allowFontScaling={false}
-					style={[styles.line, isLarge && styles.large]}
+					style={[styles.line, isLarge && styles.large, isSmall && styles.smallName]}
 				>
 					{table.label}
 				</Text>
@@ -53,11 +61,11 @@ export default function TableShape({ table, scale, color, lines, isMarked }) {
 						<Text
 							key={at}
 							variant={isLarge ? "small" : "caption"}
-							color={at === 0 ? tone.text : undefined}
+							color={at === 0 ? theme.toneOf(wordColor ?? color).text : undefined}
 							tone="text"
 							numberOfLines={1}
 							allowFontScaling={false}
-							style={styles.line}
+							style={[styles.line, isSmall && styles.smallLine]}
 						>
 							{line}
 						</Text>
@@ -77,5 +85,8 @@ const styles = StyleSheet.create({
 		pointerEvents: "none",
 	},
 	line: { maxWidth: "100%", userSelect: "none" },
+	tight: { paddingHorizontal: 0 },
+	smallName: { fontSize: 12, lineHeight: 13, fontWeight: "700" },
+	smallLine: { lineHeight: 12, letterSpacing: -0.3 },
 	large: { fontSize: 20, fontWeight: "700" },
 });

@@ -6,7 +6,7 @@ import { useSavingForm } from "../../hooks/useSavingForm";
 import { useVenue } from "../../hooks/useVenue";
 import { saveTables } from "../../services/venue";
 import { newId } from "../../utils/newId";
-import { freeLabels, freePlaces, sizeFor } from "../../utils/planLayout";
+import { freeLabels, sizeFor } from "../../utils/planLayout";
 import { Bound, FormDialog, Stepper } from "../ui";
 import SeatingFields from "./SeatingFields";
 
@@ -20,17 +20,12 @@ export default function AddTablesDialog({ hall, onClose }) {
 	// Ids outlive a failed save, so that saving again cannot add the tables twice.
 	const [ids] = useState(() => Array.from({ length: LIMITS.activeTables }, newId));
 
-	function add({ count, ...model }) {
+	// With no position, the server finds each a free place.
+	function add({ count, hallId, minSeats, maxSeats, shape, w, h, combinable }) {
+		const model = { hallId, minSeats, maxSeats, shape, w, h, combinable };
 		const standing = activeTables.filter(({ id }) => !ids.includes(id));
 		const labels = freeLabels(count, standing);
-		const places = freePlaces(
-			count,
-			sizeFor(model.shape),
-			standing.filter(({ hallId }) => hallId === hall.id),
-		);
-		return saveTables(
-			places.map((place, at) => ({ ...model, ...place, id: ids[at], label: labels[at] })),
-		).then(onClose);
+		return saveTables(labels.map((label, at) => ({ ...model, id: ids[at], label }))).then(onClose);
 	}
 
 	const model = {

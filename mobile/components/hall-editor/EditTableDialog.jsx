@@ -1,22 +1,40 @@
-import { tableSchema } from "@reservation-book/rules";
+import { GRID_STEP, sizeProblem, tableSchema } from "@reservation-book/rules";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { useSavingForm } from "../../hooks/useSavingForm";
 import { useVenue } from "../../hooks/useVenue";
 import { saveTables } from "../../services/venue";
-import { GRID_STEP } from "../../utils/planLayout";
+import { showToast } from "../../src/stores/useOverlayStore";
 import { Bound, RemoveButton, ChoiceField, FormDialog, Stack, Stepper, TextField } from "../ui";
 import SeatingFields from "./SeatingFields";
+import { useBookingsInTheWay } from "./useBookingsInTheWay";
 
 const SIDE = { min: 2 * GRID_STEP, max: 20 * GRID_STEP, step: GRID_STEP };
+
+const schemaFor = (table) =>
+	tableSchema.superRefine((values, context) => {
+		const problem = sizeProblem(values, table, SIDE.min);
+		if (problem) context.addIssue({ code: "custom", path: [problem.field], message: problem.message });
+	});
 
 export default function EditTableDialog({ table, onClose }) {
 	const { t } = useTranslation();
 	const { halls } = useVenue();
+	const { attempt, rows } = useBookingsInTheWay();
+
+	async function save(values) {
+		const tables = await saveTables([{ ...saving.changedOf(values), id: table.id }]);
+		const saved = tables.find(({ id }) => id === table.id);
+		const hasSteppedAside = saved.hallId === table.hallId && (saved.x !== table.x || saved.y !== table.y);
+		const hasNewSize = saved.w !== table.w || saved.h !== table.h;
+		onClose();
+		if (hasNewSize && hasSteppedAside) showToast("warning", t("table.steppedAside", saved));
+	}
+
 	const saving = useSavingForm({
-		schema: tableSchema,
+		schema: schemaFor(table),
 		defaultValues: table,
-		save: (values) => saveTables([{ ...saving.changedOf(values), id: table.id }]).then(onClose),
+		save: (values) => attempt(save(values), t("table.notChanged")),
 	});
 	const { control, form } = saving;
 
@@ -26,7 +44,9 @@ export default function EditTableDialog({ table, onClose }) {
 			question={t("common.askRemove", { name: table.label })}
 			message={t("table.removeHint")}
 			failureTitle={t("table.notRemoved")}
-			onRemove={() => saveTables([{ id: table.id, active: false }]).then(onClose)}
+			onRemove={() =>
+				attempt(saveTables([{ id: table.id, active: false }]).then(onClose), t("table.notRemoved"))
+			}
 		/>
 	);
 	return (
@@ -46,6 +66,7 @@ export default function EditTableDialog({ table, onClose }) {
 					options={halls.map(({ id, name }) => ({ value: id, label: name }))}
 				/>
 			)}
+			{rows}
 		</FormDialog>
 	);
 }

@@ -6,10 +6,12 @@ import { useSavingForm } from "../../hooks/useSavingForm";
 import { removeHall, saveHall } from "../../services/venue";
 import { newId } from "../../utils/newId";
 import { Bound, RemoveButton, FormDialog, TextField } from "../ui";
+import { useBookingsInTheWay } from "./useBookingsInTheWay";
 
 export default function HallDialog({ hall, onSaved, onClose }) {
 	const { t } = useTranslation();
 	const [id] = useState(() => hall?.id ?? newId());
+	const { attempt, rows } = useBookingsInTheWay();
 	const saving = useSavingForm({
 		schema: hallSchema,
 		defaultValues: { id, name: hall?.name ?? "" },
@@ -25,7 +27,7 @@ export default function HallDialog({ hall, onSaved, onClose }) {
 			question={t("common.askDelete", hall)}
 			message={t("halls.deleteHint")}
 			failureTitle={t("halls.notDeleted")}
-			onRemove={() => removeHall(id).then(onClose)}
+			onRemove={() => attempt(removeHall(id).then(onClose), t("halls.notDeleted"))}
 		/>
 	);
 	return (
@@ -45,6 +47,7 @@ export default function HallDialog({ hall, onSaved, onClose }) {
 				label={t("halls.name")}
 				onSubmitEditing={saving.submit}
 			/>
+			{rows}
 		</FormDialog>
 	);
 }

@@ -1,4 +1,5 @@
 // A table that is dragged to move it and tapped to edit it.
+import { tableUnder } from "@reservation-book/rules";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -12,7 +13,7 @@ import { Touch } from "../ui";
 
 const DRAG_FROM = 6;
 
-export default function MovableTable({ table, scale, onPress, onMove }) {
+export default function MovableTable({ table, others, plan, onPress, onMove }) {
 	const { t } = useTranslation();
 	const theme = useTheme();
 	const isOffline = useIsOffline();
@@ -22,8 +23,8 @@ export default function MovableTable({ table, scale, onPress, onMove }) {
 	// Measured on the screen, because the view itself moves under the finger.
 	const placeUnder = ({ absoluteX, absoluteY }) =>
 		grip && {
-			x: snap(table.x + (absoluteX - grip.x) / scale),
-			y: snap(table.y + (absoluteY - grip.y) / scale),
+			x: snap(table.x + (absoluteX - grip.x) / plan.scale),
+			y: snap(table.y + (absoluteY - grip.y) / plan.scale),
 		};
 
 	const drag = Gesture.Pan()
@@ -37,20 +38,22 @@ export default function MovableTable({ table, scale, onPress, onMove }) {
 			isDropped && grip ? onMove(placeUnder(event), () => setDraggedTo(null)) : setDraggedTo(null),
 		);
 
+	const under = draggedTo && tableUnder({ ...table, ...draggedTo }, others);
+	const draggedColor = under ? theme.error : theme.amber;
 	const seats = t("table.seats", table);
 	return (
 		<GestureDetector gesture={drag}>
 			<View
 				collapsable={false}
-				style={[placeOf({ ...table, ...draggedTo }, scale), draggedTo && { zIndex: 1 }]}
+				style={[placeOf({ ...table, ...draggedTo }, plan), draggedTo && { zIndex: 1 }]}
 			>
 				<Touch aria-label={joinFacts(table.label, seats)} onPress={() => !draggedTo && onPress()}>
 					<TableShape
 						table={table}
-						scale={scale}
-						color={draggedTo ? theme.amber : theme.table.free}
+						plan={plan}
+						color={draggedTo ? draggedColor : theme.table.free}
 						isMarked={Boolean(draggedTo)}
-						lines={[seats]}
+						lines={[under ? t("table.taken") : t("table.seatsShort", table)]}
 					/>
 				</Touch>
 			</View>

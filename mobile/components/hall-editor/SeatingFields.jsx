@@ -10,7 +10,11 @@ export default function SeatingFields({ form }) {
 	const { control } = form;
 
 	function handleShape(shape) {
-		for (const [field, value] of Object.entries({ shape, ...sizeFor(shape) }))
+		const was = form.getValues("shape");
+		if (shape === was) return;
+		// Round and square take the same room, so a size that was set stays.
+		const size = [shape, was].includes("rect") && sizeFor(shape);
+		for (const [field, value] of Object.entries({ shape, ...size }))
 			form.setValue(field, value, { shouldDirty: true });
 	}
 

@@ -1,63 +1,74 @@
 // The halls right now. Colours follow the clock as well as the bookings.
-import { tableState } from "@reservation-book/rules";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useHall } from "../../hooks/useHall";
 import { useMoment } from "../../hooks/useMoment";
 import { useBookingsAround } from "../../hooks/useSeating";
-import { useTheme } from "../../hooks/useTheme";
+import { useScreenSize } from "../../hooks/useScreenSize";
 import { useVenue } from "../../hooks/useVenue";
 import { openBooking } from "../../src/stores/useOpenBookingStore";
 import { formatTime } from "../../utils/format";
+import { tableLooks } from "../../utils/tableLook";
 import { roomForWalkIn } from "../../utils/walkIn";
-import { FloorTable, HallTabs, NoTables, PlanCanvas, WalkInDialog } from "../floor";
-import { Badge, NotLoaded, Screen, Stack } from "../ui";
+import { BlockDialog, BlocksButton } from "../blocks";
+import { NextArrivals } from "../day-book";
+import { FloorTable, HallTabs, Legend, NoTables, PlanCanvas, WalkInDialog } from "../floor";
+import { NotLoaded, Screen } from "../ui";
 
 export default function FloorPlan() {
 	const { t } = useTranslation();
-	const theme = useTheme();
-	const { venue, activeTables } = useVenue();
+	const { isWide } = useScreenSize();
+	const { venue, activeTables, blocks } = useVenue();
 	const moment = useMoment();
 	const { hall, tables, chooseHall } = useHall();
 	const { query, queryKey } = useBookingsAround(moment.today);
-	const [walkInTable, setWalkInTable] = useState(null);
+	const [dialog, setDialog] = useState({});
+	const handleClose = () => setDialog({});
 	const bookings = query.data;
 
-	function handlePress(table, { state, booking }) {
+	function handlePress(table, { look, state, booking, block }) {
+		if (look === "blocked") return setDialog({ block, blockedTable: table });
 		const offersWalkIn =
 			state !== "seated" && roomForWalkIn([table.id], bookings, { ...moment, venue }).isPossible;
-		if (offersWalkIn) setWalkInTable(table);
+		if (offersWalkIn) setDialog({ walkInTable: table });
 		else openBooking(booking);
 	}
 
 	function renderHall() {
 		if (activeTables.length === 0) return <NoTables />;
 		if (!bookings) return <NotLoaded query={query} />;
-		const states = new Map(tables.map(({ id }) => [id, tableState(id, bookings, moment)]));
-		const countOf = (wanted) => [...states.values()].filter(({ state }) => state === wanted).length;
-		const renderTable = (table, scale) => (
+		const looks = tableLooks(tables, { bookings, blocks, moment, venue });
+		const renderTable = (table, plan) => (
 			<FloorTable
 				key={table.id}
 				table={table}
-				scale={scale}
-				{...states.get(table.id)}
-				onPress={() => handlePress(table, states.get(table.id))}
+				plan={plan}
+				{...looks.get(table.id)}
+				onPress={() => handlePress(table, looks.get(table.id))}
 			/>
 		);
 		return (
-			<>
-				<HallTabs hall={hall} onChange={chooseHall} />
-				<PlanCanvas tables={tables} renderTable={renderTable} />
-				<Stack wraps gap={8} style={styles.legend}>
-					{Object.entries(theme.table).map(([state, color]) => (
-						<Badge key={state} color={color} label={`${t(`tableState.${state}`)}: ${countOf(state)}`} />
-					))}
-				</Stack>
-				{walkInTable && (
-					<WalkInDialog table={walkInTable} bookings={bookings} onClose={() => setWalkInTable(null)} />
+			<View style={styles.room}>
+				<View style={styles.hall}>
+					<HallTabs hall={hall} onChange={chooseHall}>
+						<BlocksButton hallId={hall.id} />
+					</HallTabs>
+					<PlanCanvas tables={tables} renderTable={renderTable} />
+					<Legend looks={looks} />
+				</View>
+				{isWide && <NextArrivals bookings={bookings} />}
+				{dialog.walkInTable && (
+					<WalkInDialog table={dialog.walkInTable} bookings={bookings} onClose={handleClose} />
 				)}
-			</>
+				{dialog.block && (
+					<BlockDialog
+						block={dialog.block}
+						onBook={() => setDialog({ walkInTable: dialog.blockedTable })}
+						onClose={handleClose}
+					/>
+				)}
+			</View>
 		);
 	}
 
@@ -74,5 +85,6 @@ export default function FloorPlan() {
 }
 
 const styles = StyleSheet.create({
-	legend: { justifyContent: "center", paddingHorizontal: 12, paddingBottom: 12 },
+	room: { flex: 1, flexDirection: "row" },
+	hall: { flex: 1 },
 });

@@ -19,11 +19,12 @@ export default function HallEditor({ navigation }) {
 		t("table.notMoved"),
 	);
 
-	const renderTable = (table, scale) => (
+	const renderTable = (table, plan) => (
 		<MovableTable
 			key={table.id}
 			table={table}
-			scale={scale}
+			others={tables}
+			plan={plan}
 			onPress={() => setDialog({ table })}
 			onMove={(place, onSettled) => move.run({ change: { id: table.id, ...place }, onSettled })}
 		/>
