@@ -15,7 +15,11 @@ async function framesOfTables(page) {
 
 function expectTappable(frames) {
 	const covers = (a, b) =>
-		a !== b && a.x + 0.5 < b.x + b.width && b.x + 0.5 < a.x + a.width && a.y + 0.5 < b.y + b.height && b.y + 0.5 < a.y + a.height;
+		a !== b &&
+		a.x + 0.5 < b.x + b.width &&
+		b.x + 0.5 < a.x + a.width &&
+		a.y + 0.5 < b.y + b.height &&
+		b.y + 0.5 < a.y + a.height;
 	expect(frames.filter(({ width, height }) => Math.min(width, height) < 43.9)).toEqual([]);
 	expect(frames.filter((a) => frames.some((b) => covers(a, b)))).toEqual([]);
 }
@@ -35,22 +39,31 @@ test("a hall of 30 fits a phone's width, and every table can be tapped", async (
 	expect(frames.filter(({ x, width }) => x < 12 || x + width > PHONE.width - 12)).toEqual([]);
 });
 
-test("tables say who is late, over time or next, beside the arrivals", async ({ page, house }) => {
+test("tables say who is late, over time or next, beside the arrivals", async ({ page, server, house }) => {
 	const early = await house.book({ startAt: friday("17:00"), endAt: friday("17:30"), partySize: 3 });
 	await house.move(early, "confirmed", "seated");
 	await house.book({ guestName: "Ben Sample", phone: null, startAt: friday("18:00") });
 	await house.book({ table: "T2", guestName: "Cleo Late", phone: null, startAt: friday("17:15") });
 	await page.setViewportSize(TABLET);
-	await TRAVEL("17:45");
+	server.setTime(friday("17:45"));
 	await house.open({ path: "floor" });
-	await expect(button(page, "T1 · Seated · Over time · Next: Ben Sample · due 18:00 · 3 people")).toBeVisible();
-	await expect(button(page, "T2 · Late · 17:15 · Cleo Late · 2 people")).toBeVisible();
+	await expect(
+		button(page, "T1 · Seated · Over time · Next: Ben Sample · due 18:00 · 3 guests"),
+	).toBeVisible();
+	await expect(button(page, "T2 · Late · 17:15 · Cleo Late · 2 guests")).toBeVisible();
 	await expect(text(page.getByTestId("next-arrivals"), "Ben Sample")).toBeVisible();
 });
 
 test("a blocked table says so, and takes a walk-in only on purpose", async ({ page, house }) => {
 	const block = (table, from, reason) =>
-		ok(house.manager.post("/blocks", { tableIds: [house.tables[table]], startAt: friday(from), endAt: friday("23:00"), reason }));
+		ok(
+			house.manager.post("/blocks", {
+				tableIds: [house.tables[table]],
+				startAt: friday(from),
+				endAt: friday("23:00"),
+				reason,
+			}),
+		);
 	await block("T1", "16:00", "Rain");
 	await block("T2", "21:00");
 	await house.open({ path: "floor" });
@@ -71,7 +84,10 @@ test("a table dropped on another goes back", async ({ page, house }) => {
 	await expect.poll(() => framesOfTables(page)).toEqual([first, second]);
 });
 
-test("a speck is refused, the chosen shape keeps its size, and a grown table steps aside", async ({ page, house }) => {
+test("a speck is refused, the chosen shape keeps its size, and a grown table steps aside", async ({
+	page,
+	house,
+}) => {
 	await house.open({ path: "halls" });
 	await button(page, /^T1 · /).click();
 	await field(page, "Width").fill("5");
@@ -85,7 +101,10 @@ test("a speck is refused, the chosen shape keeps its size, and a grown table ste
 	expectTappable(await framesOfTables(page));
 });
 
-test("a hall's name cannot be used twice, and the bookings that keep it can be opened", async ({ page, house }) => {
+test("a hall's name cannot be used twice, and the bookings that keep it can be opened", async ({
+	page,
+	house,
+}) => {
 	await house.book();
 	await house.open({ path: "halls" });
 	await button(page, "Add a hall").click();

@@ -25,7 +25,7 @@ async function openEditor(email) {
 
 /** Drags the table by a distance on the plan. A drag that the system takes away is not dropped. */
 async function drag({ x, y }, { isDropped }) {
-	const { scale } = screen.UNSAFE_getByType(MovableTable).props;
+	const { scale } = screen.UNSAFE_getByType(MovableTable).props.plan;
 	const handlers = () => screen.UNSAFE_getByType(GestureDetector).props.gesture.handlers;
 	const end = { absoluteX: 50 + x * scale, absoluteY: 200 + y * scale };
 	await act(async () => handlers().onBegin({ absoluteX: 50, absoluteY: 200 }));

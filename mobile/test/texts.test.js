@@ -69,7 +69,8 @@ const COMPUTED = {
 	"statement.*.undo": ["sentOn", "paidOn"],
 	"statementState.*": ["open", "closed", "sent", "paid", "changed"],
 	"status.*": STATUSES,
-	"tableState.*": ["free", "soon", "seated"],
+	"tableState.*": ["free", "soon", "seated", "late", "over", "blocked"],
+	"tableStateShort.*": ["free", "soon", "seated", "late", "over", "blocked"],
 	"warning.*": [
 		"below_min_seats",
 		"in_past",

@@ -3,9 +3,9 @@ import { GRID_STEP, nameKey, PLAN_EXTENT, USUAL_SIDE } from "@reservation-book/r
 import { TOUCH_SIZE } from "../constants/tokens";
 
 const LARGEST_SCALE = 1.8;
-// Below this a table holds few words, so the plan scrolls down rather than shrink for its depth.
-const WORDY_SCALE = 0.75;
-const SMALLEST_SCALE = 0.02;
+const SMALLEST_SCALE = 0.1;
+// For a hall too deep to be seen whole.
+const SCROLLING_SCALE = 0.75;
 const SCALE_STEP = 0.98;
 const EDGE = 4;
 // Room to drag a table beyond the others.
@@ -55,11 +55,12 @@ function planAt(tables, scale) {
 export function fitPlan(tables, room) {
 	if (tables.length === 0) return { scale: 1, left: 0, top: 0, ...room };
 	const least = leastScale(tables);
-	for (let scale = LARGEST_SCALE; scale > least; scale *= SCALE_STEP) {
-		const plan = planAt(tables, scale);
-		if (plan.width <= room.width && (plan.height <= room.height || scale <= WORDY_SCALE)) return plan;
-	}
-	return planAt(tables, least);
+	const plans = [];
+	for (let scale = LARGEST_SCALE; scale > least; scale *= SCALE_STEP) plans.push(planAt(tables, scale));
+	plans.push(planAt(tables, least));
+	const narrow = plans.filter(({ width }) => width <= room.width);
+	const whole = narrow.find(({ height }) => height <= room.height);
+	return whole ?? narrow.find(({ scale }) => scale <= SCROLLING_SCALE) ?? plans.at(-1);
 }
 
 /** The plan from its corner, filling `room`, with tables at their true sizes. */

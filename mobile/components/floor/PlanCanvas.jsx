@@ -35,8 +35,8 @@ export default function PlanCanvas({ tables, hasGrid, renderTable }) {
 	return (
 		<View testID="plan" style={styles.panel} onLayout={handleLayout}>
 			{plan && (
-				<ScrollView>
-					<ScrollView horizontal contentContainerStyle={styles.centred}>
+				<ScrollView contentContainerStyle={styles.centred}>
+					<ScrollView horizontal style={styles.band} contentContainerStyle={styles.centred}>
 						<View style={{ width: plan.width, height: plan.height }}>
 							{hasGrid && (
 								<Svg width={plan.width} height={plan.height} aria-hidden>
@@ -55,6 +55,7 @@ export default function PlanCanvas({ tables, hasGrid, renderTable }) {
 const stylesFor = (theme) =>
 	StyleSheet.create({
 		centred: { flexGrow: 1, justifyContent: "center" },
+		band: { flexGrow: 0 },
 		panel: {
 			flex: 1,
 			marginHorizontal: 12,

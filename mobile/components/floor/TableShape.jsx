@@ -65,7 +65,7 @@ export default function TableShape({ table, plan, color, wordColor, lines, isMar
 							tone="text"
 							numberOfLines={1}
 							allowFontScaling={false}
-							style={[styles.line, isSmall && styles.smallLine]}
+							style={[styles.line, isSmall && styles.smallLine, at > 0 && isSmall && styles.inset]}
 						>
 							{line}
 						</Text>
@@ -88,5 +88,6 @@ const styles = StyleSheet.create({
 	tight: { paddingHorizontal: 0 },
 	smallName: { fontSize: 12, lineHeight: 13, fontWeight: "700" },
 	smallLine: { lineHeight: 12, letterSpacing: -0.3 },
+	inset: { maxWidth: "86%" },
 	large: { fontSize: 20, fontWeight: "700" },
 });
