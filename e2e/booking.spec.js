@@ -26,8 +26,8 @@ test("four people at 19:00 on T1 are saved and show in the Day Book", async ({ p
 test("an empty cell opens the form with its table and time", async ({ page, house }) => {
 	await house.open();
 	await expect(page.getByTestId("now-line")).toBeInViewport();
-	// The grid starts at 12:00, and an hour is 144 wide.
-	await page.getByTestId("cells-T2").click({ position: { x: 5.5 * 144 + 20, y: 30 } });
+	// The grid starts at 12:00, and an hour is 104 wide on a phone.
+	await page.getByTestId("cells-T2").click({ position: { x: 5.5 * 104 + 10, y: 30 } });
 	await expect(field(page, "Start time")).toHaveValue("17:30");
 	await expect(checkbox(page, /^T2/)).toBeChecked();
 });

@@ -51,7 +51,7 @@ for (const [size, viewport] of Object.entries(SIZES)) {
 
 			await expect(page.getByTestId("top-hall")).toHaveText("Main hall");
 			await expect(text(grid, "Terrace")).toBeInViewport();
-			await grid.evaluate((element) => element.scrollTo(0, element.scrollHeight));
+			await grid.evaluate((element) => (element.scrollTop = element.scrollHeight));
 			await expect(page.getByTestId("top-hall")).toHaveText("Cellar");
 			await expect(button(page, new RegExp(` · T${count} · (19|20)`))).toBeInViewport();
 
