@@ -2,8 +2,8 @@ import {
 	bestTables,
 	clashesWith,
 	freeTables,
+	heldSpan,
 	isActive,
-	occupies,
 	overlaps,
 	overlapMessage,
 	seatingProblem,
@@ -20,11 +20,8 @@ import { useMoment } from "./useMoment";
 import { useVenue } from "./useVenue";
 
 // A party that overstays needs a table for a while yet, although its visit has ended on paper.
-function stayOf(visit, own, moment) {
-	if (!own || !occupies(own, moment)) return visit;
-	const [[held]] = takenSpansByTable([{ ...own, ...visit }], moment).values();
-	return { ...visit, endAt: held.endAt };
-}
+const stayOf = (visit, own, moment) =>
+	own ? { ...visit, endAt: heldSpan({ ...own, ...visit }, moment).endAt } : visit;
 
 /** By table, the first party still to come during `span`. */
 function dueByTable(tables, others, span) {
