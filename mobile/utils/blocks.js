@@ -6,6 +6,8 @@ import {
 	dateField,
 	instantAt,
 	readTimeOfDay,
+	serviceDateOf,
+	serviceDaySpan,
 	toIso,
 	wallClock,
 } from "@reservation-book/rules";
@@ -31,12 +33,36 @@ export function nameBlocked(tableIds, { halls, activeTables, tableLabels }) {
 	return names.join(", ") || tableLabels(tableIds);
 }
 
+const NIGHT_ENDS = "06:00";
+
 /** Null when it is no moment. 24:00 is the midnight that ends the date. */
-export function typedInstant(date, typedTime, { timezone }) {
+function typedInstant(date, typedTime, { timezone }) {
 	const time = readTimeOfDay(typedTime);
 	if (!time || !dateField.safeParse(date).success) return null;
 	const isNextDay = time < "01:00" && /^24(\D?\d\d)?\D*$/.test(typedTime.trim());
 	return instantAt(isNextDay ? addDays(date, 1) : date, time, timezone);
+}
+
+/** 19:00 until 02:00 on one date ends the next morning. */
+export function typedSpan({ startDate, startTime, endDate, endTime }, venue) {
+	const [startAt, endAt] = [typedInstant(startDate, startTime, venue), typedInstant(endDate, endTime, venue)];
+	const isOvernight =
+		endAt !== null && endAt < startAt && endDate === startDate && readTimeOfDay(endTime) <= NIGHT_ENDS;
+	return { startAt, endAt: isOvernight ? typedInstant(addDays(endDate, 1), endTime, venue) : endAt };
+}
+
+/** The fields for this end. A night keeps its start's date, so that typing 22:00 over 02:00 means tonight. */
+export function endFields({ startDate, startTime }, endAt, venue) {
+	const { date, time: endTime } = wallClock(endAt, venue.timezone);
+	const isSameNight = typedSpan({ startDate, startTime, endDate: startDate, endTime }, venue).endAt === endAt;
+	return { endDate: isSameNight ? startDate : date, endTime };
+}
+
+export const endOfDay = (instant, venue) => serviceDaySpan(serviceDateOf(instant, venue), venue).endAt;
+
+export function restOfDayFields(startAt, venue) {
+	const { date: startDate, time: startTime } = wallClock(startAt, venue.timezone);
+	return { startDate, startTime, ...endFields({ startDate, startTime }, endOfDay(startAt, venue), venue) };
 }
 
 // Checked like any time, but kept as typed, or 24:00 would lose its day.
@@ -48,8 +74,7 @@ export const blockFormSchema = (venue, now) =>
 		.extend({ startDate: dateField, startTime: timeAsTyped, endDate: dateField, endTime: timeAsTyped })
 		.transform(({ startDate, startTime, endDate, endTime, ...block }, { issues }) => {
 			const refuse = (field, message) => void issues.push({ code: "custom", path: [field], message });
-			const startAt = typedInstant(startDate, startTime, venue);
-			const endAt = typedInstant(endDate, endTime, venue);
+			const { startAt, endAt } = typedSpan({ startDate, startTime, endDate, endTime }, venue);
 			if (startAt === null) return refuse("startTime", t("booking.time.skipped"));
 			if (endAt === null) return refuse("endTime", t("booking.time.skipped"));
 			const endField = startDate === endDate ? "endTime" : "endDate";

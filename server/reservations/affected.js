@@ -8,10 +8,3 @@ export const AFFECTED = listOf(BOOKING);
 /** The active bookings that have not ended and pass `test`, earliest first. */
 export const upcomingWhere = async (ctx, test) =>
 	(await bookingsNotEnded(ctx)).filter(test).sort((a, b) => a.startAt - b.startAt || (a.id < b.id ? -1 : 1));
-
-/** The parties still to come that fitted before a change, and do not after it. */
-export const leftOutside = (ctx, fittedBefore, fitsAfter) =>
-	upcomingWhere(
-		ctx,
-		(booking) => booking.status !== "seated" && !fitsAfter(booking) && fittedBefore(booking),
-	);
