@@ -12,7 +12,7 @@ const server = await startApp();
 const PUBLIC = ["POST /auth/code", "POST /auth/verify", "GET /public/availability", "POST /public/bookings"];
 const WITHOUT_VENUE = ["GET /me", "POST /venue", "POST /invites/:id/accept", "POST /auth/logout"];
 const FOR_HOSTESS = [
-	/^GET \/(halls|tables|tags|partners|availability|calls\/incoming)$/,
+	/^GET \/(halls|tables|tags|partners|availability|special-days|calls\/incoming)$/,
 	/^\w+ \/waitlist/,
 	/^\w+ \/blocks/,
 	/^\w+ \/reservations(?!.*reopen)/,

@@ -1,4 +1,5 @@
 import { addDays } from "@reservation-book/rules";
+import { v7 as newId } from "uuid";
 import { ok } from "../client.js";
 
 export const furnish = async ({ manager }) => ({
@@ -10,7 +11,15 @@ export const samples = {
 	"GET /special-days": () => ({}),
 	"POST /special-days": (v) => {
 		const date = addDays("2028-01-01", v.serial);
-		return { body: { from: date, to: date, hours: ["12:00", "15:00", "18:00", "02:00"], reason: "Fair" } };
+		return {
+			body: {
+				id: newId(),
+				from: date,
+				to: date,
+				hours: ["12:00", "15:00", "18:00", "02:00"],
+				reason: "Fair",
+			},
+		};
 	},
 	"DELETE /special-days/:id": (v) => ({ id: v.specialDay }),
 };
