@@ -3,6 +3,7 @@ import { fillDemo } from "../../server/demo/fill.js";
 import { STAFF } from "../../server/demo/madeUp.js";
 import { signIn } from "../../server/test/support/client.js";
 import { openApp } from "./actions.js";
+import { blocks } from "./tour/blocks.js";
 import { dayBook } from "./tour/dayBook.js";
 import { floorPlan } from "./tour/floorPlan.js";
 import { guests } from "./tour/guests.js";
@@ -21,6 +22,7 @@ import { waitingList } from "./tour/waitingList.js";
 const AREAS = [
 	dayBook,
 	floorPlan,
+	blocks,
 	waitingList,
 	guests,
 	office,
