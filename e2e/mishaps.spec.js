@@ -151,7 +151,7 @@ test("seating hours early, or from another day's form, asks first", async ({ pag
 	await house.book({ startAt: friday("17:30"), guestName: "Ben Sample", phone: null });
 	await house.open({ preferences: { bookView: "list" } });
 	await button(page, "Seat Ada Example").click();
-	await expect(dialog(page)).toContainText("Ben Sample is due here at 17:30.");
+	await expect(dialog(page)).toContainText("Free until 17:30, when Ben Sample is due.");
 	await button(page, "Go back").click();
 
 	await button(page, "Next day").click();

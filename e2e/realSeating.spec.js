@@ -133,10 +133,10 @@ test("an overstaying party is not offered a table as free that is due in minutes
 });
 
 test("parties seated or waiting stay when the day turns over", async ({ page, server, house }) => {
-	server.setTime("2027-04-03T03:30:00+02:00");
+	server.setTime(friday("22:00"));
 	await house.book({ startAt: undefined, seatNow: true });
 	await ok(house.manager.post("/waitlist", { ...BEN, partySize: 2 }));
-	server.setTime("2027-04-03T06:30:00+02:00");
+	server.setTime("2027-04-03T00:30:00+02:00");
 	await house.open({ path: "floor" });
 	await button(page, /^T1 · Seated/).click();
 	await expect(text(dialog(page), /(min|h) over/)).toBeVisible();
@@ -197,11 +197,11 @@ test("Extend at a clash moves the next booking, or the party itself", async ({ p
 });
 
 test("Free until names the day when it is not today", async ({ page, server, house }) => {
-	await house.book({ startAt: "2027-04-03T06:30:00+02:00" });
-	server.setTime("2027-04-03T03:30:00+02:00");
+	await house.book({ startAt: "2027-04-03T01:00:00+02:00" });
+	server.setTime(friday("22:00"));
 	await house.open({ path: "floor" });
 	await button(page, /^T1 · Free/).click();
-	await expect(text(dialog(page), "Free until Sat 3 Apr, 06:30")).toBeVisible();
+	await expect(text(dialog(page), "Free until Sat 3 Apr, 01:00")).toBeVisible();
 });
 
 test("a walk-in sheet says when a colleague has just seated its table", async ({ page, house }) => {

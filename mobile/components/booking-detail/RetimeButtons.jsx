@@ -6,7 +6,7 @@ import { useAction } from "../../hooks/useAction";
 import { useMoment } from "../../hooks/useMoment";
 import { useVenue } from "../../hooks/useVenue";
 import { editBooking } from "../../services/reservations";
-import { pauseTaps, showToast } from "../../src/stores/useOverlayStore";
+import { hideToast, pauseTaps, showToast } from "../../src/stores/useOverlayStore";
 import { formatSpan, partyName } from "../../utils/format";
 import { Button, Stack, Text } from "../ui";
 
@@ -30,6 +30,7 @@ export default function RetimeButtons({ booking, onClash }) {
 			showToast("success", t("retime.done", { name: partyName(saved), span: formatSpan(saved, venue) }));
 		} catch (error) {
 			if (error.code !== "overlap") throw error;
+			hideToast();
 			onClash(change);
 		}
 	});

@@ -24,7 +24,7 @@ export default function Toast() {
 	}
 
 	return (
-		<View style={styles.toast}>
+		<View style={[styles.toast, action && styles.aboveFilters]}>
 			<Banner tone={TONES[kind]} title={title} message={message} style={styles.notice} />
 			{action && <Button writes kind="quiet" label={action.label} onPress={handleAction} />}
 		</View>
@@ -43,5 +43,6 @@ const stylesFor = (theme) =>
 			boxShadow: `0 6px 20px ${theme.scrim}`,
 			pointerEvents: "box-none",
 		},
+		aboveFilters: { bottom: 132 },
 		notice: { pointerEvents: "none" },
 	});
