@@ -9,7 +9,9 @@ const LEAST = { phone: { tables: 9, hours: 3, rows: 6 }, tablet: { tables: 13, h
 const LIST = { preferences: { bookView: "list" } };
 
 const boxesOf = (locator) =>
-	locator.evaluateAll((all) => all.map((element) => element.getBoundingClientRect().toJSON()));
+	locator.evaluateAll((all) =>
+		all.filter(({ isConnected }) => isConnected).map((element) => element.getBoundingClientRect().toJSON()),
+	);
 
 async function countInside(items, frame) {
 	const [{ top, bottom }] = await boxesOf(frame);

@@ -44,7 +44,6 @@ function ArrivalRow({ booking, isWide, showsDay }) {
 		showsDay && formatDay(serviceDate, "ccc"),
 		formatPeople(headCountOf(booking)),
 		tableLabels(tableIds),
-		isWide && partnerRef,
 	);
 	return (
 		<View testID="arrival" style={styles.row}>
@@ -62,9 +61,14 @@ function ArrivalRow({ booking, isWide, showsDay }) {
 						<BookingBadges isOneLine booking={booking} />
 					</View>
 				</Stack>
-				{Boolean(wishes) && (
+				{Boolean(partnerRef || wishes) && (
 					<Stack isRow gap={4}>
-						<Icon name="chatbox" size={12} />
+						{Boolean(partnerRef) && (
+							<Text variant="label" numberOfLines={1} style={styles.facts}>
+								{partnerRef}
+							</Text>
+						)}
+						{Boolean(wishes) && <Icon name="chatbox" size={12} />}
 						<Text variant="small" numberOfLines={1} style={styles.yields}>
 							{wishes}
 						</Text>

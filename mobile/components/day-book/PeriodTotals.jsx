@@ -13,7 +13,7 @@ export default function PeriodTotals({ date, bookings }) {
 	const periods = periodsOn(date, venue);
 	if (periods.length < 2) return null;
 	return (
-		<Stack wraps={!isWide} isRow gap={0} style={isWide ? styles.beside : styles.below}>
+		<Stack wraps={!isWide} isRow style={isWide ? styles.beside : styles.below}>
 			{loadByPeriod(bookings, periods).map((period) => (
 				<Stack key={period.startAt} testID="period-total" isRow={!isWide} gap={isWide ? 2 : 4}>
 					<Text variant="caption">{formatSpan(period, venue)}</Text>
@@ -27,6 +27,6 @@ export default function PeriodTotals({ date, bookings }) {
 }
 
 const styles = StyleSheet.create({
-	beside: { columnGap: 24, paddingRight: 16 },
-	below: { columnGap: 16, paddingHorizontal: 16, paddingBottom: 6 },
+	beside: { gap: 24, paddingRight: 16 },
+	below: { rowGap: 0, paddingHorizontal: 16, paddingBottom: 6 },
 });

@@ -1,5 +1,5 @@
 // One table's day. The whole row is a single target, as a view per cell would be thousands.
-import { isLate, MINUTE, nextBookingOn } from "@reservation-book/rules";
+import { isLate, MINUTE, nextDueOn } from "@reservation-book/rules";
 import { memo } from "react";
 import { Pressable, StyleSheet, View } from "react-native";
 import { RADIUS, TOUCH_SIZE } from "../../constants/tokens";
@@ -28,7 +28,7 @@ function TimelineRow({ row, index, axis, now, scrolledTo, nearFrom, nearTo, onPr
 		const { booking } = visit;
 		if (isLate(booking, now)) return t("booking.late", { time: formatElapsed(now - booking.startAt) });
 		if (!staysOn(visit)) return null;
-		const next = nextBookingOn(
+		const next = nextDueOn(
 			[table.id],
 			visits.map((other) => other.booking),
 			now,
