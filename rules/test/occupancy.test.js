@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { clashesWith, isUnresolved, movesTo, tableState } from "../src/index.js";
+import { clashesWith, heldUntil, isUnresolved, movesTo, tableState } from "../src/index.js";
 
 const today = "2027-03-04";
 const at = (time, date = today) => Date.parse(`${date}T${time}Z`);
@@ -38,6 +38,28 @@ test("a table is seated until Finish, early or late, but not the day after", () 
 	assert.equal(stateAt("19:30", { ...dinner, status: "finished" }), "free");
 	assert.equal(stateAt("12:00", seated, "2027-03-05"), "free");
 	assert.equal(stateAt("00:30", { ...seated, endAt: at("01:00", "2027-03-05") }, "2027-03-05"), "seated");
+});
+
+test("a party seated when the day turns over holds its table until four hours past its end", () => {
+	const seated = { ...dinner, status: "seated" };
+	assert.deepEqual(
+		["00:59", "01:00"].map((time) => stateAt(time, seated, "2027-03-05")),
+		["seated", "free"],
+	);
+});
+
+test("an overstaying party's table names who is due, and whether they are late", () => {
+	const seated = { ...dinner, status: "seated" };
+	const next = { ...dinner, id: "next", startAt: at("21:00"), endAt: at("23:00") };
+	const moment = { now: at("21:15"), today };
+	assert.deepEqual(tableState("T1", [next, seated], moment), {
+		state: "seated",
+		booking: seated,
+		next,
+		isLate: true,
+		isOverstaying: true,
+	});
+	assert.deepEqual([heldUntil(seated, moment), heldUntil(next, moment)], [at("21:15"), at("23:00")]);
 });
 
 test("a booking is unresolved once it has ended without being closed", () => {

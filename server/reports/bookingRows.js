@@ -16,7 +16,7 @@ import {
 import { sql } from "kysely";
 import { all, inVenue } from "../db/rows.js";
 import { termsByPartner } from "../partners/terms.js";
-import { inBatches } from "./batches.js";
+import { BATCH_ROWS, inBatches } from "./batches.js";
 import { assertQueryFits } from "./rowLimits.js";
 
 export const ONLINE_TAKER = SOURCE_WORDS.online;
@@ -53,11 +53,25 @@ export function bookingsIn(ctx, { from, to, partnerId }) {
 	return bookings.where("serviceDate", ">=", from).where("serviceDate", "<=", to);
 }
 
+const byBookedTime = (a, b) =>
+	a.serviceDate === b.serviceDate
+		? bookedStartOf(a) - bookedStartOf(b)
+		: a.serviceDate < b.serviceDate
+			? -1
+			: 1;
+
 export async function* bookingBatches(ctx, period, makeRow) {
 	// Moving the period's start lets the index skip what has been read.
 	const after = (last) => bookingsIn(ctx, { ...period, from: last?.serviceDate ?? period.from }).select(READ);
-	for await (const bookings of inBatches(after, ["serviceDate", "startAt", "id"]))
+	let unfinishedDay = [];
+	for await (const batch of inBatches(after, ["serviceDate", "startAt", "id"])) {
+		const bookings = [...unfinishedDay, ...batch].sort(byBookedTime);
+		// Seat moves starts within a day, so a full batch keeps its last day back to be sorted whole.
+		const lastDay = bookings.findIndex(({ serviceDate }) => serviceDate === batch.at(-1)?.serviceDate);
+		unfinishedDay = batch.length === BATCH_ROWS && lastDay > 0 ? bookings.splice(lastDay) : [];
 		yield bookings.map(makeRow);
+	}
+	if (unfinishedDay.length > 0) yield unfinishedDay.map(makeRow);
 }
 
 /** Groups of bookings that count alike, ready for `totalsOf`. */

@@ -158,10 +158,6 @@ const SAMPLES = {
 		body: { ...partyOf(v), ...visitOf(v), arrivedSize: 3, ...finishing(v) },
 	}),
 	"POST /reservations/:id/status": (v) => ({ id: v.booking, body: { status: "seated", arrivedSize: 3 } }),
-	"POST /reservations/:id/advance": (v) => ({
-		id: v.booking,
-		body: { status: "finished", partnerId: v.partner, ...finishing(v) },
-	}),
 	"POST /reservations/:id/reopen": (v) => ({
 		id: v.cancelled,
 		body: { status: "confirmed", ...finishing(v) },
