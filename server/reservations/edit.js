@@ -99,6 +99,8 @@ export const editBooking = (ctx, id, { version, finishIds, ...fields }) =>
 		if (next.serviceDate !== current.serviceDate) {
 			assertMayBookOn(ctx, next.serviceDate);
 			await releaseOriginal(ctx, current);
+			// On another day it is no longer the visit that Seat moved.
+			Object.assign(changes, { bookedAt: null, beforeSeat: null });
 		}
 		const tables = isAttributionOnly ? null : await assertPlaceable(ctx, next, current);
 		if ("phone" in changes || "guestName" in changes)

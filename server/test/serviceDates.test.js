@@ -67,6 +67,12 @@ test("today lasts until closing, for the waiting list and for reopening", async 
 	assert.equal((await list("/waitlist")).length, 1);
 	await pass(await ok(reopen(booking, "confirmed")), "cancelled");
 	await travelTo("2027-03-06 02:00");
-	assert.deepEqual(await list("/waitlist"), []);
 	await conflict(reopen(booking, "confirmed"), "bad_transition");
+	const added = await ok(hostess.post("/waitlist", { guestName: "Early Bird", partySize: 2 }));
+	assert.deepEqual(
+		(await list("/waitlist")).map(({ serviceDate }) => serviceDate),
+		["2027-03-05", "2027-03-06"],
+	);
+	await travelTo("2027-03-06 03:00");
+	assert.deepEqual(await list("/waitlist"), [added]);
 });
