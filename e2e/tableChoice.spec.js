@@ -1,6 +1,6 @@
 import { v7 as newId } from "uuid";
 import { everyDay, ok } from "../server/test/support/client.js";
-import { button, checkbox, dialog, field, radio, text } from "./support/actions.js";
+import { button, checkbox, dialog, field, radio, tab, text } from "./support/actions.js";
 import { expect, friday, test } from "./support/fixtures.js";
 
 const save = (page) => button(page, /^Save/).click();
@@ -13,7 +13,7 @@ async function startBooking(page, house) {
 
 async function edit(page, house) {
 	await house.open();
-	await radio(page, "List").click();
+	await tab(page, "List").click();
 	await button(page, /^Ada Example/).click();
 	await button(dialog(page), /^Edit/).click();
 }

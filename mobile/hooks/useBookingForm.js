@@ -36,7 +36,7 @@ const mayDropDate = (date) =>
 		kind: "seated",
 	});
 
-/** The reservation form's state. `booking` is the one being edited, if any. `onSaved` gets null if nothing changed. */
+/** The reservation form's state. `booking` is the one being edited, if any. */
 export function useBookingForm({ booking, defaultValues, onSaved }) {
 	const venueData = useVenue();
 	const { now, today } = useMoment();
@@ -99,7 +99,8 @@ export function useBookingForm({ booking, defaultValues, onSaved }) {
 			throw new ApiError({ fields: { time: t("choice.notMoved") } });
 		}
 		const isFirstTry = saved?.version === firstVersion && !unansweredEdit.current;
-		if (saved && isFirstTry && changesNothing(editRequest(checked, seating, saved))) return onSaved(null);
+		if (saved && isFirstTry && changesNothing(editRequest(checked, seating, saved)))
+			return onSaved(saved, { isUnchanged: true });
 		assertSeatable(seating, venueData);
 		if (isNow && ![today, nightOf(now, venue)].includes(values.date) && !(await mayDropDate(values.date)))
 			return;

@@ -17,13 +17,15 @@ import { SourceFields } from "../partners";
 import { Banner, Bound, Card, Page, SaveBar, Screen, Stack, TextField } from "../ui";
 import WhenFields from "./WhenFields";
 
+const MOST_NAMED = 4;
+
 export default function BookingEditor({ booking, defaultValues, onSaved }) {
 	const { t } = useTranslation();
 	const { venue, staff, isManager } = useVenue();
 	const { now, today } = useMoment();
 	const { isWide } = useScreenSize();
 	const isInView = useIsInView();
-	const state = useBookingForm({ booking, defaultValues, onSaved: (result) => handleSaved(result) });
+	const state = useBookingForm({ booking, defaultValues, onSaved: (...result) => handleSaved(...result) });
 	const { saving, saved, isNow, seating, serviceDate, id } = state;
 	const { control, form } = saving;
 	const liftGuard = useLeaveGuard(saving);
@@ -34,9 +36,9 @@ export default function BookingEditor({ booking, defaultValues, onSaved }) {
 		return () => useOverlayStore.setState({ isFormShown: false });
 	}, [isInView]);
 
-	function handleSaved(result) {
+	function handleSaved(...result) {
 		liftGuard();
-		onSaved(result);
+		onSaved(...result);
 	}
 
 	const planned = {
@@ -90,12 +92,14 @@ export default function BookingEditor({ booking, defaultValues, onSaved }) {
 
 	// On a phone the day, time and table can be below the fold, so the button repeats them.
 	const when = !isNow && planned.startAt && nameStart(planned.startAt, venue, today);
+	const count = seating.tables.length;
+	const at = count > MOST_NAMED ? t("choice.tables", { count }) : tableNames(seating.tables);
 	const verb = isNow ? t("moves.seated") : t("common.save");
 	const Column = isWide ? Card : Stack;
 	return (
 		<Screen
 			title={saved ? t("booking.edit") : t("booking.new")}
-			footer={<SaveBar saving={saving} label={joinFacts(verb, when, tableNames(seating.tables))} />}
+			footer={<SaveBar saving={saving} label={joinFacts(verb, when, at)} />}
 		>
 			<Page width={isWide ? 1040 : 560}>
 				<Stack isRow={isWide} gap={16} style={isWide && styles.columns}>

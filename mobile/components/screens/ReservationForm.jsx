@@ -14,7 +14,7 @@ import { BookingEditor } from "../booking-form";
 import { NotLoaded, Screen } from "../ui";
 
 // The form shows the others before saving, but cannot always know these in time.
-const LATE_WARNINGS = ["blacklisted", "duplicate_partner_ref"];
+const LATE_WARNINGS = ["blocked", "blacklisted", "duplicate_partner_ref"];
 
 function LoadedForm({ navigation, routeKey, params, original }) {
 	const { t } = useTranslation();
@@ -27,11 +27,7 @@ function LoadedForm({ navigation, routeKey, params, original }) {
 			: newValues(params, venue, moment);
 	});
 
-	function handleSaved(saved) {
-		if (!saved) {
-			showToast("warning", t("choice.unchanged"));
-			return navigation.goBack();
-		}
+	function announce(saved) {
 		const warnings = saved.warnings
 			.filter((code) => LATE_WARNINGS.includes(code))
 			.map((code) => t(`warning.${code}`));
@@ -41,6 +37,11 @@ function LoadedForm({ navigation, routeKey, params, original }) {
 			t("booking.saved", { name: partyName(saved) }),
 			[facts, ...warnings].join("\n"),
 		);
+	}
+
+	function handleSaved(saved, { isUnchanged } = {}) {
+		if (isUnchanged) showToast("warning", t("choice.unchanged"));
+		else announce(saved);
 
 		// A call may have opened another form over this one while it was saving.
 		if (!navigation.isFocused())
