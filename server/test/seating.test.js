@@ -139,7 +139,9 @@ test("a partner's file gives the booked times, in their order, and the log shows
 	const partnerId = (await addPartner("Hotel")).id;
 	await book({ partnerId, at: "19:00", on: ["T2"] });
 	const seated = await seatAt("18:00", await book({ partnerId, at: "20:00" }));
-	const { rows } = await ok(manager.get(`/reports/partner?partnerId=${partnerId}&from=${TODAY}&to=${TODAY}`));
+	const { rows } = await ok(
+		manager.get(`/reports?type=partner&partnerId=${partnerId}&from=${TODAY}&to=${TODAY}`),
+	);
 	assert.deepEqual(pluck(rows, "time"), ["19:00", "20:00"]);
 	assert.equal(rows[1].startAt, berlin("20:00"));
 	const { changes } = (await reread(seated)).history.find(({ action }) => action === "status");

@@ -127,8 +127,8 @@ test("an overstaying party keeps its table until it is finished", async () => {
 
 test("a party seated early occupies its table before its start", async () => {
 	const { book, pass, tryBooking } = await openRestaurant(server);
-	await pass(await book(), "seated");
-	await conflict(tryBooking({ source: "walkin" }), "occupied");
+	await pass(await book({ at: "12:15" }), "seated");
+	await conflict(tryBooking({ source: "walkin", until: "12:15" }), "occupied");
 });
 
 test("an occupied table is not offered from now until its end, nor for the next 15 minutes", async () => {
@@ -140,6 +140,7 @@ test("an occupied table is not offered from now until its end, nor for the next 
 		pluck(await list(`/availability?date=${TODAY}&partySize=2&durationMin=15`), "startAt").find(
 			(startAt) => Date.parse(startAt) >= server.now,
 		);
+	await travelTo("14:45");
 	await pass(await book({ at: "15:00" }), "seated");
 	assert.equal(await firstOffered(), berlin("17:00"));
 	await travelTo("18:01");

@@ -125,7 +125,17 @@ const SAMPLES = {
 	"PUT /tables": (v) => ({
 		body: {
 			items: [
-				{ id: v.table, hallId: v.hall, label: "T9", minSeats: 1, maxSeats: 5, shape: "round", x: 1, w: 99 },
+				{
+					id: v.table,
+					hallId: v.hall,
+					label: "T9",
+					minSeats: 1,
+					maxSeats: 5,
+					shape: "round",
+					x: 1,
+					y: 400,
+					w: 99,
+				},
 			],
 		},
 	}),
