@@ -9,15 +9,18 @@ import { shiftBlocks } from "../venue/blocks.js";
 // Each statement, and each pause between two, stays far inside PostgreSQL's time limits.
 const BATCH = 1000;
 const INSTANTS = ["startAt", "endAt", "bookedAt", "seatedAt", "closedAt"];
+const BY_DAY = ["serviceDate", "startAt", "id"];
+const ALSO_READ = ["endAt", "bookedAt", "seatedAt", "closedAt", "beforeSeat", "status", "tableIds"];
 
-/** Yields the venue's rows of a table, a batch at a time. */
-async function* batchesOf(ctx, table, columns) {
-	let after = "";
-	for (;;) {
-		const query = inVenue(ctx, table).select(["id", ...columns]);
-		const rows = await all(query.where("id", ">", after).orderBy("id").limit(BATCH));
-		if (rows.length === 0) return;
-		after = rows.at(-1).id;
+/** Yields the venue's rows of a table a batch at a time, in `order`, which an index should give. */
+async function* batchesOf(ctx, table, order, columns) {
+	const query = inVenue(ctx, table)
+		.select([...order, ...columns])
+		.limit(BATCH);
+	const ordered = order.reduce((sorted, column) => sorted.orderBy(column), query);
+	const after = (row) =>
+		sql`(${sql.join(order.map((column) => sql.ref(column)))}) > (${sql.join(order.map((column) => row[column]))})`;
+	for (let rows = await all(ordered); rows.length > 0; rows = await all(ordered.where(after(rows.at(-1))))) {
 		yield rows;
 	}
 }
@@ -78,12 +81,7 @@ function endBeforeNext(bookings, timezone) {
 
 async function moveBookings(ctx, from, to, shift) {
 	const bookings = [];
-	for await (const rows of batchesOf(ctx, "reservations", [
-		...INSTANTS,
-		"beforeSeat",
-		"status",
-		"tableIds",
-	])) {
+	for await (const rows of batchesOf(ctx, "reservations", BY_DAY, ALSO_READ)) {
 		for (const row of rows) {
 			const moved = movedBooking(row, shift);
 			moved.isAltered = wallClock(moved.startAt, to).time !== wallClock(row.startAt, from).time;
@@ -111,7 +109,7 @@ async function moveBookings(ctx, from, to, shift) {
 export async function keepLocalTimes(ctx, from, to) {
 	const shift = (instant) => sameClockTime(instant, from, to);
 	const alteredIds = await moveBookings(ctx, from, to, shift);
-	for await (const entries of batchesOf(ctx, "waitEntries", ["wantedAt"])) {
+	for await (const entries of batchesOf(ctx, "waitEntries", ["serviceDate", "id"], ["wantedAt"])) {
 		const moved = entries.map(({ id, wantedAt }) => ({ id, wantedAt: wantedAt && shift(wantedAt) }));
 		await saveInstants(ctx, "waitEntries", moved, ["wantedAt"]);
 	}
