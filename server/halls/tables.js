@@ -61,6 +61,7 @@ function isStranded({ partySize, arrivedSize, tableIds }, before, after) {
 async function assertNoBookingStranded(ctx, before, after) {
 	const stranded = (await bookingsNotEnded(ctx)).filter((booking) => isStranded(booking, before, after));
 	if (stranded.length === 0) return;
+	stranded.sort((a, b) => a.startAt - b.startAt);
 	const names = nameBookings(stranded, ctx.venue, [...before.values()], { withDates: true });
 	throw conflict("in_use", `Move these bookings first: ${names}.`, inTheWay(ctx, stranded));
 }
