@@ -5,7 +5,7 @@ import { MINUTE } from "./time.js";
 
 const MOST_UNDER_MINIMUM_ONLINE = 1;
 // A search settles for the best so far after this much work, so that no floor can hold up the server.
-const STEPS_FOR_FEW = 10_000;
+const STEPS_FOR_FEW = 6000;
 const STEPS_FOR_MANY = 400;
 const UNDER_MINIMUM = 1e9;
 
@@ -28,14 +28,15 @@ function bestSingle(free, party) {
 	return best;
 }
 
+const isAlike = (a, b) => a.maxSeats === b.maxSeats && a.minSeats === b.minSeats;
+
 // A set takes at most two of a table's neighbours, so a third of the same size adds nothing.
 function freeNeighbours(place, { tables, neighbours }, isFree) {
 	const near = [];
 	for (const other of neighbours[place]) {
 		if (!isFree[other]) continue;
 		const table = tables[other];
-		const earlier = near.length > 1 && near[near.length - 2];
-		if (earlier.maxSeats !== table.maxSeats || earlier.minSeats !== table.minSeats) near.push(table);
+		if (near.length < 2 || !isAlike(table, near[near.length - 2])) near.push(table);
 	}
 	return near;
 }
@@ -48,6 +49,7 @@ function bestFew(graph, isFree, party) {
 	for (let place = 0; place < isFree.length && lowest > perfect && steps < STEPS_FOR_FEW; place++) {
 		if (!isFree[place]) continue;
 		const middle = graph.tables[place];
+		if (middle.maxSeats + 2 * graph.tables[0].maxSeats < partySize) break;
 		const near = freeNeighbours(place, graph, isFree);
 		steps += graph.neighbours[place].length;
 		for (let second = 0; second < near.length && steps < STEPS_FOR_FEW; second++) {
@@ -116,11 +118,9 @@ function bestJoined(free, floor, party) {
 	const graph = neighbourGraph(floor);
 	const isFree = new Uint8Array(graph.tables.length);
 	const joinable = free.filter(({ combinable }) => combinable);
-	if (seatsOf(joinable, "maxSeats") < party.partySize) return null;
 	for (const table of joinable) isFree[graph.placeOf.get(table)] = 1;
 	const best = bestFew(graph, isFree, party) ?? (party.isOnline ? null : bestMany(graph, isFree, party));
-	const chosen = new Set(best);
-	return best && joinable.filter((table) => chosen.has(table));
+	return best && joinable.filter((table) => best.includes(table));
 }
 
 /**
