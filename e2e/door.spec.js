@@ -39,7 +39,7 @@ test("colours follow the clock: soon, late and overstaying", async ({ page, serv
 	server.setTime(friday("20:00"));
 	await expect(text(page, /^At 20:00/)).toBeVisible();
 	await expect(button(page, /^T2 · Seated/)).toBeVisible();
-	await button(page, /^T1 · Booked soon/).click();
+	await button(page, /^T1 · Late/).click();
 	await expect(text(dialog(page), "1 h late")).toBeVisible();
 });
 

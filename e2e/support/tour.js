@@ -4,6 +4,7 @@ import { STAFF } from "../../server/demo/madeUp.js";
 import { signIn } from "../../server/test/support/client.js";
 import { openApp } from "./actions.js";
 import { blocks } from "./tour/blocks.js";
+import { clashes } from "./tour/clashes.js";
 import { dayBook } from "./tour/dayBook.js";
 import { floorPlan } from "./tour/floorPlan.js";
 import { guests } from "./tour/guests.js";
@@ -33,6 +34,7 @@ const AREAS = [
 	settings,
 	numbers,
 	partnerLink,
+	clashes,
 	outside,
 ];
 
@@ -58,5 +60,5 @@ export async function tour(page, server, { manager, theme, onScreen }) {
 	}
 	await page.emulateMedia({ colorScheme: theme });
 	await openApp(page, server, manager, { preferences: { theme } });
-	for (const area of AREAS) await area(page, look, server);
+	for (const area of AREAS) await area(page, look, server, manager);
 }
