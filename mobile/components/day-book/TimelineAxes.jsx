@@ -43,7 +43,7 @@ export const HourLabels = memo(function HourLabels({ axis, bookings }) {
 		return (
 			<View key={half} {...spoken} style={[styles.half, { width: axis.hourWidth / 2 }]}>
 				<Text {...LINE} tone="text" style={styles.covers}>
-					{covers || " "}
+					{covers || "\u00A0"}
 				</Text>
 				<Text {...LINE} style={styles.bold}>
 					{half % 2 === 0 ? time : "·"}
