@@ -1,4 +1,5 @@
 // How much of the evening the hostess sees, and what it tells her.
+import AxeBuilder from "@axe-core/playwright";
 import { ok } from "../server/test/support/client.js";
 import { button, field, tab, text } from "./support/actions.js";
 import { fillDay, LUNCH_AND_DINNER } from "./support/busyDay.js";
@@ -167,4 +168,31 @@ test("those still to come are first, and a row just seated waits before it moves
 	await expect(rowsOf(page).first()).toContainText(/Due.*Seated/);
 	server.setTime(friday("19:24"));
 	await expect(rowsOf(page)).toContainText(["Later", "Eating", "Due", "Forgotten", "Gone"]);
+});
+
+test("late, overstaying, blocked and closed can all be read in the light look", async ({
+	page,
+	server,
+	house,
+}, info) => {
+	server.setTime(friday("16:00"));
+	await house.move(
+		await house.book({ guestName: "Slow Eater", phone: null, startAt: friday("16:00") }),
+		"seated",
+	);
+	await house.book({ startAt: friday("18:15") });
+	await ok(
+		house.manager.post("/blocks", {
+			tableIds: [house.tables.T2],
+			startAt: friday("19:00"),
+			endAt: friday("21:00"),
+		}),
+	);
+	server.setTime(friday("18:40"));
+	await page.setViewportSize(SIZES.tablet);
+	await house.open({ preferences: { theme: "light" } });
+	await expect(button(page, /^Ada Example.*25 min late/)).toBeInViewport();
+	await page.screenshot({ path: info.outputPath("light.png") });
+	const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+	expect(violations.filter(({ impact }) => ["serious", "critical"].includes(impact))).toEqual([]);
 });
