@@ -170,7 +170,7 @@ test("those still to come are first, and a row just seated waits before it moves
 	await expect(rowsOf(page)).toContainText(["Later", "Eating", "Due", "Forgotten", "Gone"]);
 });
 
-test("late, overstaying, blocked and closed can all be read in the light look", async ({
+test("a late party and a block have no serious access fault in the light look", async ({
 	page,
 	server,
 	house,
