@@ -14,7 +14,7 @@ async function startBooking(page, house) {
 async function edit(page, house) {
 	await house.open();
 	await tab(page, "List").click();
-	await button(page, /^Ada Example/).click();
+	await text(page, "Ada Example").click();
 	await button(dialog(page), /^Edit/).click();
 }
 

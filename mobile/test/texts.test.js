@@ -30,6 +30,7 @@ const MOVES = STATUSES.filter((status) => status !== "pending");
 
 /** The values that each computed key can take, with `*` for the computed part. */
 const COMPUTED = {
+	"choice.part.*": ["early", "day", "evening"],
 	"activity.did.*": [
 		"create",
 		"edit",
