@@ -130,6 +130,9 @@ test("a late party says so, and one that stays on grows and names who is next", 
 	await expect(slow).toHaveAccessibleName(/30 min over · next Ada Example, 22:00$/);
 	expect((await widthOf(slow)) / booked).toBeCloseTo(2.5 / 2, 1);
 	await expect(button(page, /^Tardy/)).toContainText("30 min late");
+	server.setTime(friday("23:30"));
+	await expect(slow).toHaveAccessibleName(/2 h 15 min over/);
+	await expect(page.getByTestId("now-line")).toBeInViewport();
 });
 
 test("a party still seated when the day turns stays in view, and counts for its own day", async ({
@@ -143,6 +146,7 @@ test("a party still seated when the day turns stays in view, and counts for its 
 	server.setTime("2027-04-03T02:45:00+02:00");
 	await house.open();
 	await expect(button(page, /^Ada Example · T1 · 00:30.*15 min over/)).toBeInViewport();
+	await expect(page.getByRole("img", { name: /arriving/ })).toHaveCount(0);
 	await expect(text(page, "0 bookings · 0 guests")).toBeVisible();
 	await tab(page, "List").click();
 	await expect(rowsOf(page)).toContainText(["Fri · 2 guests"]);

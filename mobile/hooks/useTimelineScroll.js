@@ -14,7 +14,7 @@ const steppedUp = (x) => Math.ceil(x / SIDE_STEP) * SIDE_STEP;
 
 /**
  * Which part of a grid `gridWidth` wide is near enough to draw.
- * Whenever `viewKey` changes, the grid scrolls sideways to `startX`.
+ * Whenever `viewKey` changes, the grid scrolls sideways to `startX`. Left there, it follows `startX`.
  */
 export function useTimelineScroll({ viewKey, startX, gridWidth }) {
 	const window = useWindowDimensions();
@@ -27,13 +27,15 @@ export function useTimelineScroll({ viewKey, startX, gridWidth }) {
 
 	const visibleWidth = window.width - GRID.nameWidth;
 	const firstX = Math.max(0, Math.min(startX, gridWidth - visibleWidth));
-	const hasOpened = scrolled?.viewKey === viewKey;
+	const isLeftBehind =
+		Math.abs(scrolled?.x - scrolled?.openedX) <= SIDE_STEP + 1 && firstX - scrolled.openedX > 2 * SIDE_STEP;
+	const hasOpened = scrolled?.viewKey === viewKey && !isLeftBehind;
 	const scrolledTo = hasOpened ? scrolled.x : steppedUp(firstX);
 
 	// A hidden or unmeasured grid cannot scroll, so this waits for a frame in view.
 	const scrollToStart = useEffectEvent(() => {
 		sideways.current?.scrollTo({ x: firstX, animated: false });
-		setScrolled({ viewKey, x: steppedUp(firstX) });
+		setScrolled({ viewKey, x: steppedUp(firstX), openedX: firstX });
 	});
 	useEffect(() => {
 		if (!isInView || hasOpened) return;

@@ -34,7 +34,8 @@ function useGrid(date, bookings) {
 	const axis = useMemo(() => ({ startAt, hours, hourWidth }), [startAt, hours, hourWidth]);
 	const closed = useMemo(() => closedSpans(periodsOn(date, venue), axis), [date, venue, axis]);
 	const rows = useMemo(() => timelineRows(house, visits, axis), [house, visits, axis]);
-	return { drawn, axis, closed, rows };
+	const arrivals = useMemo(() => drawn.filter(({ serviceDate }) => serviceDate === date), [date, drawn]);
+	return { arrivals, axis, closed, rows };
 }
 
 /** `focusAt` is an instant to bring into view: that of a booking just saved. */
@@ -42,9 +43,9 @@ export default function Timeline({ date, bookings, focusAt, onPressSlot }) {
 	const styles = useStyles(stylesFor);
 	const { venue } = useVenue();
 	const { now, today } = useMoment();
-	const { drawn, axis, closed, rows } = useGrid(date, bookings);
+	const { arrivals, axis, closed, rows } = useGrid(date, bookings);
 	const size = { width: axis.hours * axis.hourWidth, height: rows.length * GRID.rowHeight };
-	const opensAt = focusAt ?? (date === today ? now : (drawn[0]?.startAt ?? axis.startAt));
+	const opensAt = focusAt ?? (date === today ? now : (arrivals[0]?.startAt ?? axis.startAt));
 	const { sideways, topRow, firstRow, lastRow, headerShift, handleSideScroll, handleDownScroll, ...near } =
 		useTimelineScroll({
 			viewKey: `${date} ${focusAt} ${axis.hourWidth}`,
@@ -66,7 +67,7 @@ export default function Timeline({ date, bookings, focusAt, onPressSlot }) {
 					<Animated.View
 						style={[styles.hours, { width: size.width, transform: [{ translateX: headerShift }] }]}
 					>
-						<HourLabels axis={axis} bookings={drawn} />
+						<HourLabels axis={axis} bookings={arrivals} />
 					</Animated.View>
 				</View>
 			</View>
