@@ -155,5 +155,3 @@ export async function makingRoom(seat) {
 		return choice === "finish" ? seat(error.reservations.map(({ id }) => id)) : choice;
 	}
 }
-
-export { useBookingsAround };

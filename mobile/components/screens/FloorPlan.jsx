@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useHall } from "../../hooks/useHall";
 import { useMoment } from "../../hooks/useMoment";
-import { useBookingsAround } from "../../hooks/useSeating";
+import { useBookingsAround } from "../../hooks/useBookingsAround";
 import { useScreenSize } from "../../hooks/useScreenSize";
 import { useVenue } from "../../hooks/useVenue";
 import { openBooking } from "../../src/stores/useOpenBookingStore";
