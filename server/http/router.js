@@ -5,9 +5,10 @@
 //   reply    the shape of its JSON reply, if it has one
 //   files    the formats of the files that it hands out, if any
 //   upload   true if the body is a file's bytes (see server/files/uploads.js)
-//   polled   true if the reply depends only on the venue's data, the role and today's date
+//   polled   true if the reply depends only on the venue's data, the role and today's date,
+//            or "byTheMinute" if on the time too
 //   run      (ctx, { id, query, body }) → a record, an Answer, or nothing for 204
-import { idField } from "@reservation-book/rules";
+import { idField, MINUTE } from "@reservation-book/rules";
 import { notFound } from "../base/refusals.js";
 import { present } from "../base/shapes.js";
 import { refusalOfIssues } from "./errors.js";
@@ -47,7 +48,10 @@ export const validatorCompiler =
 		return error ? { error: refusalOfIssues(error.issues) } : { value: data };
 	};
 
-const etagOf = ({ venue, staff, today }) => `W/"${venue.id}.${staff.role}.${venue.revision}.${today}"`;
+function etagOf({ venue, staff, today, now }, polled) {
+	const when = polled === "byTheMinute" ? Math.floor(now / MINUTE) : today;
+	return `W/"${venue.id}.${staff.role}.${venue.revision}.${when}"`;
+}
 
 function idInPath({ id }) {
 	if (id === undefined) return id;
@@ -86,7 +90,7 @@ export function registerRoute(app, gates, declaration) {
 		async onRequest(request, reply) {
 			await admit(request.ctx, request.headers.authorization);
 			if (!polled) return;
-			const etag = etagOf(request.ctx);
+			const etag = etagOf(request.ctx, polled);
 			reply.header("etag", etag);
 			if (request.headers["if-none-match"] === etag) return reply.code(304).send();
 		},

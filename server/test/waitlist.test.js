@@ -104,3 +104,14 @@ test("a waiting party keeps its partner, even one archived meanwhile", async () 
 	await ok(seat(entry, "T1"));
 	assertHas((await day())[0], { source: "partner", partnerId, guestId: null, contactPhone: "+494066969001" });
 });
+
+test("a poller hears when a party forgotten overnight leaves the list", async () => {
+	const { hostess, travelTo } = await openRestaurant(server);
+	await travelTo("22:30");
+	await ok(hostess.post("/waitlist", { guestName: "Late", partySize: 2 }));
+	await travelTo("2027-03-05 00:30");
+	const { headers, body } = await hostess.get("/waitlist");
+	await travelTo("2027-03-05 09:00");
+	const later = await ok(hostess.get("/waitlist", { "if-none-match": headers.etag }));
+	assert.deepEqual([body.items.length, later.items.length], [1, 0]);
+});

@@ -10,7 +10,7 @@ export default [
 		route: "GET /waitlist",
 		summary: "The parties waiting now",
 		access: "staff",
-		polled: true,
+		polled: "byTheMinute",
 		reply: pagedList(WAIT_ENTRY),
 		run: async (ctx) => wholeList(await listWaiting(ctx)),
 	},
