@@ -1,7 +1,18 @@
 // What a device shows once the connection is gone: the same on every screen, and all that it has heard.
 import fs from "node:fs";
 import { ok } from "../server/test/support/client.js";
-import { button, close, dialog, field, heading, openFromMenu, radio, tab, text } from "./support/actions.js";
+import {
+	button,
+	checkbox,
+	close,
+	dialog,
+	field,
+	heading,
+	openFromMenu,
+	radio,
+	tab,
+	text,
+} from "./support/actions.js";
 import { expect, friday, test } from "./support/fixtures.js";
 
 const BEN = { guestName: "Ben Sample", phone: "030 23125002" };
@@ -90,6 +101,22 @@ test("a party that is finished to make room shows as finished at once", async ({
 	await restartOffline(page);
 	await expect(button(page, /^Ben Sample.*Finished/)).toBeVisible();
 	await expect(button(page, /^Ada Example.*Seated/)).toBeVisible();
+});
+
+test("both parties of a swap show at their new tables at once", async ({ page, house }) => {
+	await house.book({ startAt: friday("17:30") });
+	await house.book({ ...BEN, table: "T2", startAt: friday("17:30") });
+	await house.open();
+	await weekIsKept(page);
+	await button(page, /^Ada Example · T1/).click();
+	await button(page, "Move table").click();
+	await checkbox(page, /^T2/).click();
+	await dropAfterNextWrite(page);
+	await button(page, "Swap with Ben Sample").click();
+	await expect(button(page, "Swap with Ben Sample")).toHaveCount(0);
+	await close(page);
+	await expect(button(page, /^Ada Example · T2/)).toBeVisible();
+	await expect(button(page, /^Ben Sample · T1/)).toBeVisible();
 });
 
 test("the Waiting List is kept without having been opened", async ({ page, house }) => {
