@@ -43,10 +43,3 @@ export async function linkCard(ctx, booking) {
 	if (card.name || !booking.guestName || booking.heldFromCard) return card;
 	return saveCard(ctx, await getCard(ctx, card.id), { name: booking.guestName });
 }
-
-/** Once staff confirm an online request, what it said may reach an existing card. */
-export async function adoptRequest(ctx, { guestId, guestName, adConsent }) {
-	if (!guestId) return;
-	const card = await getCard(ctx, guestId);
-	await saveCard(ctx, card, { name: card.name ?? guestName, adConsent: card.adConsent || adConsent });
-}

@@ -1,7 +1,7 @@
 // One step from a status to the next. Call these inside `write`.
 import { allowedMoves, isActive, isOnlineRequest, NO_SHOW_AFTER_MIN } from "@reservation-book/rules";
 import { conflict } from "../base/refusals.js";
-import { adoptRequest } from "../cards/link.js";
+import { adoptRequest } from "../cards/consent.js";
 import { requireOwn } from "../db/ownership.js";
 import { assertTablesVacant } from "./checks.js";
 import { asSaved } from "./replies.js";
