@@ -30,6 +30,7 @@ export { default as MoreButton } from "./MoreButton";
 export { default as NotLoaded } from "./NotLoaded";
 export { default as Page } from "./Page";
 export { default as PagedCard } from "./PagedCard";
+export { default as PhoneLink, ring } from "./PhoneLink";
 export { default as PhoneListField } from "./PhoneListField";
 export { default as Question } from "./Question";
 export { default as RemoveButton } from "./RemoveButton";

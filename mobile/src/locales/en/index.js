@@ -12,6 +12,7 @@ import floor from "./floor.json";
 import guests from "./guests.json";
 import numbers from "./numbers.json";
 import links from "./links.json";
+import marks from "./marks.json";
 import matching from "./matching.json";
 import partners from "./partners.json";
 import settings from "./settings.json";
@@ -32,6 +33,7 @@ export default {
 	...guests,
 	...numbers,
 	...links,
+	...marks,
 	...matching,
 	...partners,
 	...settings,
