@@ -19,20 +19,32 @@ export const HAS_OUTCOME = {
 	cancelled: sql`status = 'cancelled' and "replacedBy" is null`,
 };
 
-// One pass over a guest's bookings gives all three counters.
+const ofVisits = (value) =>
+	sql`(select ${value} from reservations where "guestId" = guests.id and ${HAS_OUTCOME.came})`;
+
+/** A guest's visits, with those that an earlier system counted. The query must read `guests` by that name. */
+export const VISITS = sql`(guests."earlierVisits" + ${ofVisits(sql`count(*)`)})`;
+
+// One pass over a guest's bookings gives all three counters and the day of the last visit.
 const COUNTERS = sql`(select ${sql.join(
 	["came", "noshow", "cancelled"].map((outcome) => sql`count(*) filter (where ${HAS_OUTCOME[outcome]})`),
 	sql` || ',' || `,
-)} from reservations where "guestId" = guests.id)`;
+)} || ',' || coalesce(max("serviceDate") filter (where ${HAS_OUTCOME.came}), '')
+	from reservations where "guestId" = guests.id)`;
 
 export const CARD_COLUMNS = [
 	"id",
 	"venueId",
 	"name",
+	"email",
 	"birthday",
 	"listStatus",
 	"listReason",
 	"adConsent",
+	"consentAt",
+	"consentBy",
+	"earlierVisits",
+	"earlierVisitOn",
 	"createdAt",
 	sql`(select string_agg(phone, ',' order by position) from "guestPhones" where "guestId" = guests.id)`.as(
 		"phones",
@@ -49,12 +61,16 @@ export const CARD = record({
 	name: text,
 	phone: text,
 	phones: texts,
+	email: text,
 	birthday: text,
 	listStatus: text,
 	listReason: text,
 	adConsent: flag,
+	consentAt: instant,
+	consentBy: text,
 	tagIds: texts,
 	visits: number,
+	lastVisitOn: text,
 	noShows: number,
 	cancels: number,
 	createdAt: instant,
@@ -63,9 +79,16 @@ export const CARD = record({
 /** A card has no phone once a partner has taken over its last one. */
 export function cardOfRow(row) {
 	const phones = row.phones?.split(",") ?? [];
-	const [visits, noShows, cancels] = row.counters.split(",").map(Number);
-	const tagIds = row.tags?.split(",") ?? [];
-	return Object.assign(row, { phone: phones[0] ?? null, phones, tagIds, visits, noShows, cancels });
+	const [visits, noShows, cancels, lastVisitOn] = row.counters.split(",");
+	return Object.assign(row, {
+		phone: phones[0] ?? null,
+		phones,
+		tagIds: row.tags?.split(",") ?? [],
+		visits: row.earlierVisits + Number(visits),
+		lastVisitOn: lastVisitOn > (row.earlierVisitOn ?? "") ? lastVisitOn : row.earlierVisitOn,
+		noShows: Number(noShows),
+		cancels: Number(cancels),
+	});
 }
 
 const cardById = preparedFirst((db, { id, venueId }) =>

@@ -7,6 +7,7 @@ import * as statements from "./migrations/004-statements.js";
 import * as hours from "./migrations/005-hours.js";
 import * as blocks from "./migrations/006-blocks.js";
 import * as realSeating from "./migrations/007-real-seating.js";
+import * as guestDetails from "./migrations/008-guest-details.js";
 
 export const MIGRATIONS = {
 	"001-first-release": firstRelease,
@@ -16,6 +17,7 @@ export const MIGRATIONS = {
 	"005-hours": hours,
 	"006-blocks": blocks,
 	"007-real-seating": realSeating,
+	"008-guest-details": guestDetails,
 };
 
 export async function migrate(db, migrations = MIGRATIONS) {
