@@ -3,7 +3,7 @@
 //   type     text, code (digits that must be exact), count, date, birthday or time
 //   many     true if several columns may hold it. Its value is then a list
 //   within   for a time with no column of its own: the date field that may hold it
-// Each row is { row, values, problems }. A value that is blank or cannot be read is null.
+// Each row is { row, cells, values, problems }. A value that is blank or cannot be read is null.
 import { LIMITS } from "@reservation-book/rules";
 import { invalid } from "../base/refusals.js";
 import { dateOf, dateParts, orderOf, readTime } from "./dates.js";
@@ -91,7 +91,7 @@ function rowReader(rows, reading, width, fields, options) {
 		}
 		for (const [field, { within }] of sharing)
 			values[field] = readTime(plainly(textAt(cells, columnOf(within))), options.timezone);
-		return { row, values, problems };
+		return { row, cells, values, problems };
 	};
 }
 
