@@ -1,4 +1,5 @@
 export * from "./attribution.js";
+export * from "./birthdays.js";
 export * from "./blocks.js";
 export * from "./bookingFields.js";
 export * from "./commission.js";

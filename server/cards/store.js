@@ -1,23 +1,49 @@
+// Saving a card with its activity row. Call these inside `write`.
+import { v7 as newId } from "uuid";
 import { differences, isEmpty } from "../activity/changes.js";
 import { insert, update } from "../db/rows.js";
 import { cardSearchKey } from "./read.js";
 
-/** Saves what differs from the card, with its activity row. Call it inside `write`. */
+const BLANK = {
+	name: null,
+	email: null,
+	birthday: null,
+	listStatus: "none",
+	listReason: null,
+	adConsent: false,
+	consentAt: null,
+	consentBy: null,
+	earlierVisits: 0,
+	earlierVisitOn: null,
+};
+
+async function insertLists({ db, venue }, guestId, { phones = [], tagIds = [] }) {
+	for (const [position, phone] of phones.entries()) {
+		await insert(db, "guestPhones", { venueId: venue.id, phone, guestId, position });
+	}
+	for (const tagId of tagIds) await insert(db, "guestTags", { guestId, tagId });
+}
+
+/** The caller has made sure that no card or partner has the `phones`. The card returned has no counters. */
+export async function createCard(ctx, { id = newId(), phones, tagIds = [], ...columns }) {
+	const card = { id, venueId: ctx.venue.id, ...BLANK, ...differences(BLANK, columns), createdAt: ctx.now };
+	await insert(ctx.db, "guests", { ...card, searchKey: cardSearchKey(card.name, phones) });
+	await insertLists(ctx, id, { phones, tagIds });
+	ctx.log({ action: "create", entity: "guest", id });
+	return { ...card, phones, tagIds };
+}
+
+/** Saves what differs from the card. */
 export async function saveCard(ctx, card, wanted) {
-	const { db, venue } = ctx;
+	const { db } = ctx;
 	const changes = differences(card, wanted);
 	if (isEmpty(changes)) return card;
 	const { phones, tagIds, ...columns } = changes;
 	const next = { ...card, ...changes };
 	await update(db, "guests", card.id, { ...columns, searchKey: cardSearchKey(next.name, next.phones) });
-
 	if (phones) await db.deleteFrom("guestPhones").where("guestId", "=", card.id).execute();
-	for (const [position, phone] of phones?.entries() ?? []) {
-		await insert(db, "guestPhones", { venueId: venue.id, phone, guestId: card.id, position });
-	}
 	if (tagIds) await db.deleteFrom("guestTags").where("guestId", "=", card.id).execute();
-	for (const tagId of tagIds ?? []) await insert(db, "guestTags", { guestId: card.id, tagId });
-
+	await insertLists(ctx, card.id, changes);
 	ctx.log({ action: "edit", entity: "guest", id: card.id, before: card, after: changes });
 	return next;
 }

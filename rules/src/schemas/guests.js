@@ -1,4 +1,6 @@
 import { z } from "zod";
+import { birthdayAsDate } from "../birthdays.js";
+import { emailField } from "./auth.js";
 import {
 	choiceField,
 	dateField,
@@ -13,20 +15,42 @@ import {
 } from "./fields.js";
 
 export const LIST_STATUSES = ["none", "white", "black"];
-export const NOTE_KINDS = ["preference", "wish", "other"];
+export const NOTE_KINDS = ["allergy", "preference", "wish", "other"];
 
-export const guestEditSchema = z
+const NO_BIRTHDAY = "Enter a day that exists, as YYYY-MM-DD from 1900 on, or as --MM-DD without a year.";
+
+export const birthdayField = z
+	.string(NO_BIRTHDAY)
+	.refine((text) => dateField.safeParse(birthdayAsDate(text)).success, NO_BIRTHDAY);
+
+export const optionalEmailField = z.preprocess(
+	(typed) => (typeof typed === "string" && !typed.trim() ? null : typed),
+	emailField.nullable(),
+);
+
+const cardSchema = z
 	.object({
 		name: optionalLineField,
 		phone: lineField("Enter a phone number."),
 		phones: phoneListField,
-		birthday: dateField.nullable(),
+		email: optionalEmailField,
+		birthday: birthdayField.nullable(),
 		listStatus: choiceField(LIST_STATUSES),
 		listReason: optionalNoteField,
 		adConsent: flagField,
 		tagIds: idListField(100),
 	})
 	.partial();
+
+export const newGuestSchema = cardSchema.extend({ id: idField.optional() });
+
+/** `tagIds` replaces the tags. The other two change only those named, and so keep a colleague's. */
+export const guestEditSchema = cardSchema.extend({
+	addTagIds: idListField(100).optional(),
+	removeTagIds: idListField(100).optional(),
+});
+
+export const guestMergeSchema = z.object({ otherId: idField });
 
 export const guestNoteSchema = z.object({
 	id: idField.optional(),
