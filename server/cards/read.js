@@ -1,13 +1,9 @@
 // Reading guest cards. Counters are derived from the bookings, so they cannot drift.
-import { choiceField, idField, LIST_STATUSES, optionalLineField, searchKey } from "@reservation-book/rules";
+import { searchKey } from "@reservation-book/rules";
 import { sql } from "kysely";
-import { z } from "zod";
-import { found, phoneOrRefuse } from "../base/refusals.js";
+import { found } from "../base/refusals.js";
 import { flag, instant, number, record, text, texts } from "../base/shapes.js";
-import { requireOwn } from "../db/ownership.js";
-import { pageOf } from "../db/paging.js";
-import { first, inVenue, isAmong, preparedAll, preparedFirst } from "../db/rows.js";
-import { searchIn } from "../db/search.js";
+import { isAmong, preparedAll, preparedFirst } from "../db/rows.js";
 
 // The key also orders the list, where nameless cards go last.
 export const cardSearchKey = (name, phones) => searchKey([name ?? "~"], phones);
@@ -24,6 +20,13 @@ const ofVisits = (value) =>
 
 /** A guest's visits, with those that an earlier system counted. The query must read `guests` by that name. */
 export const VISITS = sql`(guests."earlierVisits" + ${ofVisits(sql`count(*)`)})`;
+
+const lastVisitHere = ofVisits(
+	sql`max("serviceDate") filter (where "serviceDate" > coalesce("earlierVisitOn", ''))`,
+);
+
+/** The later of the last visit in this book and the one that an earlier system knew, or null. */
+export const LAST_VISIT_ON = sql`coalesce(${lastVisitHere}, "earlierVisitOn")`;
 
 // One pass over a guest's bookings gives all three counters and the day of the last visit.
 const COUNTERS = sql`(select ${sql.join(
@@ -99,9 +102,7 @@ const cardsByIds = preparedAll((db, { ids }) =>
 	db
 		.selectFrom("guests")
 		.select(CARD_COLUMNS)
-		.where(isAmong(db, "id", ids))
-		.orderBy("searchKey")
-		.orderBy("id"),
+		.where(isAmong(db, "id", ids)),
 );
 
 export async function findCard({ db, venue }, id) {
@@ -111,48 +112,10 @@ export async function findCard({ db, venue }, id) {
 
 export const getCard = async (ctx, id) => found(await findCard(ctx, id), "guest");
 
-export const guestFilters = z
-	.object({ q: optionalLineField, tagId: idField, listStatus: choiceField(LIST_STATUSES) })
-	.partial();
-
-export async function filteredGuests(ctx, { q, tagId, listStatus }) {
-	let query = q ? searchIn(ctx, "guests", q) : inVenue(ctx, "guests");
-	if (listStatus) query = query.where("listStatus", "=", listStatus);
-	if (tagId) {
-		await requireOwn(ctx, "tags", tagId, "tagId");
-		query = query.where(
-			"guests.id",
-			"in",
-			ctx.db.selectFrom("guestTags").select("guestId").where("tagId", "=", tagId),
-		);
-	}
-	return query;
-}
-
-export async function listGuests(ctx, { phone, limit, cursor, ...filters }) {
-	let query = await filteredGuests(ctx, filters);
-	if (phone) {
-		const owner = inVenue(ctx, "guestPhones")
-			.select("guestId")
-			.where("phone", "=", phoneOrRefuse(phone, ctx.venue));
-		query = query.where("id", "=", owner);
-	}
-	const by = ["searchKey", "id"];
-	const { items, next } = await pageOf(query.select(by), { by, size: limit, cursor });
-	// Counters are worked out for the page alone, not for every match.
-	const cards = await cardsByIds(ctx.db, { ids: JSON.stringify(items.map(({ id }) => id)) });
-	return { items: cards.map(cardOfRow), next };
-}
-
-export const MAY_BE_ADVERTISED_TO = sql`"adConsent" = 1 and "listStatus" <> 'black'
-	and exists (select 1 from "guestPhones" where "guestId" = guests.id)`;
-
-export async function countGuests(ctx, filters) {
-	const query = await filteredGuests(ctx, filters);
-	return first(
-		query.select([
-			sql`count(*)`.as("guests"),
-			sql`count(*) filter (where ${MAY_BE_ADVERTISED_TO})`.as("consenting"),
-		]),
-	);
+/** The cards of these `{ id }`, without any that has been deleted meanwhile. */
+export async function cardsInOrder({ db }, wanted) {
+	const ids = wanted.map(({ id }) => id);
+	const rows = await cardsByIds(db, { ids: JSON.stringify(ids) });
+	const cards = new Map(rows.map((row) => [row.id, cardOfRow(row)]));
+	return ids.flatMap((id) => cards.get(id) ?? []);
 }

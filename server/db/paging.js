@@ -2,7 +2,7 @@ import { sql } from "kysely";
 import { invalid } from "../base/refusals.js";
 import { all } from "./rows.js";
 
-const NUMBER_COLUMNS = ["seq", "startAt", "startedAt"];
+const NUMBER_COLUMNS = ["place", "seq", "startAt", "startedAt"];
 
 const fits = (column, value) =>
 	NUMBER_COLUMNS.includes(column)

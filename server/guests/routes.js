@@ -6,38 +6,41 @@ import {
 	typedNumber,
 	wholeNumberField,
 } from "@reservation-book/rules";
-import { number, pagedList, record } from "../base/shapes.js";
-import { CARD, countGuests, getCard, guestFilters, listGuests } from "../cards/read.js";
+import { pagedList } from "../base/shapes.js";
+import { CARD, getCard } from "../cards/read.js";
 import { wholeList } from "../db/paging.js";
 import { cursorParam } from "../http/queries.js";
 import { created } from "../http/router.js";
 import { editGuest } from "./edit.js";
 import { eraseGuest } from "./erase.js";
+import { GUEST_COUNTS, guestFilters, isSlowList, listGuests, sortParam } from "./lists.js";
 import { addNote, listNotes, NOTE } from "./notes.js";
 import { createTag, deleteTag, editTag, listTags, TAG } from "./tags.js";
 
 export default [
 	{
 		route: "GET /guests",
-		summary: "Guest cards by name, searched and filtered",
+		summary: "Guest cards, searched, filtered and sorted",
 		access: "staff",
 		polled: true,
 		query: guestFilters.extend({
 			phone: optionalLineField,
+			sort: sortParam,
 			limit: typedNumber(wholeNumberField(1, 1000, "The limit")).default(50),
 			cursor: cursorParam,
 		}),
 		reply: pagedList(CARD),
-		run: (ctx, { query }) => listGuests(ctx, query),
+		run: (ctx, { query }) =>
+			isSlowList(query) ? ctx.reports.run("guestList", ctx, query) : listGuests(ctx, query),
 	},
 	{
 		route: "GET /guests/count",
-		summary: "How many guests a filter holds, and how many of them a campaign may reach",
+		summary: "How many guests a filter holds, how many a campaign may reach, and why not the others",
 		access: "staff",
 		polled: true,
 		query: guestFilters,
-		reply: record({ guests: number, consenting: number }),
-		run: (ctx, { query }) => countGuests(ctx, query),
+		reply: GUEST_COUNTS,
+		run: (ctx, { query }) => ctx.reports.run("guestCounts", ctx, query),
 	},
 	{
 		route: "GET /guests/:id",

@@ -1,9 +1,21 @@
-import { CARD_COLUMNS, filteredGuests, MAY_BE_ADVERTISED_TO, cardOfRow } from "../cards/read.js";
+import { CARD_COLUMNS, cardOfRow } from "../cards/read.js";
+import { filteredGuests, MAY_BE_ADVERTISED_TO } from "../guests/lists.js";
 import { inBatches } from "./batches.js";
 import { namesIn } from "./bookingRows.js";
 import { assertQueryFits } from "./rowLimits.js";
 
-const COLUMNS = ["name", "phone", "otherPhones", "birthday", "tags", "visits", "noShows", "cancels"];
+const COLUMNS = [
+	"name",
+	"phone",
+	"otherPhones",
+	"birthday",
+	"tags",
+	"visits",
+	"noShows",
+	"cancels",
+	"lastVisitOn",
+	"email",
+];
 
 export async function campaignList(ctx, filters) {
 	const guests = await filteredGuests(ctx, filters);
@@ -19,5 +31,6 @@ export async function campaignList(ctx, filters) {
 			}));
 		}
 	}
-	return { columns: COLUMNS, batches: batches() };
+	// This file is for mailing tools, which would take an apostrophe as part of the number.
+	return { columns: COLUMNS, plainPhones: ["phone", "otherPhones"], batches: batches() };
 }

@@ -2,6 +2,7 @@
 export const COLUMN_TYPES = {
 	date: "date",
 	birthday: "date",
+	lastVisitOn: "date",
 	time: "time",
 	createdAt: "instant",
 	startAt: "instant",

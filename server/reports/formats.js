@@ -1,5 +1,6 @@
 // Writes any report in any format. A report has:
 //   columns   the keys of a row that a spreadsheet shows, in order. columnTypes.js says what they hold
+//   plainPhones   the columns whose phone numbers a CSV gives without the guard against formulas, if any
 //   batches   its rows, as arrays that are read once
 //   summary   () → what goes beside the rows, such as totals. Called after the last batch
 //   layout    the name of its PDF layout
@@ -14,7 +15,9 @@ import { Spool } from "./spool.js";
 // A spreadsheet that expects semicolons does so because its decimal mark is the comma.
 const MARKS = { comma: { delimiter: ",", decimal: "." }, semicolon: { delimiter: ";", decimal: "," } };
 
-async function csv(out, { columns, batches }, { separator }, { venue }) {
+const ONLY_PHONES = /^\+\d+( \+\d+)*$/;
+
+async function csv(out, { columns, plainPhones, batches }, { separator }, { venue }) {
 	const { delimiter, decimal } = MARKS[separator];
 	const moneyColumns = columns.filter((key) => COLUMN_TYPES[key] === "money");
 	function withMoney(row) {
@@ -31,6 +34,10 @@ async function csv(out, { columns, batches }, { separator }, { venue }) {
 		quoted_match: /[,;\t\r\n]/,
 		cast: {
 			boolean: String,
+			...(plainPhones && {
+				string: (value, { column }) =>
+					plainPhones.includes(column) && ONLY_PHONES.test(value) ? { value, escape_formulas: false } : value,
+			}),
 			// An amount's minus sign starts no formula.
 			object: ({ figure }) => (figure.startsWith("-") ? { value: figure, escape_formulas: false } : figure),
 		},

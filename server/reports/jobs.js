@@ -1,4 +1,5 @@
 // What the report thread can be asked to do. Each job takes (ctx, request) and only reads.
+import { countGuests, listGuests } from "../guests/lists.js";
 import { written } from "./formats.js";
 import { overviewReport } from "./overviewReport.js";
 import { partnerReport } from "./partnerReport.js";
@@ -13,6 +14,8 @@ export const JOBS = {
 	partners: written(overviewReport),
 	venue: written(venueReport),
 	campaign: written(campaignList),
+	guestList: listGuests,
+	guestCounts: countGuests,
 	statistics,
 	statement: written(statementReport),
 	statementDrafts: draftStatements,

@@ -1,6 +1,6 @@
 import { asPeriod, choiceField, dateField, idField, periodSchema } from "@reservation-book/rules";
 import { z } from "zod";
-import { guestFilters } from "../cards/read.js";
+import { guestFilters } from "../guests/lists.js";
 import { separatorParam } from "../http/queries.js";
 import { exportCampaign, exportReport } from "./export.js";
 import { REPORT_PREVIEW, STATISTICS } from "./replies.js";
