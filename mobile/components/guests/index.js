@@ -5,3 +5,4 @@ export { default as GuestDetails } from "./GuestDetails";
 export { default as GuestFilters } from "./GuestFilters";
 export { default as GuestNotes } from "./GuestNotes";
 export { default as KnownGuest } from "./KnownGuest";
+export { detailsIn, MarkIcons, MarkLine } from "./GuestMarks";
