@@ -68,7 +68,8 @@ test("a card is tagged, noted, filtered and exported for a campaign", async ({ p
 
 	await button(page, "Back").click();
 	await button(page, "Export").click();
-	await expect(heading(page, "1 of 2 consented")).toBeVisible();
+	await expect(heading(page, "The file holds 1 of 2")).toBeVisible();
+	await expect(text(page, "1 has not agreed to advertising.")).toBeVisible();
 	const { bytes } = await downloaded(page, button(page, "Export CSV"));
 	expect(parse(bytes, { bom: true, columns: true })).toMatchObject([
 		{ name: "Ada Example", tags: "Regular" },

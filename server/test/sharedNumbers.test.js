@@ -90,7 +90,13 @@ test("a card with a note stays without a phone, out of campaigns, and can be edi
 	assertHas(await cardOf(ada), { name: ADA.guestName, phone: null, phones: [] });
 	assert.deepEqual(pluck(await list(`${card}/notes`), "text"), ["No nuts"]);
 	assert.deepEqual(pluck(await list("/guests?q=ada"), "id"), [ada.guestId]);
-	assert.deepEqual(await ok(manager.get("/guests/count")), { guests: 1, consenting: 0 });
+	assert.deepEqual(await ok(manager.get("/guests/count")), {
+		guests: 1,
+		consenting: 0,
+		noConsent: 0,
+		blacklisted: 0,
+		unreachable: 1,
+	});
 	await ok(manager.patch(card, { name: "Ada B", phones: [""] }));
 	await conflict(manager.patch(card, { phones: [DESK] }), "duplicate");
 	await ok(manager.delete(card));

@@ -1,10 +1,13 @@
-import { back, button, close, heading, tab, text } from "../actions.js";
+import { back, button, checkbox, close, heading, tab, text } from "../actions.js";
 
 export async function guests(page, look) {
 	await tab(page, "Guests").click();
 	await look("guests", button(page, /Anna Muster/));
+	await checkbox(page, "Stopped coming").click();
+	await look("guests-stopped-coming", button(page, /Last visit/));
+	await checkbox(page, "Stopped coming").click();
 	await button(page, "Export").click();
-	await look("campaign", text(page, /consented/));
+	await look("campaign", text(page, /The file holds/));
 	await close(page);
 	await button(page, /Anna Muster/).click();
 	await look("guest-card", text(page, "Sparkling water"));

@@ -1,4 +1,4 @@
-import { formatPhone } from "@reservation-book/rules";
+import { birthdayAsDate, formatPhone } from "@reservation-book/rules";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { POLL_MS } from "../../constants/tokens";
@@ -7,22 +7,24 @@ import { useLiveQuery } from "../../hooks/useLiveQuery";
 import { usePagedList } from "../../hooks/usePagedList";
 import { useVenue } from "../../hooks/useVenue";
 import { guestCountQuery, guestsQuery } from "../../services/guests";
-import { cardName, formatPeople, formatVisits, joinFacts } from "../../utils/format";
+import { cardName, formatDate, formatDay, formatPeople, formatVisits, joinFacts } from "../../utils/format";
 import { CampaignDialog, GuestBadges, GuestFilters } from "../guests";
-import { Avatar, Button, EmptyState, List, ListRow, Screen, SearchField, Stack } from "../ui";
+import { Avatar, Button, EmptyState, List, ListRow, Screen, SearchField, Stack, Text } from "../ui";
 
 export default function Guests({ navigation }) {
 	const { t } = useTranslation();
 	const { isManager, tags } = useVenue();
 	const [typed, setTyped] = useState("");
-	const [chips, setChips] = useState({});
+	const [chips, setChips] = useState({ sort: "name" });
 	const [isExporting, setIsExporting] = useState(false);
 	const filters = {
 		q: useDebounced(typed.trim()),
 		listStatus: chips.listStatus,
+		notSeenDays: chips.notSeenDays,
+		birthdayMonth: chips.birthdayMonth,
 		tagId: tags.find(({ id }) => id === chips.tagId)?.id,
 	};
-	const query = guestsQuery(filters);
+	const query = guestsQuery({ ...filters, sort: chips.sort });
 	const guests = usePagedList(query);
 	const { data: counts } = useLiveQuery(guestCountQuery(filters), { refetchInterval: POLL_MS.slow });
 
@@ -33,10 +35,21 @@ export default function Guests({ navigation }) {
 		</Stack>
 	);
 	const empty = Object.values(filters).some(Boolean) ? (
-		<EmptyState icon="search-outline" title={t("guests.noMatch")} hint={t("guests.noMatchHint")} />
+		<EmptyState
+			icon="search-outline"
+			title={t("guests.noMatch")}
+			hint={filters.q ? t("guests.noMatchHint") : t("guestList.noMatchHint")}
+		/>
 	) : (
 		<EmptyState icon="people-outline" title={t("guests.empty")} hint={t("guests.emptyHint")} />
 	);
+	const datesOf = ({ lastVisitOn, birthday }) =>
+		joinFacts(
+			lastVisitOn && t("guestList.lastVisitOn", { date: formatDate(lastVisitOn) }),
+			filters.birthdayMonth &&
+				birthday &&
+				t("guestList.birthday", { day: formatDay(birthdayAsDate(birthday), "d LLL") }),
+		);
 	const renderRow = (guest) => (
 		<ListRow
 			leading={<Avatar name={guest.name} />}
@@ -44,6 +57,7 @@ export default function Guests({ navigation }) {
 			subtitle={joinFacts(guest.name && guest.phone && formatPhone(guest.phone), formatVisits(guest))}
 			onPress={() => navigation.navigate("GuestCard", { id: guest.id })}
 		>
+			{Boolean(datesOf(guest)) && <Text variant="small">{datesOf(guest)}</Text>}
 			<GuestBadges guest={guest} />
 		</ListRow>
 	);

@@ -9,6 +9,7 @@ import common from "./common.json";
 import dayBook from "./dayBook.json";
 import door from "./door.json";
 import floor from "./floor.json";
+import guestList from "./guestList.json";
 import guests from "./guests.json";
 import numbers from "./numbers.json";
 import links from "./links.json";
@@ -30,6 +31,7 @@ export default {
 	...dayBook,
 	...door,
 	...floor,
+	...guestList,
 	...guests,
 	...numbers,
 	...links,
