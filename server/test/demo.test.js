@@ -24,6 +24,7 @@ for (const [moment, [when, today]] of Object.entries(MOMENTS)) {
 		assert.ok((await count(`/reservations?from=${today}&to=${today}`)) >= 20);
 		assert.deepEqual([await count("/reservations?unseen=true"), await count("/waitlist")], [2, 1]);
 		assert.equal(await count("/blocks"), 1);
+		assert.equal(await count("/guests?notSeenDays=90"), 4);
 		assert.ok((await count(`/reservations?source=walkin&from=2027-01-01&to=${today}`)) >= 50);
 
 		const { rows } = await ok(manager.get("/reports?type=partners&from=2027-01-01&to=2027-12-31"));
