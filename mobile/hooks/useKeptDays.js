@@ -1,11 +1,13 @@
 import { addDays, MINUTE } from "@reservation-book/rules";
 import { useEffect } from "react";
+import { forgetDeletedGuests } from "../services/deletedGuests";
 import { aroundQuery, dayQuery } from "../services/reservations";
 import { waitlistQuery } from "../services/waitlist";
 import { queryClient } from "../src/config/queryClient";
 import { forgetDaysBefore } from "../src/storage/keptData";
 import { useIsOffline } from "../src/stores/useConnectionStore";
 import { useMoment } from "./useMoment";
+import { useVenue } from "./useVenue";
 
 const DAYS_AHEAD = 7;
 
@@ -15,6 +17,7 @@ export const isKeptDay = (date, today) => date >= today && date <= addDays(today
 export function useKeptDays() {
 	const { today } = useMoment();
 	const isOffline = useIsOffline();
+	const { id, guestDeletions } = useVenue().venue;
 
 	useEffect(() => {
 		if (isOffline) return;
@@ -27,6 +30,8 @@ export function useKeptDays() {
 		let isStopped = false;
 		// One at a time, to leave the connection free for what is on screen.
 		async function load() {
+			// If it fails, the next load tries again.
+			await forgetDeletedGuests({ id, guestDeletions }, queries).catch(() => {});
 			for (const query of queries) if (!isStopped) await queryClient.prefetchQuery(query);
 		}
 		load();
@@ -36,5 +41,5 @@ export function useKeptDays() {
 			isStopped = true;
 			clearInterval(timer);
 		};
-	}, [today, isOffline]);
+	}, [today, isOffline, id, guestDeletions]);
 }

@@ -84,7 +84,8 @@ async function request(method, url, { body, upload, headers, timeoutMs, isFile }
 }
 
 const lastReplies = new Map();
-useSessionStore.subscribe(() => lastReplies.clear());
+export const forgetReplies = () => lastReplies.clear();
+useSessionStore.subscribe(forgetReplies);
 
 /** An unchanged reply gives back the very same object, so nothing is redrawn. */
 export async function get(path, query, { read = (json) => json, timeoutMs = TIMEOUT_MS.read } = {}) {

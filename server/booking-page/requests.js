@@ -110,7 +110,7 @@ async function placeRequest(ctx, request) {
 		// Anyone can type anyone's number, so an existing card waits until staff confirm.
 		heldFromCard: known !== null,
 	});
-	const card = await linkCard(ctx, draft);
+	const card = await linkCard(ctx, { ...draft, adConsent: false });
 	await insertBooking(ctx, { ...draft, guestId: card?.id ?? null });
 }
 

@@ -34,9 +34,9 @@ export function startCheckpoints(database, { assertPresent, onFailure }) {
 	}, IDLE_MS).unref();
 
 	return {
-		/** Resolves once it is done, however long a reader stands in the way. */
-		async soon() {
-			while (database.open && !tryNow()) await pause(RETRY_MS);
+		/** Resolves once it is done, however long a reader stands in the way, and `then` has agreed at that instant. */
+		async soon(then = () => true) {
+			while (database.open && !(tryNow() && then())) await pause(RETRY_MS);
 		},
 		stop: () => clearInterval(timer),
 	};

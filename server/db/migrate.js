@@ -8,6 +8,7 @@ import * as hours from "./migrations/005-hours.js";
 import * as blocks from "./migrations/006-blocks.js";
 import * as realSeating from "./migrations/007-real-seating.js";
 import * as guestDetails from "./migrations/008-guest-details.js";
+import * as deletion from "./migrations/011-deletion.js";
 
 export const MIGRATIONS = {
 	"001-first-release": firstRelease,
@@ -18,6 +19,7 @@ export const MIGRATIONS = {
 	"006-blocks": blocks,
 	"007-real-seating": realSeating,
 	"008-guest-details": guestDetails,
+	"011-deletion": deletion,
 };
 
 export async function migrate(db, migrations = MIGRATIONS) {

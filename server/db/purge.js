@@ -2,13 +2,17 @@ import { setTimeout as pause } from "node:timers/promises";
 import { adapterOf } from "./connect.js";
 
 const WAIT_MS = 5000;
+const PAGES_PER_TURN = 100;
 
 async function purge(db, texts) {
 	const { checkpoints, leftovers } = adapterOf(db);
 	await checkpoints.soon();
-	if (!(await leftovers.include(texts))) return;
-	await db.connection().execute(async () => leftovers.remove());
-	await checkpoints.soon();
+	const pages = await leftovers.find(texts);
+	while (pages.length > 0) {
+		const some = pages.splice(0, PAGES_PER_TURN);
+		await checkpoints.soon(() => leftovers.zero(some));
+		await leftovers.sync();
+	}
 }
 
 /**

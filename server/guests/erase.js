@@ -1,27 +1,46 @@
 import { blankFields, bookingFieldsWhere } from "@reservation-book/rules";
+import { sql } from "kysely";
 import { write } from "../activity/write.js";
 import { cardWithPhone } from "../cards/link.js";
+import { partnerWithPhone } from "../cards/partnerPhones.js";
 import { getCard } from "../cards/read.js";
 import { purgeDeleted } from "../db/purge.js";
-import { all, inVenue, isAmong, update } from "../db/rows.js";
+import { all, update } from "../db/rows.js";
 import { bookingSearchKey } from "../reservations/store.js";
 
 const PERSONAL_FIELDS = bookingFieldsWhere(({ personal }) => personal);
 const BLANKED_BOOKING = { ...blankFields(PERSONAL_FIELDS), guestDeleted: true };
 
-// A number that the guest booked with is theirs too, unless it is on someone else's card by now.
+// A number that was on the card, or that the guest booked with, is theirs too, unless it is someone else's by now.
 async function phonesEverUsed(ctx, card, bookings) {
+	const former = await all(ctx.db.selectFrom("formerPhones").select("phone").where("guestId", "=", card.id));
 	const phones = new Set(card.phones);
-	for (const { phone } of bookings) {
-		if (phone && !phones.has(phone) && !(await cardWithPhone(ctx, phone))) phones.add(phone);
+	for (const phone of new Set([...former, ...bookings].map(({ phone }) => phone))) {
+		if (phone && !(await cardWithPhone(ctx, phone)) && !(await partnerWithPhone(ctx, phone)))
+			phones.add(phone);
 	}
 	return [...phones];
+}
+
+const BLANKED_ENTRY = { guestName: null, phone: null };
+const BLANKED_CALL = { phone: null, fromNumber: null, toNumber: null, recordingUrl: null, guestDeleted: 1 };
+
+// One column at a time, so that each statement has an index and reads no history.
+async function eraseNumber({ db, venue }, phone) {
+	const withNumber = (query, column) =>
+		query.where("venueId", "=", venue.id).where(column, "=", phone).execute();
+	await withNumber(db.updateTable("waitEntries").set(BLANKED_ENTRY), "phone");
+	await withNumber(db.updateTable("calls").set(BLANKED_CALL), "fromNumber");
+	await withNumber(db.updateTable("calls").set(BLANKED_CALL), "toNumber");
+	await withNumber(db.deleteFrom("formerPhones"), "phone");
 }
 
 const PERSONAL = [
 	...bookingFieldsWhere(({ personal, logged }) => personal && logged),
 	"searchKey",
 	"name",
+	"email",
+	"birthday",
 	"listReason",
 	"text",
 ];
@@ -36,25 +55,15 @@ const eraseRows = (ctx, id) =>
 		const theirBookings = db.selectFrom("reservations").where("guestId", "=", id);
 		const bookings = await all(theirBookings.selectAll());
 		const phones = await phonesEverUsed(ctx, card, bookings);
-		// The list can be empty, which a plain `in` does not allow.
-		const isTheirs = (column) => isAmong(db, column, JSON.stringify(phones));
 
 		const notes = await all(db.selectFrom("guestNotes").select("text").where("guestId", "=", id));
 		const stored = await all(db.selectFrom("guests").selectAll().where("id", "=", id));
 
-		const theirEntries = inVenue(ctx, "waitEntries")
-			.select("id")
-			.where((eb) => eb.or([isTheirs("phone"), eb("reservationId", "in", theirBookings.select("id"))]));
+		for (const phone of phones) await eraseNumber(ctx, phone);
 		await db
 			.updateTable("waitEntries")
-			.set({ guestName: null, phone: null })
-			.where("id", "in", theirEntries)
-			.execute();
-		await db
-			.updateTable("calls")
-			.set({ phone: null, fromNumber: null, toNumber: null, recordingUrl: null, guestDeleted: 1 })
-			.where("venueId", "=", venue.id)
-			.where((eb) => eb.or([isTheirs("fromNumber"), isTheirs("toNumber")]))
+			.set(BLANKED_ENTRY)
+			.where("reservationId", "in", theirBookings.select("id"))
 			.execute();
 		for (const booking of bookings) {
 			const searchKey = bookingSearchKey({ ...booking, ...BLANKED_BOOKING });
@@ -62,6 +71,12 @@ const eraseRows = (ctx, id) =>
 			await update(db, "reservations", booking.id, { ...BLANKED_BOOKING, searchKey, ...stamp });
 		}
 		await db.deleteFrom("guests").where("id", "=", id).execute();
+		// Devices watch this count, and drop what they hold of guests when it moves.
+		await db
+			.updateTable("venues")
+			.set({ guestDeletions: sql`"guestDeletions" + 1` })
+			.where("id", "=", venue.id)
+			.execute();
 		ctx.log({ action: "delete", entity: "guest", id });
 		return [...phones, ...personalTexts([...stored, ...bookings, ...notes])];
 	});

@@ -7,6 +7,8 @@ import { assertTablesVacant } from "./checks.js";
 import { asSaved } from "./replies.js";
 import { updateBooking } from "./store.js";
 
+const TAKEN_ON = ["confirmed", "seated", "finished"];
+
 const WORDS = { noshow: "a no-show" };
 const wordFor = (status) => WORDS[status] ?? status;
 
@@ -29,7 +31,8 @@ export function assertMoveAllowed(ctx, booking, status) {
 }
 
 export async function enterStatus(ctx, booking, status) {
-	const isTakenOn = booking.heldFromCard && ["confirmed", "seated", "finished"].includes(status);
+	const hasWaitingWords = booking.heldFromCard || (booking.adConsent && !TAKEN_ON.includes(booking.status));
+	const isTakenOn = hasWaitingWords && TAKEN_ON.includes(status);
 	if (isTakenOn) await adoptRequest(ctx, booking);
 	return {
 		status,

@@ -27,6 +27,7 @@ export async function createVenue(ctx, { managerName, ...fields }) {
 		slug: await freeSlug(ctx.db, fields.name),
 		lastSeatingMin: null,
 		specialDays: [],
+		guestDeletions: 0,
 		...fields,
 		currency: fields.currency ?? currencyOf(fields.country),
 		...ONLINE_DEFAULTS,

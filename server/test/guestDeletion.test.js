@@ -96,6 +96,24 @@ test("a number that the guest used before it left their card is erased too", asy
 	assert.deepEqual(tablesHolding(await dumpDatabase(server.db), "66969789"), []);
 });
 
+test("a number that was only ever on the card goes from calls and the waiting list, unless it is another's now", async () => {
+	const { manager, hostess, book, connectLine, addPartner, list } = await openRestaurant(server);
+	const [removed, passedOn, concierge] = ["+494066969701", "+494066969702", "+494066969703"];
+	const { guestId } = await book(ADA);
+	const report = await connectLine();
+	await ok(manager.patch(`/guests/${guestId}`, { phones: [ADA.phone, removed, passedOn, concierge] }));
+	for (const phone of [removed, passedOn, concierge])
+		await ok(report({ externalId: newId(), fromNumber: phone }));
+	await ok(hostess.post("/waitlist", { guestName: "Ada", phone: removed, partySize: 2 }));
+	await ok(manager.patch(`/guests/${guestId}`, { phones: [ADA.phone] }));
+	await book({ ...BEN, phone: passedOn, on: ["T2"] });
+	await addPartner("Hotel Astoria", { phones: [concierge] });
+	await ok(manager.delete(`/guests/${guestId}`));
+	assert.deepEqual(tablesHolding(await dumpDatabase(server.db), "66969701"), []);
+	assert.deepEqual(pluck(await list("/calls"), "phone").sort(), [passedOn, concierge, null]);
+	assert.equal((await ok(hostess.get("/me"))).venue.guestDeletions, 1);
+});
+
 test("the same number booking again is a new guest, with no blacklist entry", async () => {
 	const { manager, book, pass, cardOf } = await openRestaurant(server);
 	const { guestId } = await pass(await book(ADA), "cancelled");

@@ -26,6 +26,7 @@ const SHOWN = {
 	onlineEnabled: flag,
 	onlineMaxParty: number,
 	onlineDaysAhead: number,
+	guestDeletions: number,
 };
 
 export const VENUE = record({ ...SHOWN, lineConfigured: flag, publicUrl: text });

@@ -67,6 +67,15 @@ test("stale copies, which SQLite leaves when it moves rows between pages, go too
 
 	await purgeDeleted(db, []);
 	assert.notDeepEqual(inFile(), [], "SQLite no longer leaves stale copies");
-	await purgeDeleted(db, inFile().slice(0, 1));
+	const everyone = sql`select * from people order by name`;
+	const before = (await everyone.execute(db)).rows;
+	await purgeDeleted(db, inFile());
 	await until(() => inFile().length === 0);
+	assert.deepEqual((await everyone.execute(db)).rows, before);
+
+	// Pages that were in the cache are written again.
+	await sql`delete from people where id % 4 = 1`.execute(db);
+	await purgeDeleted(db, []);
+	assert.deepEqual(inFile(), []);
+	assert.deepEqual((await sql`pragma integrity_check`.execute(db)).rows, [{ integrity_check: "ok" }]);
 });
