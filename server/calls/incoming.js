@@ -2,7 +2,8 @@
 import { ACTIVE_STATUSES, MINUTE } from "@reservation-book/rules";
 import { CLOCK_TOLERANCE } from "../auth/throttle.js";
 import { found } from "../base/refusals.js";
-import { listOf } from "../base/shapes.js";
+import { listOf, texts } from "../base/shapes.js";
+import { withGuest } from "../cards/facts.js";
 import { CARD, findCard } from "../cards/read.js";
 import { all, first, inVenue } from "../db/rows.js";
 import { TAG } from "../guests/tags.js";
@@ -12,7 +13,9 @@ import { CALL, callsQuery, describeCall } from "./read.js";
 const SHOWN_FOR = MINUTE;
 const TOO_OLD_TO_SHOW = 2 * MINUTE;
 
-export const INCOMING_CALL = CALL.extend({ guest: CARD.extend({ tags: listOf(TAG), nextBooking: BOOKING }) });
+export const INCOMING_CALL = CALL.extend({
+	guest: CARD.extend({ allergies: texts, tags: listOf(TAG), nextBooking: BOOKING }),
+});
 
 async function callerCard(ctx, guestId) {
 	const card = guestId && (await findCard(ctx, guestId));
@@ -31,7 +34,8 @@ async function callerCard(ctx, guestId) {
 			.orderBy("startAt")
 			.limit(1),
 	);
-	return { ...card, tags, nextBooking: next };
+	const { guest } = await withGuest(ctx, { guestId });
+	return guest && { ...card, allergies: guest.allergies, tags, nextBooking: next };
 }
 
 async function withCaller(ctx, row) {

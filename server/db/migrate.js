@@ -8,6 +8,7 @@ import * as hours from "./migrations/005-hours.js";
 import * as blocks from "./migrations/006-blocks.js";
 import * as realSeating from "./migrations/007-real-seating.js";
 import * as guestDetails from "./migrations/008-guest-details.js";
+import * as guestFacts from "./migrations/009-guest-facts.js";
 import * as deletion from "./migrations/011-deletion.js";
 
 export const MIGRATIONS = {
@@ -19,6 +20,7 @@ export const MIGRATIONS = {
 	"006-blocks": blocks,
 	"007-real-seating": realSeating,
 	"008-guest-details": guestDetails,
+	"009-guest-facts": guestFacts,
 	"011-deletion": deletion,
 };
 

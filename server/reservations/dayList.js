@@ -1,11 +1,12 @@
 // A day's list is asked for by every device after every change, and one booking in it has changed.
-// So each booking's JSON is kept until its version moves on, and only the others are read and written anew.
+// So each booking's JSON is kept until its version or its card's moves on, and only the others are read anew.
 import { isManager } from "@reservation-book/rules";
 import { present } from "../base/shapes.js";
+import { withGuests } from "../cards/facts.js";
 import { keptPerDatabase } from "../db/kept.js";
 import { isAmong, preparedAll } from "../db/rows.js";
 import { jsonText } from "../http/router.js";
-import { BOOKING, BOOKING_COLUMNS } from "./replies.js";
+import { BOOKING_COLUMNS, BOOKING_WITH_GUEST } from "./replies.js";
 
 const MOST_KEPT = 5000;
 const [OPENING, CLOSING] = ['{"items":[', '],"next":null}'].map((text) => Buffer.from(text));
@@ -15,11 +16,12 @@ const keptFor = { staff: keptPerDatabase(MOST_KEPT), manager: keptPerDatabase(MO
 const versionsOfDay = preparedAll((db, { venueId, date }) =>
 	db
 		.selectFrom("reservations")
-		.select(["id", "version", "seenAt"])
-		.where("venueId", "=", venueId)
+		.leftJoin("guests", "guests.id", "guestId")
+		.select(["reservations.id", "version", "seenAt", "factsVersion"])
+		.where("reservations.venueId", "=", venueId)
 		.where("serviceDate", "=", date)
 		.orderBy("startAt")
-		.orderBy("id"),
+		.orderBy("reservations.id"),
 );
 
 const bookingsByIds = preparedAll((db, { ids }) =>
@@ -30,18 +32,27 @@ const bookingsByIds = preparedAll((db, { ids }) =>
 );
 
 // Being seen is the one change that leaves the version as it is.
-const isCurrent = (kept, { version, seenAt }) => kept?.version === version && kept.seenAt === seenAt;
+const isCurrent = (kept, { version, seenAt, factsVersion }) =>
+	kept?.version === version && kept.seenAt === seenAt && kept.factsVersion === factsVersion;
+
+async function readAnew(ctx, ids) {
+	const bookings = ids.length === 0 ? [] : await bookingsByIds(ctx.db, { ids: JSON.stringify(ids) });
+	return new Map((await withGuests(ctx, bookings)).map((booking) => [booking.id, booking]));
+}
 
 export async function dayList(ctx, date) {
 	const kept = keptFor[isManager(ctx.staff.role) ? "manager" : "staff"](ctx.db);
 	const day = await versionsOfDay(ctx.db, { venueId: ctx.venue.id, date });
 	const entries = new Map(day.map(({ id }) => [id, kept.get(id)]));
-	const outdated = day.filter((row) => !isCurrent(entries.get(row.id), row)).map(({ id }) => id);
-	const fresh = outdated.length === 0 ? [] : await bookingsByIds(ctx.db, { ids: JSON.stringify(outdated) });
-	for (const booking of fresh) {
-		const { id, version, seenAt } = booking;
-		const bytes = Buffer.from(`,${JSON.stringify(present(ctx, BOOKING, booking))}`);
-		entries.set(id, { version, seenAt, bytes });
+	const outdated = day.filter((row) => !isCurrent(entries.get(row.id), row));
+	const fresh = await readAnew(
+		ctx,
+		outdated.map(({ id }) => id),
+	);
+	// Kept under the versions read first, so that a write in between makes it outdated and never wrong.
+	for (const { id, ...versions } of outdated) {
+		const bytes = Buffer.from(`,${JSON.stringify(present(ctx, BOOKING_WITH_GUEST, fresh.get(id)))}`);
+		entries.set(id, { ...versions, bytes });
 		kept.set(id, entries.get(id));
 	}
 	const items = [...entries.values()].map(({ bytes }, at) => (at === 0 ? bytes.subarray(1) : bytes));

@@ -2,6 +2,7 @@ import { isManager } from "@reservation-book/rules";
 import { sql } from "kysely";
 import { historyOf } from "../activity/log.js";
 import { invalid } from "../base/refusals.js";
+import { withGuests } from "../cards/facts.js";
 import { HAS_OUTCOME } from "../cards/read.js";
 import { getOwn, requireOwn } from "../db/ownership.js";
 import { pageOf, wholeList } from "../db/paging.js";
@@ -44,9 +45,11 @@ export async function listBookings(ctx, filters) {
 	if (unseen) query = query.where(IS_ONLINE_REQUEST).where("seenAt", "is", null);
 	if (partnerRef) query = query.where(hasReference(partnerRef));
 
-	return isOneDay && order === IN_TIME_ORDER
-		? wholeList(await all(query.orderBy("serviceDate").orderBy("startAt").orderBy("id")))
-		: pageOf(query, { ...order, cursor });
+	const { items, next } =
+		isOneDay && order === IN_TIME_ORDER
+			? wholeList(await all(query.orderBy("serviceDate").orderBy("startAt").orderBy("id")))
+			: await pageOf(query, { ...order, cursor });
+	return { items: await withGuests(ctx, items), next };
 }
 
 export async function getBooking(ctx, id) {

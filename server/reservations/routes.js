@@ -20,6 +20,7 @@ import {
 } from "@reservation-book/rules";
 import { z } from "zod";
 import { instant, number, pagedList, record, text, texts } from "../base/shapes.js";
+import { withGuest, withGuests } from "../cards/facts.js";
 import { wholeList } from "../db/paging.js";
 import { cursorParam, flagParam } from "../http/queries.js";
 import { created } from "../http/router.js";
@@ -28,7 +29,7 @@ import { openSlots } from "./availability.js";
 import { createBooking } from "./create.js";
 import { editBooking } from "./edit.js";
 import { countByDay, getBooking, listBookings } from "./lists.js";
-import { BOOKING, BOOKING_WITH_HISTORY, SAVED_BOOKING } from "./replies.js";
+import { BOOKING_WITH_GUEST, BOOKING_WITH_HISTORY, SAVED_BOOKING } from "./replies.js";
 import { unseatBooking } from "./seat.js";
 import { advanceBooking, changeStatus, markSeen, reopenBooking, settleBooking } from "./status.js";
 import { swapTables } from "./swap.js";
@@ -46,6 +47,8 @@ const listFilters = z.object({
 	cursor: cursorParam,
 });
 
+const showingGuest = (run) => async (ctx, input) => withGuest(ctx, await run(ctx, input));
+
 export default [
 	{
 		route: "GET /reservations",
@@ -53,7 +56,7 @@ export default [
 		access: "staff",
 		polled: true,
 		query: asPeriod(listFilters.partial()),
-		reply: pagedList(BOOKING),
+		reply: pagedList(BOOKING_WITH_GUEST),
 		run: (ctx, { query }) => listBookings(ctx, query),
 	},
 	{
@@ -71,15 +74,15 @@ export default [
 		access: "staff",
 		polled: true,
 		query: z.object({ date: dateField }),
-		reply: pagedList(BOOKING),
-		run: async (ctx, { query }) => wholeList(await bookingsAround(ctx, query.date)),
+		reply: pagedList(BOOKING_WITH_GUEST),
+		run: async (ctx, { query }) => wholeList(await withGuests(ctx, await bookingsAround(ctx, query.date))),
 	},
 	{
 		route: "GET /reservations/:id",
 		summary: "One booking; for a manager, with its history",
 		access: "staff",
 		reply: BOOKING_WITH_HISTORY,
-		run: (ctx, { id }) => getBooking(ctx, id),
+		run: showingGuest((ctx, { id }) => getBooking(ctx, id)),
 	},
 	{
 		route: "POST /reservations",
@@ -89,7 +92,7 @@ export default [
 		reply: SAVED_BOOKING,
 		async run(ctx, { body }) {
 			const { booking, isNew } = await createBooking(ctx, body);
-			return created(booking, isNew);
+			return created(await withGuest(ctx, booking), isNew);
 		},
 	},
 	{
@@ -98,31 +101,31 @@ export default [
 		access: "staff",
 		body: bookingEditSchema,
 		reply: SAVED_BOOKING,
-		run: (ctx, { id, body }) => editBooking(ctx, id, body),
+		run: showingGuest((ctx, { id, body }) => editBooking(ctx, id, body)),
 	},
 	{
 		route: "POST /reservations/:id/status",
 		summary: "Confirm, seat, finish, cancel or record a no-show",
 		access: "staff",
 		body: statusChangeSchema,
-		reply: BOOKING,
-		run: (ctx, { id, body }) => changeStatus(ctx, id, body),
+		reply: BOOKING_WITH_GUEST,
+		run: showingGuest((ctx, { id, body }) => changeStatus(ctx, id, body)),
 	},
 	{
 		route: "POST /reservations/:id/advance",
 		summary: "Take a booking to a status through each step on the way, all or none",
 		access: "staff",
 		body: advanceSchema,
-		reply: BOOKING,
-		run: (ctx, { id, body }) => advanceBooking(ctx, id, body),
+		reply: BOOKING_WITH_GUEST,
+		run: showingGuest((ctx, { id, body }) => advanceBooking(ctx, id, body)),
 	},
 	{
 		route: "POST /reservations/:id/unseat",
 		summary: "Undo Seat within ten minutes, back to the booked time",
 		access: "staff",
 		body: unseatSchema,
-		reply: BOOKING,
-		run: (ctx, { id, body }) => unseatBooking(ctx, id, body?.tableIds),
+		reply: BOOKING_WITH_GUEST,
+		run: showingGuest((ctx, { id, body }) => unseatBooking(ctx, id, body?.tableIds)),
 	},
 	{
 		route: "POST /reservations/:id/swap",
@@ -130,30 +133,34 @@ export default [
 		access: "staff",
 		body: swapSchema,
 		reply: SAVED_BOOKING.extend({ swappedWith: SAVED_BOOKING }),
-		run: (ctx, { id, body }) => swapTables(ctx, id, body),
+		async run(ctx, { id, body }) {
+			const swapped = await swapTables(ctx, id, body);
+			const [booking, swappedWith] = await withGuests(ctx, [swapped, swapped.swappedWith]);
+			return { ...booking, swappedWith };
+		},
 	},
 	{
 		route: "POST /reservations/:id/settle",
 		summary: "Record that an unclosed booking came, was a no-show or was cancelled",
 		access: "staff",
 		body: settleSchema,
-		reply: BOOKING,
-		run: (ctx, { id, body }) => settleBooking(ctx, id, body),
+		reply: BOOKING_WITH_GUEST,
+		run: showingGuest((ctx, { id, body }) => settleBooking(ctx, id, body)),
 	},
 	{
 		route: "POST /reservations/:id/reopen",
 		summary: "Reopen a finished, cancelled or no-show booking",
 		access: "manager",
 		body: reopenSchema,
-		reply: BOOKING,
-		run: (ctx, { id, body }) => reopenBooking(ctx, id, body),
+		reply: BOOKING_WITH_GUEST,
+		run: showingGuest((ctx, { id, body }) => reopenBooking(ctx, id, body)),
 	},
 	{
 		route: "POST /reservations/:id/seen",
 		summary: "Note that staff have opened a booking",
 		access: "staff",
-		reply: BOOKING,
-		run: (ctx, { id }) => markSeen(ctx, id),
+		reply: BOOKING_WITH_GUEST,
+		run: showingGuest((ctx, { id }) => markSeen(ctx, id)),
 	},
 	{
 		route: "GET /availability",

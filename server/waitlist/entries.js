@@ -5,6 +5,8 @@ import { createRecord, editRecord } from "../activity/records.js";
 import { write } from "../activity/write.js";
 import { conflict, phoneOrRefuse } from "../base/refusals.js";
 import { instant, number, present, record, text } from "../base/shapes.js";
+import { GUEST_FACTS, withGuests } from "../cards/facts.js";
+import { cardWithPhone } from "../cards/link.js";
 import { claimId, getOwn } from "../db/ownership.js";
 import { all, inVenue } from "../db/rows.js";
 import { assertPartnerFits } from "../reservations/checks.js";
@@ -13,7 +15,7 @@ import { isSameSet } from "../reservations/edit.js";
 import { asSaved } from "../reservations/replies.js";
 import { tablesByIds } from "../venue/tables.js";
 
-export const WAIT_ENTRY = record({
+const WAIT_ENTRY = record({
 	id: text,
 	venueId: text,
 	guestName: text,
@@ -28,6 +30,18 @@ export const WAIT_ENTRY = record({
 	state: text,
 	reservationId: text,
 });
+
+export const WAITING_PARTY = WAIT_ENTRY.extend({ guestId: text, guest: GUEST_FACTS });
+
+/** A waiting party has no card of its own yet, so it is known by its phone. */
+export async function withCards(ctx, entries) {
+	const matched = [];
+	for (const entry of entries) {
+		const card = entry.phone && (await cardWithPhone(ctx, entry.phone));
+		matched.push({ ...entry, guestId: card?.id ?? null });
+	}
+	return withGuests(ctx, matched);
+}
 
 const noLongerWaiting = ({ guestName, state }) =>
 	conflict(

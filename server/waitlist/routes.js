@@ -1,9 +1,17 @@
 import { waitEntrySchema, waitSeatSchema } from "@reservation-book/rules";
 import { pagedList } from "../base/shapes.js";
+import { withGuest } from "../cards/facts.js";
 import { wholeList } from "../db/paging.js";
 import { created } from "../http/router.js";
-import { BOOKING } from "../reservations/replies.js";
-import { addToWaitlist, listWaiting, removeFromWaitlist, seatFromWaitlist, WAIT_ENTRY } from "./entries.js";
+import { BOOKING_WITH_GUEST } from "../reservations/replies.js";
+import {
+	addToWaitlist,
+	listWaiting,
+	removeFromWaitlist,
+	seatFromWaitlist,
+	WAITING_PARTY,
+	withCards,
+} from "./entries.js";
 
 export default [
 	{
@@ -11,18 +19,19 @@ export default [
 		summary: "The parties waiting now",
 		access: "staff",
 		polled: "byTheMinute",
-		reply: pagedList(WAIT_ENTRY),
-		run: async (ctx) => wholeList(await listWaiting(ctx)),
+		reply: pagedList(WAITING_PARTY),
+		run: async (ctx) => wholeList(await withCards(ctx, await listWaiting(ctx))),
 	},
 	{
 		route: "POST /waitlist",
 		summary: "Add a party to the waiting list",
 		access: "staff",
 		body: waitEntrySchema,
-		reply: WAIT_ENTRY,
+		reply: WAITING_PARTY,
 		async run(ctx, { body }) {
 			const { entry, isNew } = await addToWaitlist(ctx, body);
-			return created(entry, isNew);
+			const [party] = await withCards(ctx, [entry]);
+			return created(party, isNew);
 		},
 	},
 	{
@@ -36,7 +45,10 @@ export default [
 		summary: "Seat a waiting party and close its entry",
 		access: "staff",
 		body: waitSeatSchema,
-		reply: WAIT_ENTRY.extend({ reservation: BOOKING }),
-		run: (ctx, { id, body }) => seatFromWaitlist(ctx, id, body),
+		reply: WAITING_PARTY.extend({ reservation: BOOKING_WITH_GUEST }),
+		async run(ctx, { id, body }) {
+			const [party] = await withCards(ctx, [await seatFromWaitlist(ctx, id, body)]);
+			return { ...party, reservation: await withGuest(ctx, party.reservation) };
+		},
 	},
 ];
