@@ -56,6 +56,7 @@ export const valuesOf = (booking, venue) => ({
 	time: formatTime(booking.startAt, venue),
 	durationMin: Math.round((booking.endAt - booking.startAt) / MINUTE),
 	tableIds: booking.tableIds,
+	nameFromCard: booking.nameFromCard,
 	seatNow: false,
 });
 
@@ -150,6 +151,8 @@ export function editRequest(values, { visit, tableIds }, saved) {
 	const isMoved = visit.startAt !== saved.startAt || visit.endAt !== saved.endAt;
 	return {
 		...Object.fromEntries(changed),
+		// Left out, a card's name would stay behind with its phone, though it was typed again.
+		...(saved.nameFromCard && values.phone !== saved.phone && { guestName: values.guestName }),
 		// Left out, the reference would be cleared with the change of partner.
 		...(values.partnerId !== saved.partnerId && attributionOf(values)),
 		...(isMoved && { startAt: toIso(visit.startAt), endAt: toIso(visit.endAt) }),

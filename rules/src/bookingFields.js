@@ -21,6 +21,7 @@ export const BOOKING_FIELDS = {
 	venueId:      field("text",    "staff", NO,      NO,      NO,     NO),
 	guestId:      field("text",    "staff", NO,      YES,     NO,     NO),
 	guestName:    field("text",    "staff", "name",  YES,     YES,    NO),
+	nameFromCard: field("flag",    "staff", NO,      YES,     NO,     NO),
 	phone:        field("text",    "staff", "name",  YES,     NO,     NO),
 	contactPhone: field("text",    "staff", "name",  NO,      NO,     NO),
 	guestDeleted: field("flag",    "staff", NO,      NO,      YES,    NO),

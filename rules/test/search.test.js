@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { foldText, nameKey, searchKey, searchTerms } from "../src/index.js";
+import { foldText, nameKey, searchKey, searchTerms, textMatcher } from "../src/index.js";
 
 const finds = (typed, name, phone, country = "DE") =>
 	searchTerms(typed, country).some((terms) =>
@@ -31,6 +31,29 @@ test("folding drops case, accents and apostrophes in any script", () => {
 test("the words of a query match in any order", () => {
 	assert.ok(finds("beispiel, ada", "Ada Beispiel"));
 	assert.ok(!finds("ada muster", "Ada Beispiel"));
+});
+
+test("umlauts written out, spaces and hyphens make no difference", () => {
+	for (const spellings of [
+		["Müller", "Mueller", "MU\u0308LLER"],
+		["Jörg Bär", "Joerg Baer"],
+		["Søren Ågård", "Soeren Aagaard"],
+		["Anne-Marie", "Anne Marie", "Annemarie", "Anne – Marie"],
+		["van der Berg", "Vanderberg"],
+	]) {
+		for (const name of spellings) {
+			for (const typed of spellings)
+				assert.ok(finds(typed, name) && textMatcher(typed)(name), `${typed}: ${name}`);
+		}
+	}
+	assert.ok(finds("Muller", "Müller"));
+	assert.ok(finds("el", "Michael"));
+	assert.ok(!finds("Joe", "Jo Berg"));
+});
+
+test("keys sort as names do", () => {
+	const keys = ["Ann", "Ann Zed", "Anna Berg", "Anna Bürger", "Ännchen"].map((name) => searchKey([name], []));
+	assert.deepEqual(keys.toSorted(), keys);
 });
 
 test("any run of three or more digits finds a phone, as stored or as dialled", () => {

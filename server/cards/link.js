@@ -1,9 +1,9 @@
 // How bookings build guest cards. Call the writing functions inside `write`.
-import { v7 as newId } from "uuid";
-import { insert, preparedFirst } from "../db/rows.js";
+import { nameKey } from "@reservation-book/rules";
+import { preparedFirst } from "../db/rows.js";
 import { partnerWithPhone } from "./partnerPhones.js";
-import { cardSearchKey, getCard } from "./read.js";
-import { saveCard } from "./store.js";
+import { getCard } from "./read.js";
+import { createCard, saveCard } from "./store.js";
 
 const cardByPhone = preparedFirst((db, { venueId, phone }) =>
 	db
@@ -21,25 +21,18 @@ export async function sortOutPhone(ctx, phone) {
 	return phone && (await partnerWithPhone(ctx, phone)) ? { phone: null, contactPhone: phone } : { phone };
 }
 
-async function createCard(ctx, { phone, guestName: name, adConsent }) {
-	const { db, venue, now } = ctx;
-	const card = { id: newId(), name, listStatus: "none", adConsent };
-	await insert(db, "guests", {
-		...card,
-		venueId: venue.id,
-		searchKey: cardSearchKey(name, [phone]),
-		createdAt: now,
-	});
-	await insert(db, "guestPhones", { venueId: venue.id, phone, guestId: card.id, position: 0 });
-	ctx.log({ action: "create", entity: "guest", id: card.id });
-	return card;
+/** The card for a booking's phone, made if need be. A name fills an empty one and never overwrites. */
+export async function linkCard(ctx, { id, phone, guestName, heldFromCard }) {
+	if (!phone) return null;
+	const card = await cardWithPhone(ctx, phone);
+	if (!card) return createCard(ctx, { name: guestName, phones: [phone], firstBookingId: id });
+	if (card.name || !guestName || heldFromCard) return { ...card, hadName: Boolean(card.name) };
+	return saveCard(ctx, await getCard(ctx, card.id), { name: guestName });
 }
 
-/** The card for a booking's phone, made if need be. A name fills an empty one and never overwrites. */
-export async function linkCard(ctx, booking) {
-	if (!booking.phone) return null;
-	const card = await cardWithPhone(ctx, booking.phone);
-	if (!card) return createCard(ctx, booking);
-	if (card.name || !booking.guestName || booking.heldFromCard) return card;
-	return saveCard(ctx, await getCard(ctx, card.id), { name: booking.guestName });
+/** What a booking takes from `linkCard`'s answer. A form sends the name that it filled in, so that counts too. */
+export function fieldsFromCard(card, typedName) {
+	const guestName = typedName ?? card?.name ?? null;
+	const nameFromCard = Boolean(card?.hadName) && nameKey(guestName) === nameKey(card.name);
+	return { guestId: card?.id ?? null, guestName, nameFromCard };
 }

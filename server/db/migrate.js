@@ -9,6 +9,7 @@ import * as blocks from "./migrations/006-blocks.js";
 import * as realSeating from "./migrations/007-real-seating.js";
 import * as guestDetails from "./migrations/008-guest-details.js";
 import * as guestFacts from "./migrations/009-guest-facts.js";
+import * as searchKeys from "./migrations/010-search-keys.js";
 import * as deletion from "./migrations/011-deletion.js";
 
 export const MIGRATIONS = {
@@ -21,6 +22,7 @@ export const MIGRATIONS = {
 	"007-real-seating": realSeating,
 	"008-guest-details": guestDetails,
 	"009-guest-facts": guestFacts,
+	"010-search-keys": searchKeys,
 	"011-deletion": deletion,
 };
 

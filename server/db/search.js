@@ -1,5 +1,5 @@
 import { searchTerms } from "@reservation-book/rules";
-import { sql } from "kysely";
+import { expressionBuilder, sql } from "kysely";
 import { isSqlite } from "./connect.js";
 import { inVenue, isAmong } from "./rows.js";
 
@@ -23,7 +23,8 @@ function hitsIn(table, readings) {
 const holdsAny = (readings) => (eb) => eb.or(readings.map((terms) => eb.and(terms.map(contains))));
 
 // The plus stops SQLite from walking the whole venue's index.
-const ofVenue = (ctx, query) => query.where(sql`+"venueId"`, "=", ctx.venue.id);
+const ofVenue = ({ db, venue }, query) =>
+	query.where(isSqlite(db) ? sql`+"venueId"` : "venueId", "=", venue.id);
 
 // PostgreSQL's trigram index serves LIKE. SQLite's has to be asked for, and needs three letters.
 const hasFullText = (ctx, readings) => isSqlite(ctx.db) && readings.every((terms) => terms.some(isIndexed));
@@ -36,14 +37,15 @@ function byFullText(ctx, table, readings) {
 	return ofVenue(ctx, readings.flat().every(isIndexed) ? hits : hits.where(holdsAny(readings)));
 }
 
-/** The rows that hold the first rare one of these short terms, or null if all are common. */
+/** The rows that may hold the first rare one of these terms, or null if all are common. */
 async function rowsWithRareTerm({ db }, table, terms) {
 	for (const term of terms) {
+		const start = [...term].slice(0, TRIGRAM).join("");
 		const places = await db
 			.selectFrom(`${table}_trigrams`)
 			.select("doc")
-			.where("term", ">=", term)
-			.where("term", "<", `${term}\u{10FFFF}`)
+			.where("term", ">=", start)
+			.where("term", "<", `${start}\u{10FFFF}`)
 			.limit(RARE_BELOW)
 			.execute();
 		if (places.length < RARE_BELOW) return places.map(({ doc }) => doc);
@@ -59,7 +61,15 @@ export function searchIn(ctx, table, typed) {
 		: inVenue(ctx, table).where(holdsAny(readings));
 }
 
-/** The same with `seq` selected, for paging by it. SQLite then stops as soon as the page is full. */
+/** The condition that a row's own key matches. It uses no index on SQLite. */
+export const keyMatches = (ctx, typed) =>
+	holdsAny(searchTerms(typed, ctx.venue.country))(expressionBuilder());
+
+/** The same for the card of a booking. */
+export const cardMatches = (ctx, typed) =>
+	sql`exists (select 1 from guests where guests.id = reservations."guestId" and ${keyMatches(ctx, typed)})`;
+
+/** Selects `seq` of the matching rows, for paging by it. SQLite then stops as soon as the page is full. */
 export async function searchBySeq(ctx, table, typed) {
 	if (!isSqlite(ctx.db)) return searchIn(ctx, table, typed).select("seq");
 	const readings = searchTerms(typed, ctx.venue.country);
@@ -67,6 +77,17 @@ export async function searchBySeq(ctx, table, typed) {
 
 	// A common short term soon fills a page, but a rare one would read the whole history.
 	const walk = ofVenue(ctx, ctx.db.selectFrom(table)).select("seq").where(holdsAny(readings));
-	const rare = readings.length === 1 && (await rowsWithRareTerm(ctx, table, readings[0]));
-	return rare ? walk.where(isAmong(ctx.db, "seq", JSON.stringify(rare))) : walk;
+	const rare = await Promise.all(readings.map((terms) => rowsWithRareTerm(ctx, table, terms)));
+	return rare.every(Boolean) ? walk.where(isAmong(ctx.db, "seq", JSON.stringify(rare.flat()))) : walk;
+}
+
+/** The same for the bookings whose card matches. Few cards are looked up, and many soon fill a page. */
+export async function searchByCard(ctx, typed) {
+	const cards = await (await searchBySeq(ctx, "guests", typed)).select("id").limit(RARE_BELOW).execute();
+	const bookings = ctx.db.selectFrom("reservations").select("seq");
+	if (cards.length < RARE_BELOW) {
+		const ids = JSON.stringify(cards.map(({ id }) => id));
+		return ofVenue(ctx, bookings).where(isAmong(ctx.db, "guestId", ids));
+	}
+	return ofVenue(ctx, bookings).where(cardMatches(ctx, typed));
 }

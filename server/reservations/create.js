@@ -3,7 +3,7 @@ import { v7 as newId } from "uuid";
 import { write } from "../activity/write.js";
 import { conflict, invalid, phoneOrRefuse } from "../base/refusals.js";
 import { hashOf } from "../base/secrets.js";
-import { cardWithPhone, linkCard, sortOutPhone } from "../cards/link.js";
+import { cardWithPhone, fieldsFromCard, linkCard, sortOutPhone } from "../cards/link.js";
 import { claimId } from "../db/ownership.js";
 import { tablesByIds } from "../venue/tables.js";
 import { assertPartnerFits, assertPlaceable, withWarnings } from "./checks.js";
@@ -78,8 +78,7 @@ export async function takeBooking(ctx, input, { mayBeArchived = false } = {}) {
 	const tables = await assertPlaceable(ctx, draft);
 
 	const card = await linkCard(ctx, draft);
-	const guestName = draft.guestName ?? card?.name ?? null;
-	const booking = await insertBooking(ctx, { ...draft, guestId: card?.id ?? null, guestName });
+	const booking = await insertBooking(ctx, { ...draft, ...fieldsFromCard(card, draft.guestName) });
 	if (original) await setReplacement(ctx, original, booking.id);
 	return { booking: await withWarnings(ctx, booking, { tables, card }), isNew: true };
 }

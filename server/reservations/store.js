@@ -3,8 +3,8 @@ import {
 	blankFields,
 	BOOKING_FIELDS,
 	bookingFieldsWhere,
-	searchKey,
 	serviceDateOf,
+	shortSearchKey,
 } from "@reservation-book/rules";
 import { insert, update } from "../db/rows.js";
 
@@ -15,7 +15,7 @@ const LOGGED_FIELDS = bookingFieldsWhere(({ logged }) => logged);
 const logged = (fields) => Object.fromEntries(LOGGED_FIELDS.map((field) => [field, fields[field]]));
 
 export const bookingSearchKey = ({ guestName, partnerRef, phone, contactPhone }) =>
-	searchKey([guestName, partnerRef], [phone, contactPhone]);
+	shortSearchKey([guestName, partnerRef], [phone, contactPhone]);
 
 export const newBooking = ({ venue, staff, now }, fields) => ({
 	...BLANK,

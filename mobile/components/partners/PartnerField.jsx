@@ -1,5 +1,5 @@
 // The partners used most recently as one-tap chips, then a search over all of them.
-import { foldText } from "@reservation-book/rules";
+import { textMatcher } from "@reservation-book/rules";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useVenue } from "../../hooks/useVenue";
@@ -25,9 +25,10 @@ export default function PartnerField({ value, onChange, error, offersArchived, l
 
 	const offered = partners.filter(({ id, archived }) => offersArchived || !archived || id === value);
 	const recent = recentIds.map((id) => offered.find((partner) => partner.id === id)).filter(Boolean);
-	const wanted = foldText(typed.trim());
+	const wanted = typed.trim();
+	const isMatch = textMatcher(wanted);
 	const shown = wanted
-		? offered.filter(({ name }) => foldText(name).includes(wanted)).slice(0, MOST_FOUND)
+		? offered.filter(({ name }) => isMatch(name)).slice(0, MOST_FOUND)
 		: [...recent, ...offered.filter((partner) => partner.id === value && !recent.includes(partner))];
 
 	function handleChoose(id) {

@@ -1,5 +1,5 @@
 // One of a long list, found by typing. `options` are { value, label }.
-import { foldText } from "@reservation-book/rules";
+import { textMatcher } from "@reservation-book/rules";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import Dialog from "./Dialog";
@@ -15,8 +15,8 @@ export default function SelectField({ options, value, onChange, ...field }) {
 	const { t } = useTranslation();
 	const [typed, setTyped] = useState(null);
 	const text = options.find((option) => option.value === value)?.label ?? (value || t("select.choose"));
-	const matches =
-		typed === null ? [] : options.filter(({ label }) => foldText(label).includes(foldText(typed.trim())));
+	const isMatch = textMatcher(typed ?? "");
+	const matches = typed === null ? [] : options.filter(({ label }) => isMatch(label));
 
 	function handleChoose(option) {
 		setTyped(null);
