@@ -1,8 +1,9 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { consentChange } from "../cards/consent.js";
+import { repairConsent } from "../db/migrations/011-deletion.js";
 import { ok } from "./support/client.js";
-import { assertHas } from "./support/expect.js";
+import { assertHas, pluck } from "./support/expect.js";
 import { ADA, openRestaurant } from "./support/restaurant.js";
 import { berlin, startApp } from "./support/testApp.js";
 
@@ -56,4 +57,32 @@ test("an imported yes fills a gap, and is older than anything said here", () => 
 	assert.deepEqual(filled, { adConsent: true, consentAt: 200, consentBy: "import" });
 	assert.deepEqual(consentChange(withdrawn, imported), {});
 	assert.deepEqual(consentChange(filled, { isGiven: false, at: 100, by: "staff" }), withdrawn);
+});
+
+test("the upgrade takes back consent that no confirmed request and no member of staff gave", async () => {
+	const { askOnline, day, pass, cardOf, hostess, travelTo } = await openOnline();
+	for (const [number, at] of ["13:00", "13:00", "16:00", "16:00", "19:00"].entries()) {
+		await travelTo(`12:0${number}`);
+		await ok(askOnline({ phone: `+49302312510${number}`, adConsent: true, at }));
+	}
+	const requests = (await day()).sort((a, b) => a.phone.localeCompare(b.phone));
+	const [pending, refused, calledOff, withdrawn, givenAgain] = requests;
+	const setCards = (columns) =>
+		server.db.updateTable("guests").set(columns).where("id", "in", pluck(requests, "guestId")).execute();
+	// The first release gave a new card its request's tick at once, and kept no date.
+	await setCards({ adConsent: 1 });
+	await travelTo("12:30");
+	await pass(refused, "cancelled");
+	await pass(calledOff, "confirmed", "cancelled");
+	await ok(hostess.patch(`/guests/${withdrawn.guestId}`, { adConsent: false }));
+	for (const adConsent of [false, true])
+		await ok(hostess.patch(`/guests/${givenAgain.guestId}`, { adConsent }));
+	await setCards({ consentAt: null, consentBy: null });
+
+	await repairConsent(server.db);
+	const words = async () =>
+		(await Promise.all(requests.map(cardOf))).map(({ adConsent, consentBy }) => `${adConsent} ${consentBy}`);
+	assert.deepEqual(await words(), ["false null", "false null", "true online", "false staff", "true staff"]);
+	for (const request of [pending, withdrawn]) await pass(request, "confirmed");
+	assert.deepEqual(await words(), ["true online", "false null", "true online", "false staff", "true staff"]);
 });

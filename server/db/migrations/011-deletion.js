@@ -57,7 +57,11 @@ const CONSENT = [
 		and (id in (select "guestId" from ${TICKED}) or "createdAt" in (select request."createdAt" from ${TICKED}))`,
 ];
 
+export async function repairConsent(db) {
+	for (const statement of CONSENT) await sql.raw(statement).execute(db);
+}
+
 export async function up(db) {
-	for (const statement of [...(isSqlite(db) ? SQLITE : POSTGRES), ...CONSENT])
-		await sql.raw(statement).execute(db);
+	for (const statement of isSqlite(db) ? SQLITE : POSTGRES) await sql.raw(statement).execute(db);
+	await repairConsent(db);
 }
