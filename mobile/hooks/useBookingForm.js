@@ -16,6 +16,7 @@ import {
 } from "../utils/bookingForm";
 import { formatDay } from "../utils/format";
 import { newId } from "../utils/newId";
+import { askIfPhoneBlacklisted } from "./askIfBlacklisted";
 import { useMoment } from "./useMoment";
 import { useSavingForm } from "./useSavingForm";
 import { assertSeatable, makingRoom, refusalOf, tableJustTaken, useSeating } from "./useSeating";
@@ -104,6 +105,7 @@ export function useBookingForm({ booking, defaultValues, onSaved }) {
 		assertSeatable(seating, venueData);
 		if (isNow && ![today, nightOf(now, venue)].includes(values.date) && !(await mayDropDate(values.date)))
 			return;
+		if (isNow && !(await askIfPhoneBlacklisted(checked))) return;
 		try {
 			const result = await makingRoom((finishIds) =>
 				saved

@@ -3,6 +3,7 @@ import { t } from "../src/config/i18n";
 import { askFirst, pauseTaps } from "../src/stores/useOverlayStore";
 import { openBooking } from "../src/stores/useOpenBookingStore";
 import { partyName } from "../utils/format";
+import { askIfBlacklisted } from "./askIfBlacklisted";
 import { askToCredit } from "./askToCredit";
 import { useAction } from "./useAction";
 import { useMoment } from "./useMoment";
@@ -26,6 +27,7 @@ export function useStatusMove() {
 	const { partners, isManager } = useVenue();
 	const { seatAsBooked } = useSeat();
 	return useAction(async ({ booking, status, isReopening, onDone }) => {
+		if (status === "seated" && !(await askIfBlacklisted(booking))) return;
 		if (status === "seated" && !isReopening) return seatAsBooked(booking, onDone);
 		const question = questionBefore(booking, status);
 		if (question && !(await askFirst(question))) return;

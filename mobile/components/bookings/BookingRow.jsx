@@ -1,12 +1,15 @@
-// A booking in any list. It opens the booking's detail. On a guest's card the date stands for the name.
+// A booking in any list. It opens the booking's detail.
+// On a guest's card the date stands for the name, and the card itself for the marks.
 import { useVenue } from "../../hooks/useVenue";
 import { openBooking } from "../../src/stores/useOpenBookingStore";
 import { formatDay, formatPeople, formatTime, joinFacts, partyName } from "../../utils/format";
+import { marksOf } from "../../utils/guestMarks";
+import { MarkLine } from "../guests";
 import { ListRow } from "../ui";
 import BookingBadges from "./BookingBadges";
 
 export default function BookingRow({ booking, showsDate, isOnCard, actions, onOpen = openBooking }) {
-	const { venue, tableLabels } = useVenue();
+	const { venue, tableLabels, tagsOf } = useVenue();
 	const { serviceDate, partySize, tableIds, partnerRef } = booking;
 	const [day, time] = [formatDay(serviceDate, "ccc d LLL yyyy"), formatTime(booking.startAt, venue)];
 	return (
@@ -17,6 +20,7 @@ export default function BookingRow({ booking, showsDate, isOnCard, actions, onOp
 			onPress={() => onOpen(booking)}
 		>
 			<BookingBadges booking={booking} />
+			{!isOnCard && <MarkLine {...marksOf(booking, { tagsOf })} />}
 		</ListRow>
 	);
 }

@@ -4,7 +4,7 @@ import { useIsInView } from "../../hooks/useIsInView";
 import { useStaffNames } from "../../hooks/useStaffNames";
 import { useVenue } from "../../hooks/useVenue";
 import { callerName, formatMoment, formatSeconds, formatTime, joinFacts } from "../../utils/format";
-import { Icon, IconButton, ListRow, Text } from "../ui";
+import { Icon, IconButton, ListRow, ring, Text } from "../ui";
 import Recording from "./Recording";
 
 export default function CallRow({ call, showsDate, onPress }) {
@@ -25,6 +25,13 @@ export default function CallRow({ call, showsDate, onPress }) {
 			onPress={() => setIsPlaying(!isPlaying)}
 		/>
 	);
+	const ringBack = call.phone && (
+		<IconButton
+			icon="call-outline"
+			label={t("ring.label", { whom: title })}
+			onPress={() => ring(call.phone)}
+		/>
+	);
 	return (
 		<ListRow
 			leading={
@@ -36,7 +43,14 @@ export default function CallRow({ call, showsDate, onPress }) {
 			}
 			title={title}
 			subtitle={number}
-			actions={play}
+			actions={
+				(play || ringBack) && (
+					<>
+						{play}
+						{ringBack}
+					</>
+				)
+			}
 			onPress={onPress}
 		>
 			<Text variant="small" tone={missed ? "error" : undefined}>

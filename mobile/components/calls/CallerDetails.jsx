@@ -5,10 +5,10 @@ import { useTranslation } from "react-i18next";
 import { useVenue } from "../../hooks/useVenue";
 import { closeBooking } from "../../src/stores/useOpenBookingStore";
 import { formatMoment, formatPeople, formatVisits, joinFacts } from "../../utils/format";
-import { GuestBadges } from "../guests";
-import { Button, Fact, Stack } from "../ui";
+import { MarkLine } from "../guests";
+import { Button, Fact, PhoneLink, Stack } from "../ui";
 
-export default function CallerDetails({ call: { guest, partner, phone }, onTake }) {
+export default function CallerDetails({ call: { guest, partner, phone, state }, marks, onTake }) {
 	const { t } = useTranslation();
 	const { venue, partners, tableLabels } = useVenue();
 	const navigation = useNavigation();
@@ -26,7 +26,10 @@ export default function CallerDetails({ call: { guest, partner, phone }, onTake 
 		<>
 			{guest && (
 				<Stack gap={6}>
-					<GuestBadges guest={guest} />
+					<MarkLine
+						warnings={marks.warnings}
+						details={marks.details.filter(({ kind }) => kind !== "visits")}
+					/>
 					<Fact variant="small" icon="person-circle-outline">
 						{formatVisits(guest)}
 					</Fact>
@@ -42,6 +45,7 @@ export default function CallerDetails({ call: { guest, partner, phone }, onTake 
 				</Stack>
 			)}
 			{partner && <Fact icon="business-outline">{t("source.partner")}</Fact>}
+			{state === "missed" && <PhoneLink phone={phone} />}
 			<Stack wraps gap={8}>
 				{guest && (
 					<Button

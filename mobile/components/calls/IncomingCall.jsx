@@ -5,20 +5,25 @@ import { Platform, StyleSheet } from "react-native";
 import Modal from "react-native-modal";
 import { RADIUS } from "../../constants/tokens";
 import { useIncomingCall } from "../../hooks/useIncomingCall";
+import { useMoment } from "../../hooks/useMoment";
 import { useStyles } from "../../hooks/useStyles";
 import { useVenue } from "../../hooks/useVenue";
 import { askForOverlay, useOverlayStore } from "../../src/stores/useOverlayStore";
 import { callerName, joinFacts } from "../../utils/format";
+import { marksOf, sayMarks } from "../../utils/guestMarks";
+import { detailsIn, MarkIcons } from "../guests";
 import { Icon, IconButton, Stack, Text } from "../ui";
 import CallerDetails from "./CallerDetails";
 import LinePrompt from "./LinePrompt";
 
 const TONES = { ringing: "success", ended: "secondary", missed: "error" };
+const ROOM_FOR_MARKS = 70;
 
 export default function IncomingCall() {
 	const { t } = useTranslation();
 	const styles = useStyles(stylesFor);
-	const { venue } = useVenue();
+	const { venue, tagsOf } = useVenue();
+	const { today } = useMoment();
 	const { call, dismiss, take } = useIncomingCall();
 	const isAskedFor = useOverlayStore((overlays) => overlays.isCallAskedFor);
 	const isOverWork = useOverlayStore(({ dialogIds, isFormShown }) => isFormShown || dialogIds.length > 0);
@@ -27,6 +32,7 @@ export default function IncomingCall() {
 
 	const { title, number } = call ? callerName(call) : { title: t("call.none") };
 	const isFolded = call && isOverWork && openedId !== call.id;
+	const marks = call && marksOf(call, { today, tagsOf });
 	const after = (action) => () => {
 		askForOverlay(false);
 		if (call) action();
@@ -46,9 +52,16 @@ export default function IncomingCall() {
 				<Stack isRow gap={isFolded ? 6 : 12}>
 					<Icon name="call" size={22} tone={TONES[call?.state]} />
 					<Stack fills gap={0} role="alert">
-						<Text variant={isFolded ? "strong" : "heading"} numberOfLines={1}>
-							{title}
-						</Text>
+						<Stack isRow gap={4}>
+							<Text variant={isFolded ? "strong" : "heading"} numberOfLines={1} style={styles.name}>
+								{title}
+							</Text>
+							{isFolded && call.guest && (
+								<Stack isRow gap={2} accessible role="img" aria-label={sayMarks(marks)}>
+									<MarkIcons marks={[...marks.warnings, ...detailsIn(ROOM_FOR_MARKS, marks)]} />
+								</Stack>
+							)}
+						</Stack>
 						{call && (
 							<Text variant="label" tone="accent" numberOfLines={1}>
 								{joinFacts(t(`callState.${call.state}`), number)}
@@ -65,7 +78,7 @@ export default function IncomingCall() {
 					)}
 					<IconButton isBare icon="close" label={t("call.dismiss")} onPress={after(dismiss)} />
 				</Stack>
-				{call && !isFolded && <CallerDetails call={call} onTake={after(take)} />}
+				{call && !isFolded && <CallerDetails call={call} marks={marks} onTake={after(take)} />}
 				{!call && !venue.lineConfigured && <LinePrompt />}
 			</Stack>
 		</Modal>
@@ -86,6 +99,7 @@ const stylesFor = (theme) =>
 			backgroundColor: theme.card,
 			boxShadow: `0 8px 28px ${theme.scrim}`,
 		},
+		name: { flexShrink: 1 },
 		// Leaves the form's back button and its first field uncovered.
 		folded: { width: "82%", maxWidth: 320, alignSelf: "flex-end", paddingVertical: 3, paddingRight: 2 },
 	});

@@ -1,4 +1,4 @@
-// A booking in the day's list, with its next step one tap away. No line wraps, so that many rows fit.
+// A booking in the day's list, with its next step one tap away. Only its marks wrap, so that many rows fit.
 import { isLeftOpen } from "@reservation-book/rules";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
@@ -11,7 +11,9 @@ import { useVenue } from "../../hooks/useVenue";
 import { openBooking } from "../../src/stores/useOpenBookingStore";
 import { headCountOf } from "../../utils/dayLoad";
 import { formatDay, formatPeople, formatTime, joinFacts, partyName } from "../../utils/format";
+import { marksOf } from "../../utils/guestMarks";
 import { BookingBadges } from "../bookings";
+import { MarkLine } from "../guests";
 import { Button, Icon, Stack, Text, Touch } from "../ui";
 
 const NEXT_STEP = { pending: "seated", confirmed: "seated", seated: "finished" };
@@ -38,8 +40,8 @@ function NextStep({ booking }) {
 /** An `isWide` row has its badges beside the name. `showsDay` marks a party from another day. */
 function ArrivalRow({ booking, isWide, showsDay }) {
 	const styles = useStyles(stylesFor);
-	const { venue, tableLabels } = useVenue();
-	const { startAt, serviceDate, tableIds, partnerRef, wishes, status } = booking;
+	const { venue, tableLabels, tagsOf } = useVenue();
+	const { startAt, serviceDate, tableIds, partnerRef, status } = booking;
 	const facts = joinFacts(
 		showsDay && formatDay(serviceDate, "ccc"),
 		formatPeople(headCountOf(booking)),
@@ -61,19 +63,13 @@ function ArrivalRow({ booking, isWide, showsDay }) {
 						<BookingBadges isOneLine booking={booking} />
 					</View>
 				</Stack>
-				{Boolean(partnerRef || wishes) && (
-					<Stack isRow gap={4}>
-						{Boolean(partnerRef) && (
-							<Text variant="label" numberOfLines={1} style={styles.facts}>
-								{partnerRef}
-							</Text>
-						)}
-						{Boolean(wishes) && <Icon name="chatbox" size={12} />}
-						<Text variant="small" numberOfLines={1} style={styles.yields}>
-							{wishes}
+				<MarkLine {...marksOf(booking, { tagsOf })}>
+					{Boolean(partnerRef) && (
+						<Text variant="label" numberOfLines={1} style={styles.facts}>
+							{partnerRef}
 						</Text>
-					</Stack>
-				)}
+					)}
+				</MarkLine>
 			</Touch>
 			<View style={styles.step}>
 				{NEXT_STEP[status] ? <NextStep booking={booking} /> : <Icon name="chevron-forward" />}

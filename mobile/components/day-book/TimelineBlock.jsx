@@ -8,14 +8,18 @@ import { t } from "../../src/config/i18n";
 import { openBooking } from "../../src/stores/useOpenBookingStore";
 import { headCountOf } from "../../utils/dayLoad";
 import { formatPeople, formatTime, joinFacts, partyName } from "../../utils/format";
+import { marksOf, sayMarks } from "../../utils/guestMarks";
 import { GRID } from "../../utils/timelineLayout";
+import { detailsIn, MarkIcons } from "../guests";
 import { Text, Touch } from "../ui";
 import { LINE } from "./TimelineAxes";
+
+const ROOM_FOR_NAME = 84;
 
 /** `indent` keeps the text in sight when the block's start has scrolled away. `overdue` says how late or over it is. */
 function TimelineBlock({ booking, tableLabel, left, width, indent, overdue }) {
 	const theme = useTheme();
-	const { venue, partnerName } = useVenue();
+	const { venue, partnerName, tagsOf } = useVenue();
 	const isLate = Boolean(overdue) && booking.status !== "seated";
 	const tone = theme.toneOf(isLate ? theme.error : theme.status[booking.status]);
 	const [name, partner] = [partyName(booking), partnerName(booking.partnerId)];
@@ -25,9 +29,10 @@ function TimelineBlock({ booking, tableLabel, left, width, indent, overdue }) {
 		t(`status.${booking.status}`),
 		partner,
 	);
+	const marks = marksOf(booking, { tagsOf });
 	return (
 		<Touch
-			aria-label={joinFacts(name, tableLabel, facts, overdue)}
+			aria-label={joinFacts(name, tableLabel, facts, overdue, sayMarks(marks))}
 			onPress={() => openBooking(booking)}
 			style={[styles.target, { left, width }]}
 		>
@@ -37,9 +42,13 @@ function TimelineBlock({ booking, tableLabel, left, width, indent, overdue }) {
 					{ paddingLeft: 6 + indent, backgroundColor: tone.ground, borderLeftColor: tone.solid },
 				]}
 			>
-				<Text {...LINE} tone="text" style={styles.name}>
-					{name}
-				</Text>
+				<View style={styles.title}>
+					<MarkIcons marks={marks.warnings} />
+					<Text {...LINE} tone="text" style={styles.name}>
+						{name}
+					</Text>
+					<MarkIcons marks={detailsIn(width - indent - ROOM_FOR_NAME, marks)} />
+				</View>
 				<Text {...LINE} color={tone.text}>
 					{Boolean(overdue) && <Text {...LINE} tone="text" style={styles.overdue}>{`${overdue} · `}</Text>}
 					{facts}
@@ -68,6 +77,7 @@ const styles = StyleSheet.create({
 		borderLeftWidth: 3,
 		borderRadius: RADIUS.sm,
 	},
-	name: { fontSize: 13, fontWeight: "700" },
+	title: { flexDirection: "row", alignItems: "center", gap: 2 },
+	name: { flexShrink: 1, marginRight: 2, fontSize: 13, fontWeight: "700" },
 	overdue: { fontWeight: "700" },
 });

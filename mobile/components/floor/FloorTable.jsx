@@ -4,11 +4,14 @@ import { StyleSheet, View } from "react-native";
 import { useTheme } from "../../hooks/useTheme";
 import { useVenue } from "../../hooks/useVenue";
 import { formatPeople, formatTime, joinFacts, partyName } from "../../utils/format";
+import { marksOf, sayMarks } from "../../utils/guestMarks";
 import { colorOfLook } from "../../utils/tableLook";
+import { detailsIn, MarkIcons } from "../guests";
 import { Text, Touch } from "../ui";
 import TableShape, { placeOf } from "./TableShape";
 
 const ROOM_FOR_LONG_WORDS = 84;
+const ROOM_FOR_SIZE = 22;
 
 function PartySize({ size, color }) {
 	const theme = useTheme();
@@ -22,10 +25,22 @@ function PartySize({ size, color }) {
 	);
 }
 
+function Marks({ marks, room }) {
+	const theme = useTheme();
+	const shown = [...marks.warnings, ...detailsIn(room, marks)];
+	if (shown.length === 0) return null;
+	const borderColor = marks.warnings.length > 0 ? theme.error : theme.border;
+	return (
+		<View style={[styles.marks, { backgroundColor: theme.card, borderColor }]}>
+			<MarkIcons marks={shown} />
+		</View>
+	);
+}
+
 export default function FloorTable({ table, plan, look, booking, next, block, freeUntil, onPress }) {
 	const { t } = useTranslation();
 	const theme = useTheme();
-	const { venue } = useVenue();
+	const { venue, tagsOf } = useVenue();
 	const place = placeOf(table, plan);
 	const timeOf = (instant) => formatTime(instant, venue);
 
@@ -47,6 +62,7 @@ export default function FloorTable({ table, plan, look, booking, next, block, fr
 	const isShort = place.width < ROOM_FOR_LONG_WORDS;
 	const word = t(`tableState.${look}`);
 	const size = look === "free" || look === "blocked" ? null : (booking.arrivedSize ?? booking.partySize);
+	const marks = size !== null && marksOf(booking, { tagsOf });
 	const color = colorOfLook(look, theme);
 	const spoken = joinFacts(
 		table.label,
@@ -55,6 +71,7 @@ export default function FloorTable({ table, plan, look, booking, next, block, fr
 		...linesOf(false),
 		size !== null && formatPeople(size),
 		block && look !== "blocked" && t("tableState.blocked"),
+		marks && sayMarks(marks),
 	);
 	return (
 		<Touch aria-label={spoken} onPress={onPress} style={place}>
@@ -66,6 +83,7 @@ export default function FloorTable({ table, plan, look, booking, next, block, fr
 				isMarked={Boolean(block)}
 				lines={[isShort ? t(`tableStateShort.${look}`) : word, ...linesOf(isShort)]}
 			/>
+			{marks && <Marks marks={marks} room={place.width - ROOM_FOR_SIZE} />}
 			{size !== null && <PartySize size={size} color={color} />}
 		</Touch>
 	);
@@ -79,6 +97,17 @@ const styles = StyleSheet.create({
 		minWidth: 14,
 		paddingHorizontal: 2,
 		alignItems: "center",
+		borderRadius: 7,
+	},
+	marks: {
+		position: "absolute",
+		top: -7,
+		left: -1,
+		flexDirection: "row",
+		alignItems: "center",
+		gap: 2,
+		paddingHorizontal: 2,
+		borderWidth: 1,
 		borderRadius: 7,
 	},
 	figure: { lineHeight: 14, fontWeight: "800", userSelect: "none" },

@@ -12,6 +12,7 @@ import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { z } from "zod";
+import { askIfPhoneBlacklisted } from "../../hooks/askIfBlacklisted";
 import { mayLeave } from "../../hooks/useLeaveGuard";
 import { useMoment } from "../../hooks/useMoment";
 import { useSavingForm } from "../../hooks/useSavingForm";
@@ -65,6 +66,7 @@ export default function WalkInDialog({ table, bookings, onClose }) {
 			seatNow: true,
 			endAt: toIso(room.endAt ?? null),
 		};
+		if (!(await askIfPhoneBlacklisted(party))) return;
 		try {
 			const saved = await makingRoom((finishIds) => createBooking({ ...party, finishIds }));
 			onClose();

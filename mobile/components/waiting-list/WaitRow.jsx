@@ -1,5 +1,5 @@
-import { formatPhone } from "@reservation-book/rules";
 import { useTranslation } from "react-i18next";
+import { askIfBlacklisted } from "../../hooks/askIfBlacklisted";
 import { useAction } from "../../hooks/useAction";
 import { useMoment } from "../../hooks/useMoment";
 import { useTheme } from "../../hooks/useTheme";
@@ -7,13 +7,15 @@ import { useVenue } from "../../hooks/useVenue";
 import { removeFromWaitlist } from "../../services/waitlist";
 import { askFirst } from "../../src/stores/useOverlayStore";
 import { formatElapsed, formatPeople, formatTime, joinFacts, partyName } from "../../utils/format";
-import { Badge, Button, IconButton, ListRow, Stack } from "../ui";
+import { marksOf } from "../../utils/guestMarks";
+import { MarkLine } from "../guests";
+import { Badge, Button, IconButton, ListRow, PhoneLink, Stack } from "../ui";
 
 export default function WaitRow({ entry, onSeat }) {
 	const { t } = useTranslation();
 	const theme = useTheme();
-	const { venue, partnerName } = useVenue();
-	const { now } = useMoment();
+	const { venue, partnerName, tagsOf } = useVenue();
+	const { now, today } = useMoment();
 	const { partySize, phone, wantedAt, addedAt, partnerId, partnerRef } = entry;
 	const name = entry.guestName ?? t("deletedGuest");
 
@@ -28,7 +30,7 @@ export default function WaitRow({ entry, onSeat }) {
 				kind="seated"
 				label={t("moves.seated")}
 				aria-label={t("waiting.seat", { name: partyName(entry) })}
-				onPress={onSeat}
+				onPress={async () => (await askIfBlacklisted(entry)) && onSeat()}
 			/>
 			<IconButton
 				writes
@@ -45,10 +47,10 @@ export default function WaitRow({ entry, onSeat }) {
 			subtitle={joinFacts(
 				formatPeople(partySize),
 				wantedAt && t("waiting.wants", { time: formatTime(wantedAt, venue) }),
-				phone && formatPhone(phone),
 			)}
 			actions={actions}
 		>
+			<MarkLine {...marksOf(entry, { today, tagsOf })} />
 			<Stack wraps gap={6}>
 				<Badge
 					icon="hourglass"
@@ -62,6 +64,7 @@ export default function WaitRow({ entry, onSeat }) {
 						label={joinFacts(partnerName(partnerId), partnerRef)}
 					/>
 				)}
+				<PhoneLink phone={phone} />
 			</Stack>
 		</ListRow>
 	);
