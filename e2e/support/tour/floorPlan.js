@@ -8,6 +8,9 @@ export async function floorPlan(page, look) {
 	await button(page, /^T\d+ · Free/).click();
 	await field(page, "Phone (optional)").fill(GUESTS[1].phone);
 	await look("walk-in", text(page, "This guest is blacklisted"));
+	await button(page, "Seat 2 guests").click();
+	await look("seat-blacklisted", button(page, "Seat anyway"));
+	await button(page, "Go back").click();
 	await field(page, "Phone (optional)").fill("");
 	await close(page);
 }
