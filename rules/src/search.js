@@ -42,6 +42,9 @@ export function searchKey(texts, phones) {
 	return others.length > 0 ? `${firstWord} ${key}` : key;
 }
 
+// Reading a phone is slow, and fewer digits are found as they were typed.
+const SHORTEST_PHONE = 6;
+
 const wordReadings = (query) =>
 	spellingsOf(query).map((spelling) => spelling.split(/[\s,]/).map(joined).filter(Boolean));
 
@@ -53,7 +56,7 @@ export function searchTerms(query, country) {
 		digits,
 		joined(foldText(query)),
 		digits.replace(/^00(?=\d{4})/, ""),
-		readPhone(query, country).phone?.slice(1),
+		digits.length >= SHORTEST_PHONE && readPhone(query, country).phone?.slice(1),
 	];
 	// A reading that holds a shorter one can find nothing more.
 	const terms = [...new Set(readings.filter(Boolean))];

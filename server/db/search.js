@@ -12,11 +12,17 @@ const contains = (term) => sql`"searchKey" like ${`%${term.replace(/[\\%_]/g, "\
 
 const phrase = (term) => `"${term.replaceAll('"', '""')}"`;
 
+// Every phone starts alike, so the index finds its end far sooner than the whole of it.
+const lookedUp = (term) => (/^\d+$/.test(term) ? term.slice(-4) : term);
+
+const isSettledByIndex = (term) => isIndexed(term) && lookedUp(term) === term;
+
 function hitsIn(table, readings) {
 	const index = sql.table(`${table}_search`);
-	const wanted = readings
-		.map((terms) => `(${terms.filter(isIndexed).map(phrase).join(" AND ")})`)
-		.join(" OR ");
+	const each = readings.map(
+		(terms) => `(${terms.filter(isIndexed).map(lookedUp).map(phrase).join(" AND ")})`,
+	);
+	const wanted = [...new Set(each)].join(" OR ");
 	return sql`(select rowid as hit from ${index} where ${index} match ${wanted})`.as("hits");
 }
 
@@ -34,7 +40,7 @@ function byFullText(ctx, table, readings) {
 		.selectFrom(hitsIn(table, readings))
 		.crossJoin(table)
 		.whereRef(`${table}.seq`, "=", "hit");
-	return ofVenue(ctx, readings.flat().every(isIndexed) ? hits : hits.where(holdsAny(readings)));
+	return ofVenue(ctx, readings.flat().every(isSettledByIndex) ? hits : hits.where(holdsAny(readings)));
 }
 
 /** The rows that may hold the first rare one of these terms, or null if all are common. */
