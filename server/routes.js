@@ -4,6 +4,7 @@ import backups from "./backups/routes.js";
 import blocks from "./blocks/routes.js";
 import bookingPage from "./booking-page/routes.js";
 import calls from "./calls/routes.js";
+import cards from "./guests/cardRoutes.js";
 import guests from "./guests/routes.js";
 import halls from "./halls/routes.js";
 import matching from "./matching/routes.js";
@@ -24,6 +25,7 @@ export const ROUTES = [
 	blocks,
 	reservations,
 	guests,
+	cards,
 	partners,
 	numbers,
 	reports,

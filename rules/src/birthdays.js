@@ -24,7 +24,7 @@ export function hasBirthdayNear(birthday, date) {
 
 function partsOf(text) {
 	const numbers = text.match(/\d+/g) ?? [];
-	const word = /\b(?!the\b)\p{L}{3,}/u.exec(text)?.[0];
+	const word = /\p{L}{3,}/u.exec(text.replace(/^the /, ""))?.[0];
 	const [first, second, third] = numbers;
 	if (numbers.length > (word ? 2 : 3)) return {};
 	if (word) {

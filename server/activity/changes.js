@@ -12,6 +12,7 @@ const VALUES_KEPT = {
 	hall: ["name", "sortOrder"],
 	table: ["label", "hallId", "minSeats", "maxSeats", "shape", "combinable", "active"],
 	block: ["tableIds", "startAt", "endAt"],
+	guest: ["otherId"],
 	tag: ["name", "color"],
 	partner: ["name", "archived"],
 	terms: ["from", "perBooking", "perCover", "percent"],

@@ -1,10 +1,11 @@
 // Saving a card with its activity row. Call these inside `write`.
 import { v7 as newId } from "uuid";
 import { differences, isEmpty } from "../activity/changes.js";
+import { requireManager } from "../base/refusals.js";
 import { insert, update } from "../db/rows.js";
 import { cardSearchKey } from "./read.js";
 
-const BLANK = {
+export const BLANK_CARD = {
 	name: null,
 	email: null,
 	birthday: null,
@@ -26,7 +27,13 @@ async function insertLists({ db, venue }, guestId, { phones = [], tagIds = [] })
 
 /** The caller has made sure that no card or partner has the `phones`. The card returned has no counters. */
 export async function createCard(ctx, { id = newId(), phones, tagIds = [], ...columns }) {
-	const card = { id, venueId: ctx.venue.id, ...BLANK, ...differences(BLANK, columns), createdAt: ctx.now };
+	const card = {
+		id,
+		venueId: ctx.venue.id,
+		...BLANK_CARD,
+		...differences(BLANK_CARD, columns),
+		createdAt: ctx.now,
+	};
 	await insert(ctx.db, "guests", { ...card, searchKey: cardSearchKey(card.name, phones) });
 	await insertLists(ctx, id, { phones, tagIds });
 	ctx.log({ action: "create", entity: "guest", id });
@@ -40,6 +47,9 @@ export async function saveCard(ctx, card, wanted) {
 	if (isEmpty(changes)) return card;
 	const { phones, tagIds, ...columns } = changes;
 	const next = { ...card, ...changes };
+	// A ban holds by phone, so taking one off the card lifts it.
+	if (card.listStatus === "black" && card.phones.some((phone) => !next.phones.includes(phone)))
+		requireManager(ctx, "change or remove a blacklisted guest's phone");
 	await update(db, "guests", card.id, { ...columns, searchKey: cardSearchKey(next.name, next.phones) });
 	if (phones) await db.deleteFrom("guestPhones").where("guestId", "=", card.id).execute();
 	if (tagIds) await db.deleteFrom("guestTags").where("guestId", "=", card.id).execute();

@@ -16,7 +16,7 @@ const FOR_HOSTESS = [
 	/^\w+ \/waitlist/,
 	/^\w+ \/blocks/,
 	/^\w+ \/reservations(?!.*reopen)/,
-	/^(GET|PATCH|POST) \/guests(?!\/export)/,
+	/^(GET|PATCH|POST) \/guests(?!\/export|.*merge)/,
 	/^POST \/calls\/:id\/take$/,
 ];
 

@@ -44,10 +44,11 @@ const cardSchema = z
 
 export const newGuestSchema = cardSchema.extend({ id: idField.optional() });
 
-/** `tagIds` replaces the tags. The other two change only those named, and so keep a colleague's. */
+/** `tagIds` and `phones` replace their lists. These fields keep what a colleague changed meanwhile. */
 export const guestEditSchema = cardSchema.extend({
 	addTagIds: idListField(100).optional(),
 	removeTagIds: idListField(100).optional(),
+	phonesBefore: phoneListField.optional(),
 });
 
 export const guestMergeSchema = z.object({ otherId: idField });

@@ -19,6 +19,7 @@ export const freshValues = (serial) => ({
 	day: addDays(TODAY, serial % 60),
 	phone: `+49406696${9100 + serial}`,
 	newBooking: newId(),
+	newGuest: newId(),
 	newNote: newId(),
 	newEntry: newId(),
 	newBlock: newId(),
@@ -75,6 +76,7 @@ export async function furnish(server, mark = "Own") {
 		exposedIds: {
 			...ids,
 			newBooking: ids.booking,
+			newGuest: ids.guest,
 			newNote: ids.note,
 			newEntry: ids.entry,
 			newBlock: ids.block,
@@ -180,7 +182,16 @@ const SAMPLES = {
 	"GET /guests/:id": (v) => ({ id: v.guest }),
 	"PATCH /guests/:id": (v) => ({
 		id: v.guest,
-		body: { name: "Renamed", phones: [ADA.phone], tagIds: [v.tag], birthday: "1990-01-01", listReason: "R" },
+		body: {
+			name: "Renamed",
+			phones: [ADA.phone],
+			phonesBefore: [ADA.phone],
+			tagIds: [v.tag],
+			addTagIds: [v.tag],
+			removeTagIds: [v.tag],
+			birthday: "1990-01-01",
+			listReason: "R",
+		},
 	}),
 	"DELETE /guests/:id": (v) => ({ id: v.guest }),
 	"GET /guests/:id/notes": (v) => ({ id: v.guest }),
