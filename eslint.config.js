@@ -58,6 +58,7 @@ const APP_LAYERS = [
 	"components/day-book",
 	"components/calls",
 	"components/matching",
+	"components/imports",
 	"components/reports",
 	"components/statements",
 	"components/venue",

@@ -54,8 +54,8 @@ test("a file that is no table says so, and unknown columns and the date order ar
 	await expect(text(page, /This file is not a table. It is a PDF/)).toBeVisible();
 
 	await chooseFile(page, button(page, "Choose another file"), "Date,Who\n03/04/2027,Ada Example");
-	await button(page, "Name: Not in the file").click();
-	await button(page, /^Who/).click();
+	await button(page, "Who: Not used").click();
+	await button(dialog(page), "Name").click();
 	await expect(text(page, /Row 2 has the date "03\/04\/2027"/)).toBeVisible();
 	await radio(page, "March 4").click();
 	await expect(radio(page, "Matched: 1")).toBeVisible();

@@ -7,6 +7,7 @@ import calls from "./calls/routes.js";
 import cards from "./guests/cardRoutes.js";
 import guests from "./guests/routes.js";
 import halls from "./halls/routes.js";
+import bookingImport from "./imports/bookingsRoutes.js";
 import matching from "./matching/routes.js";
 import numbers from "./partners/numberRoutes.js";
 import partners from "./partners/routes.js";
@@ -31,6 +32,7 @@ export const ROUTES = [
 	reports,
 	statements,
 	matching,
+	bookingImport,
 	waitlist,
 	bookingPage,
 	calls,

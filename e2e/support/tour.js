@@ -9,6 +9,7 @@ import { dayBook } from "./tour/dayBook.js";
 import { floorPlan } from "./tour/floorPlan.js";
 import { guests } from "./tour/guests.js";
 import { hallEditor } from "./tour/hallEditor.js";
+import { moveIn } from "./tour/moveIn.js";
 import { numbers } from "./tour/numbers.js";
 import { monthEnd } from "./tour/monthEnd.js";
 import { office } from "./tour/office.js";
@@ -30,6 +31,7 @@ const AREAS = [
 	reports,
 	monthEnd,
 	theirList,
+	moveIn,
 	hallEditor,
 	settings,
 	numbers,

@@ -26,7 +26,10 @@ const HallEditor = lazyScreen(
 const FOR_ALL = { Home: HomeTabs, ReservationForm, GuestCard, Settings };
 const FOR_MANAGERS = {
 	...Object.fromEntries(
-		["Calls", "Statistics", "Reports", "PartnerReport", "Partner"].map((name) => [name, managerScreen(name)]),
+		["Calls", "Statistics", "Reports", "PartnerReport", "Partner", "Import"].map((name) => [
+			name,
+			managerScreen(name),
+		]),
 	),
 	HallEditor,
 };

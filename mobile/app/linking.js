@@ -24,6 +24,7 @@ export const linking = {
 			PartnerReport: "reports/:partnerId",
 			Partner: "partners/:id",
 			HallEditor: "halls",
+			Import: "import",
 		},
 	},
 };

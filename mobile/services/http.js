@@ -5,7 +5,7 @@ import { useConnectionStore } from "../src/stores/useConnectionStore";
 import { serverAddress } from "../src/stores/usePreferencesStore";
 import { endSession, useSessionStore } from "../src/stores/useSessionStore";
 
-export const TIMEOUT_MS = { read: 8000, write: 15_000, report: 180_000 };
+export const TIMEOUT_MS = { read: 8000, write: 15_000, report: 180_000, import: 900_000 };
 const SLOW_AFTER_MS = 1200;
 const REPLIES_KEPT = 60;
 const GATEWAY_STATUSES = [502, 503, 504];
@@ -119,8 +119,8 @@ export const pagedQuery = (queryKey, path, query, readItem) => ({
 export const send = async (method, path, body, timeoutMs = TIMEOUT_MS.write) =>
 	(await request(method, path, { body, timeoutMs })).json;
 
-export const sendFile = async (path, query, bytes) =>
-	(await request("POST", withQuery(path, query), { upload: bytes, timeoutMs: TIMEOUT_MS.report })).json;
+export const sendFile = async (path, query, bytes, timeoutMs = TIMEOUT_MS.report) =>
+	(await request("POST", withQuery(path, query), { upload: bytes, timeoutMs })).json;
 
 export async function getFile(path, query) {
 	const { reply, bytes } = await request("GET", withQuery(path, query), {

@@ -8,13 +8,14 @@ import {
 	WEEKDAYS,
 } from "@reservation-book/rules";
 import { getI18n } from "react-i18next";
+import { IMPORT_FIELDS } from "../components/imports/importKinds";
 import { MENU } from "../constants/menu";
 import { TAG_COLORS } from "../constants/tokens";
 import { t } from "../src/config/i18n";
 import { takeMissing } from "./support/missing";
 import { foundInCode } from "./support/sources";
 
-const PANES = ["venue", "tags", "staff", "online", "line", "activity", "partners"];
+const PANES = ["venue", "tags", "staff", "online", "line", "activity", "partners", "import"];
 const NAMED_ENTITIES = [
 	"reservation",
 	"waitEntry",
@@ -50,6 +51,13 @@ const COMPUTED = {
 	"direction.*": ["in", "out"],
 	"entity.*": [...NAMED_ENTITIES, "venue", "report", "call", "line"],
 	"entity.*_named": NAMED_ENTITIES,
+	...Object.fromEntries(
+		["name", "title", "hint", "choose", "run"].map((text) => [
+			`imports.*.${text}`,
+			Object.keys(IMPORT_FIELDS),
+		]),
+	),
+	"imports.fields.*": Object.values(IMPORT_FIELDS).flat(),
 	"list.*": LIST_STATUSES,
 	"moves.*": MOVES,
 	"noteKind.*": NOTE_KINDS,

@@ -13,7 +13,7 @@ export async function theirList(page, look) {
 	await chooseFile(page, button(page, "Check their list"), ["Voucher;Date;Guest;Pax", ...lines].join("\n"));
 	await look("their-list", radio(page, /^Different/));
 	await button(dialog(page), "Change").click();
-	await look("their-list-columns", button(page, /^Reference:/));
+	await look("their-list-columns", button(page, /^Voucher:/));
 	await close(page);
 	await back(page);
 	await back(page);

@@ -3,23 +3,21 @@ import { keepPreviousData, useQuery } from "@tanstack/react-query";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { usePickedFile } from "../../hooks/usePickedFile";
-import { matchQuery } from "../../services/matching";
+import { matchQuery } from "../../services/uploads";
 import { formatPeriod, joinFacts } from "../../utils/format";
-import FileReading from "./FileReading";
-import { Banner, Button, Card, Dialog, Skeleton, Text } from "../ui";
+import FileCheck from "../files/FileCheck";
+import { Button, Card, Dialog, Skeleton, Text } from "../ui";
 import MatchLists from "./MatchLists";
 
 function MatchDialog({ partnerId, period, file, onPick, onClose }) {
 	const { t } = useTranslation();
 	const [choices, setChoices] = useState({});
-	const { data, error, isPlaceholderData, isPending, refetch } = useQuery({
+	const query = useQuery({
 		...matchQuery(partnerId, period, file, choices),
 		placeholderData: keepPreviousData,
 		refetchOnWindowFocus: false,
 	});
-	const [reading, setReading] = useState(null);
-	const latest = error?.reading ?? data?.reading;
-	if (latest && latest !== reading) setReading(latest);
+	const { data, error, isPlaceholderData, isPending } = query;
 
 	const fields = [
 		{ value: "reference", label: t("match.reference") },
@@ -36,23 +34,10 @@ function MatchDialog({ partnerId, period, file, onPick, onClose }) {
 			width={640}
 			title={t("match.title")}
 			subtitle={joinFacts(file.name, formatPeriod(period))}
-			footer={<Button kind="secondary" label={t("match.another")} onPress={onPick} />}
+			footer={<Button kind="secondary" label={t("reading.another")} onPress={onPick} />}
 			onClose={onClose}
 		>
-			{error && (
-				<Banner
-					tone={error.reading ? "accent" : "error"}
-					title={error.reading ? t("match.question") : t("match.failed")}
-					message={error.message}
-				>
-					{!error.fields && error.code !== "too_large" && (
-						<Button kind="secondary" label={t("common.retry")} onPress={() => refetch()} />
-					)}
-				</Banner>
-			)}
-			{reading && (
-				<FileReading {...{ reading, fields, choices }} asked={error?.fields} onChange={setChoices} />
-			)}
+			<FileCheck {...{ query, fields, choices }} failureTitle={t("match.failed")} onChange={setChoices} />
 			{isWaiting && <Skeleton />}
 			{!isWaiting && !error && <MatchLists result={data} />}
 		</Dialog>

@@ -34,6 +34,7 @@ const FOR_MANAGERS = [
 	{ name: "staff", icon: "people-outline", Pane: StaffPane },
 	{ name: "online", icon: "globe-outline", Pane: OnlinePane },
 	{ name: "line", icon: "call-outline", Pane: LinePane },
+	{ name: "import", icon: "arrow-down-circle", screen: "Import" },
 	{ name: "activity", icon: "time-outline", Pane: ActivityPane },
 ];
 const ACCOUNT = { name: "account", icon: "person-outline", Pane: AccountPane };
@@ -47,10 +48,14 @@ export default function Settings({ navigation, route }) {
 
 	const sections = isManager ? [...FOR_MANAGERS, ACCOUNT] : [ACCOUNT];
 	const hasList = isPhone && sections.length > 1;
-	const open = sections.find(({ name }) => name === route.params?.section) ?? (hasList ? null : sections[0]);
+	const open =
+		sections.find(({ name, Pane }) => Pane && name === route.params?.section) ??
+		(hasList ? null : sections[0]);
 
 	async function handleOpen(section) {
-		if (hasList) navigation.push("Settings", { section });
+		const { screen } = sections.find(({ name }) => name === section);
+		if (screen) navigation.navigate(screen);
+		else if (hasList) navigation.push("Settings", { section });
 		else if (section !== open.name && (await mayLeave({ isDirty }))) navigation.setParams({ section });
 	}
 

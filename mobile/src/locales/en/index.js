@@ -11,6 +11,7 @@ import door from "./door.json";
 import floor from "./floor.json";
 import guestList from "./guestList.json";
 import guests from "./guests.json";
+import imports from "./imports.json";
 import numbers from "./numbers.json";
 import links from "./links.json";
 import marks from "./marks.json";
@@ -33,6 +34,7 @@ export default {
 	...floor,
 	...guestList,
 	...guests,
+	...imports,
 	...numbers,
 	...links,
 	...marks,

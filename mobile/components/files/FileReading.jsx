@@ -1,4 +1,4 @@
-// How a file was understood, with the means to say otherwise. `fields` are { value, label }.
+// How a file was understood, with the means to say otherwise. `fields` are { value, label, many? }.
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { joinFacts } from "../../utils/format";
@@ -13,19 +13,22 @@ export default function FileReading({ reading, fields, choices, asked = {}, onCh
 		{ value: "dmy", label: t("reading.dayFirst") },
 		{ value: "mdy", label: t("reading.monthFirst") },
 	];
+	const options = [{ value: null, label: t("reading.notUsed") }, ...fields];
 	const titleOf = (at) => columns[at].title || t("reading.column", { number: at + 1 });
-	const columnOf = (wanted) => columns.findIndex(({ field }) => field === wanted);
-	const options = [
-		...columns.map(({ examples }, at) => ({ value: at, label: joinFacts(titleOf(at), examples[0]) })),
-		{ value: -1, label: t("reading.notUsed") },
-	];
-	const used = fields.filter(({ value }) => columnOf(value) >= 0);
+	const titlesOf = (places) => places.map((at) => t("reading.quoted", { title: titleOf(at) })).join(", ");
+	const places = [...columns.keys()];
+	const columnsOf = (field) => choices.columns?.[field] ?? places.filter((at) => columns[at].field === field);
+	const fieldAt = (at) => fields.find(({ value }) => columnsOf(value).includes(at))?.value ?? null;
+	const used = fields.filter(({ value }) => columnsOf(value).length > 0);
+	const leftOut = places.filter((at) => !fieldAt(at) && columns[at].examples.length > 0);
 
-	// A column holds one field, so an earlier choice of it gives way.
-	function chooseColumn(field, at) {
-		const others = Object.entries(choices.columns ?? {}).filter(([, column]) => column !== at);
+	function chooseField(at, field) {
+		const chosen = fields.map(({ value, many }) => {
+			const others = columnsOf(value).filter((place) => place !== at);
+			return [value, value === field ? [...(many ? others : []), at] : others];
+		});
 		setIsOpen(true);
-		onChange({ ...choices, columns: { ...Object.fromEntries(others), [field]: at < 0 ? null : at } });
+		onChange({ ...choices, columns: Object.fromEntries(chosen) });
 	}
 
 	const showsColumns = isOpen || Boolean(asked.columns);
@@ -45,9 +48,12 @@ export default function FileReading({ reading, fields, choices, asked = {}, onCh
 			<Text variant="small">
 				{joinFacts(
 					t("reading.rows", { count: rowCount }),
-					...used.map(({ value, label }) => t("reading.from", { label, title: titleOf(columnOf(value)) })),
+					...used.map(({ value, label }) => t("reading.from", { label, titles: titlesOf(columnsOf(value)) })),
 				)}
 			</Text>
+			{leftOut.length > 0 && !showsColumns && (
+				<Text variant="small">{t("reading.leftOut", { titles: titlesOf(leftOut) })}</Text>
+			)}
 			{sheets.length > 1 && (
 				<ChoiceField
 					label={t("reading.sheet")}
@@ -65,13 +71,14 @@ export default function FileReading({ reading, fields, choices, asked = {}, onCh
 				/>
 			)}
 			{showsColumns &&
-				fields.map(({ value, label }) => (
+				places.map((at) => (
 					<SelectField
-						key={value}
-						label={label}
+						key={at}
+						label={titleOf(at)}
+						hint={joinFacts(...columns[at].examples)}
 						options={options}
-						value={columnOf(value)}
-						onChange={(at) => chooseColumn(value, at)}
+						value={fieldAt(at)}
+						onChange={(field) => chooseField(at, field)}
 					/>
 				))}
 		</Card>
