@@ -30,6 +30,8 @@ import {
 } from "./bookingsFile.js";
 import { everyBookingOn, fingerprintOf, idFor, isOwnBooking, isSameParty } from "./bookingsKnown.js";
 
+const ROWS_A_BATCH = 5;
+
 function oncePerDate(load) {
 	const loaded = new Map();
 	return (date) => loaded.get(date) ?? loaded.set(date, load(date)).get(date);
@@ -69,7 +71,7 @@ class BookingImport {
 	/** Rows that name a table go first, so that no table chosen here is one that they need. */
 	arrange({ reading, rows }) {
 		this.hasTimeColumn = reading.columns.some(({ field }) => field === "time");
-		return [...rows].sort((a, b) => !a.values.tables - !b.values.tables);
+		return { reading, rows: [...rows].sort((a, b) => !a.values.tables - !b.values.tables) };
 	}
 
 	addedDuring(visit) {
@@ -158,7 +160,8 @@ export async function importBookings(ctx, input) {
 	const { dryRun } = input.query;
 	const job = new BookingImport(dryRun);
 	const take = (rows) => (dryRun ? job.take(ctx, rows) : write(ctx, (ctx) => job.take(ctx, rows)));
-	const result = await importRows(ctx, input, BOOKINGS_FILE, take, (table) => job.arrange(table));
+	const files = { read: async (...request) => job.arrange(await ctx.files.read(...request)) };
+	const result = await importRows({ ...ctx, files }, input, BOOKINGS_FILE, take, ROWS_A_BATCH);
 	return {
 		...result,
 		rejected: result.rejected.sort((a, b) => a.row - b.row),

@@ -150,7 +150,9 @@ for (const format of ["csv", "xlsx"]) {
 		await from.book({ at: `${DAY} 19:00`, on: ["N3"], ...ADA });
 		await from.book({ at: "2027-03-21 00:30", on: ["N1"], guestName: "=Night" });
 		await from.pass(await from.book({ at: `${DAY} 19:00`, on: ["N1"], guestName: "Off" }), "cancelled");
-		const { bytes: file } = await from.manager.get(`/reports/export?type=venue&format=${format}&from=${DAY}&to=${DAY}`);
+		const { bytes: file } = await from.manager.get(
+			`/reports?type=venue&format=${format}&from=${DAY}&to=${DAY}`,
+		);
 
 		assert.deepEqual(counts(await from.bringFile(file)), [0, 4, 0]);
 		assert.deepEqual(counts(await to.bringFile(file)), [3, 0, 1]);
