@@ -1,58 +1,48 @@
-// Edits a card. List status is offered only to managers.
-import {
-	dateField,
-	formatPhone,
-	guestEditSchema,
-	LIST_STATUSES,
-	phoneFieldFor,
-} from "@reservation-book/rules";
-import { useWatch } from "react-hook-form";
+// Edits a card. A phone that is on another card leads a manager to merging the two.
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { z } from "zod";
-import { useSavingForm } from "../../hooks/useSavingForm";
+import { useGuestForm } from "../../hooks/useGuestForm";
 import { useVenue } from "../../hooks/useVenue";
 import { editGuest } from "../../services/guests";
-import { Bound, ChoiceField, DateField, FormDialog, PhoneListField, TextField, Toggle } from "../ui";
-import TagsField from "./TagsField";
-
-const birthday = z.preprocess((typed) => typed || null, dateField.nullable());
+import { showToast } from "../../src/stores/useOverlayStore";
+import { editOf, formValuesOf, listsAfterMerge } from "../../utils/guestForm";
+import { Button, FormDialog } from "../ui";
+import GuestFields from "./GuestFields";
+import MergeDialog from "./MergeDialog";
 
 export default function GuestDialog({ guest, onClose }) {
 	const { t } = useTranslation();
 	const { venue, isManager } = useVenue();
-	const saving = useSavingForm({
-		schema: guestEditSchema.extend({ birthday, phones: phoneFieldFor(venue.country).array() }),
-		defaultValues: {
-			name: guest.name ?? "",
-			phones: guest.phones.map(formatPhone),
-			birthday: guest.birthday ?? "",
-			tagIds: guest.tagIds,
-			adConsent: guest.adConsent,
-			listStatus: guest.listStatus,
-			listReason: guest.listReason ?? "",
-		},
-		save: (values) => editGuest(guest.id, saving.changedOf(values)).then(onClose),
-	});
-	const { control } = saving;
-	const listStatus = useWatch({ control, name: "listStatus" });
+	// The card as the form started from it. `guest` moves on with colleagues' edits.
+	const [card, setCard] = useState(guest);
+	const [mergingId, setMergingId] = useState(null);
+	const { saving, otherId } = useGuestForm(card, (values) =>
+		editGuest(card.id, editOf(card, saving.changedOf(values), values)).then(onClose),
+	);
+	const { form } = saving;
+
+	function carryOnWith(merged) {
+		const [typed, saved] = [form.getValues(), formValuesOf(merged)];
+		const unsaved = Object.entries({
+			...saving.changedOf(typed),
+			...listsAfterMerge(card, merged, typed, venue),
+		}).filter(([name, value]) => String(value) !== String(saved[name]));
+		showToast("success", t("merge.done"), unsaved.length > 0 ? t("merge.saveTheRest") : undefined);
+		if (unsaved.length === 0) return onClose();
+		setMergingId(null);
+		setCard(merged);
+		form.reset(saved);
+		for (const [name, value] of unsaved) form.setValue(name, value, { shouldDirty: true });
+	}
+
+	const offer = isManager && otherId && (
+		<Button isLarge writes kind="secondary" label={t("merge.offer")} onPress={() => setMergingId(otherId)} />
+	);
 	return (
-		<FormDialog title={t("guest.edit")} saving={saving} onClose={onClose}>
-			<Bound control={control} name="name" as={TextField} kind="name" label={t("common.name")} />
-			<PhoneListField control={control} />
-			<Bound control={control} name="birthday" as={DateField} isClearable label={t("guest.birthday")} />
-			<Bound control={control} name="tagIds" as={TagsField} />
-			<Bound control={control} name="adConsent" as={Toggle} label={t("guest.consents")} />
-			{isManager && (
-				<Bound
-					control={control}
-					name="listStatus"
-					as={ChoiceField}
-					label={t("guest.list")}
-					options={LIST_STATUSES.map((value) => ({ value, label: t(`list.${value}`) }))}
-				/>
-			)}
-			{isManager && listStatus !== "none" && (
-				<Bound control={control} name="listReason" as={TextField} label={t("guest.reason")} />
+		<FormDialog title={t("guest.edit")} saving={saving} otherAction={offer} onClose={onClose}>
+			<GuestFields form={form} />
+			{mergingId && (
+				<MergeDialog guestId={card.id} otherId={mergingId} onMerged={carryOnWith} onClose={() => setMergingId(null)} />
 			)}
 		</FormDialog>
 	);
