@@ -15,7 +15,13 @@ export const guestByPhoneQuery = (phone) => ({
 	queryKey: ["guestByPhone", phone],
 	queryFn: async () => (await getItems("/guests", { phone }))[0] ?? null,
 });
+export const mergePreviewQuery = (id, otherId) => ({
+	queryKey: ["mergePreview", id, otherId],
+	queryFn: () => get(`/guests/${id}/merge`, { otherId }),
+});
 
+export const addGuest = (guest) => send("POST", "/guests", guest);
+export const mergeGuests = (id, otherId) => send("POST", `/guests/${id}/merge`, { otherId });
 export const editGuest = (id, changes) => send("PATCH", `/guests/${id}`, changes);
 export const deleteGuest = (id) => send("DELETE", `/guests/${id}`);
 export const addNote = (id, note) => send("POST", `/guests/${id}/notes`, note);
