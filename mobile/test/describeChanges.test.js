@@ -33,3 +33,14 @@ test("a bill reads as money, and a replacement shows no id", () => {
 		"Replaced: no → yes",
 	]);
 });
+
+test("a merge shows no id, and consent reads as one change", () => {
+	const card = (action, changes) => read({ entity: "guest", subject: "Ada", action, changes });
+	expect(card("merge", { otherId: { from: null, to: "an-id" } })).toEqual([
+		"Mia merged another card into the card of Ada",
+	]);
+	expect(card("edit", { adConsent: {}, consentAt: {}, consentBy: {} })).toHaveLength(2);
+	expect(read({ entity: "reservation", action: "rehome", changes: {} })).toEqual([
+		"Mia moved a booking to the merged card",
+	]);
+});

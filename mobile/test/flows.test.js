@@ -1,11 +1,9 @@
 // The main flows as a phone renders them. Native modules are stand-ins; the server is real.
-import { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import NetInfo from "@react-native-community/netinfo";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { written } from "expo-file-system";
 import { getItemAsync } from "expo-secure-store";
 import { shareAsync } from "expo-sharing";
-import { Platform } from "react-native";
 import { find, ok, openHouse, signIn, startApp, tap, type, withServer } from "./support/app";
 
 const server = withServer();
@@ -34,7 +32,7 @@ test("a new manager names the server, signs in and creates the venue", async () 
 	expect((await ok(manager.get("/me"))).venue).toMatchObject({ timezone: "Europe/Berlin", country: "DE" });
 });
 
-test("a partner's booking is taken, and its guest's birthday is set with the system's picker", async () => {
+test("a partner's booking is taken, and its guest's birthday is typed", async () => {
 	const house = await openHouse(server, "booking@example.com");
 	await ok(house.manager.post("/partners", { name: "Hotel Astoria" }));
 	await house.start();
@@ -51,12 +49,7 @@ test("a partner's booking is taken, and its guest's birthday is set with the sys
 	await tap(/19:00 · Ada Example/);
 	await tap("Guest card");
 	await tap("Edit");
-	await tap("Birthday: Choose");
-	const picker =
-		Platform.OS === "android"
-			? DateTimePickerAndroid.open.mock.lastCall[0]
-			: screen.UNSAFE_getByType("DateTimePicker").props;
-	await act(async () => picker.onValueChange({}, new Date(1990, 1, 28)));
+	await type("Birthday", "28.2.90");
 	await tap("Save");
 	await waitFor(async () =>
 		expect((await ok(house.manager.get("/guests"))).items[0].birthday).toBe("1990-02-28"),

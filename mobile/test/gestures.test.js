@@ -48,7 +48,7 @@ test("a dropped table is saved, an interrupted drag is not, and no swipe leaves 
 
 function Birthday() {
 	const [value, setValue] = useState("1990-02-28");
-	return <DateField isClearable label="Birthday" value={value} onChange={setValue} />;
+	return <DateField label="Birthday" value={value} onChange={setValue} />;
 }
 
 test("the picker opens on the field's day, and gives the day picked at any hour", async () => {
@@ -64,6 +64,4 @@ test("the picker opens on the field's day, and gives the day picked at any hour"
 	await find("button", "Birthday: 29 Feb 1992");
 	await act(async () => picker().onValueChange({}, new Date(1985, 8, 1, 0, 0)));
 	await find("button", "Birthday: 1 Sep 1985");
-	await tap("Clear");
-	await find("button", "Birthday: Choose");
 });

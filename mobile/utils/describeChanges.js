@@ -16,12 +16,14 @@ const UNSAID = [
 	"addedAt",
 	"sortOrder",
 	"state",
+	"otherId",
+	"consentBy",
 ];
 // Nothing else names these once they are gone.
 const SAID_WHEN_REMOVED = ["terms", "block"];
 const DATES = ["from", "to", "sentOn", "paidOn"];
 const IN_STATEMENT_NAME = ["partnerId", "number"];
-const GROUPED = { x: "position", y: "position", w: "size", h: "size" };
+const GROUPED = { x: "position", y: "position", w: "size", h: "size", consentAt: "adConsent" };
 
 function valueText(field, value, currency, { venue, halls, tableLabels, partnerName }) {
 	if (field === "replacedBy") return value ? t("change.yes") : t("change.no");

@@ -1,5 +1,13 @@
 // A card as its form holds it.
-import { birthdayAsDate, formatPhone, guestEditSchema, hasYear, phoneFieldFor, readBirthday, readPhone } from "@reservation-book/rules";
+import {
+	birthdayAsDate,
+	formatPhone,
+	guestEditSchema,
+	hasYear,
+	phoneFieldFor,
+	readBirthday,
+	readPhone,
+} from "@reservation-book/rules";
 import { z } from "zod";
 import { formatDate, formatDay } from "./format";
 
@@ -9,13 +17,11 @@ export const birthdayText = (birthday) =>
 	birthday && (hasYear(birthday) ? formatDate(birthday) : formatDay(birthdayAsDate(birthday), "d LLL"));
 
 const typedBirthday = (today) =>
-	z
-		.string()
-		.transform((text, { issues }) => {
-			const { birthday = null, problem } = text.trim() ? readBirthday(text, today) : {};
-			if (problem) issues.push({ code: "custom", message: problem, input: text });
-			return birthday;
-		});
+	z.string().transform((text, { issues }) => {
+		const { birthday = null, problem } = text.trim() ? readBirthday(text, today) : {};
+		if (problem) issues.push({ code: "custom", message: problem, input: text });
+		return birthday;
+	});
 
 export const guestFormSchema = ({ country }, today) =>
 	guestEditSchema.extend({ birthday: typedBirthday(today), phones: phoneFieldFor(country).array() });
@@ -47,7 +53,9 @@ const reapplied = (before, typed, now) => [
 
 /** The form's lists once `card` has become `merged`, with the additions and removals that were typed. */
 export function listsAfterMerge(card, merged, typed, { country }) {
-	const phones = typed.phones.filter((text) => text.trim()).map((text) => readPhone(text, country).phone ?? text);
+	const phones = typed.phones
+		.filter((text) => text.trim())
+		.map((text) => readPhone(text, country).phone ?? text);
 	return {
 		phones: reapplied(card.phones, phones, merged.phones).map(formatPhone),
 		tagIds: reapplied(card.tagIds, typed.tagIds, merged.tagIds),

@@ -5,7 +5,7 @@ import { consentChange, lastWordOn } from "./consent.js";
 import { saveCard } from "./store.js";
 
 const STRONGEST_FIRST = ["black", "white", "none"];
-const POINTING_AT_A_CARD = { guestNotes: "guestId", activity: "entityId" };
+const POINTING_AT_A_CARD = { formerPhones: "guestId", guestNotes: "guestId", activity: "entityId" };
 
 const union = (...lists) => [...new Set(lists.flat())];
 export const laterOf = (one, other) => ((one ?? "") > (other ?? "") ? one : other);
@@ -44,6 +44,8 @@ export function mergedFields(card, other) {
 export async function absorbCard(ctx, card, other) {
 	const { db } = ctx;
 	const fields = mergedFields(card, other);
+	// This files them as former phones, so that one which the card does not take is still found at deletion.
+	await db.deleteFrom("guestPhones").where("guestId", "=", other.id).execute();
 	for (const [table, column] of Object.entries(POINTING_AT_A_CARD)) {
 		await db
 			.updateTable(table)

@@ -3,13 +3,14 @@ import { formatPhone, hasYear, isManager, LIMITS } from "@reservation-book/rules
 import { differences, isEmpty } from "../activity/changes.js";
 import { write } from "../activity/write.js";
 import { duplicate, invalid, phoneOrRefuse, phonesOrRefuse, requireManager } from "../base/refusals.js";
-import { consentChange } from "../cards/consent.js";
+import { consentByStaff } from "../cards/consent.js";
 import { cardWithPhone } from "../cards/link.js";
 import { assertNoPartnerHas } from "../cards/partnerPhones.js";
 import { getCard } from "../cards/read.js";
 import { BLANK_CARD, createCard, saveCard } from "../cards/store.js";
 import { claimId, requireOwn } from "../db/ownership.js";
 import { first, inVenue } from "../db/rows.js";
+import { followCard } from "../reservations/follow.js";
 
 const NO_PHONE = "A card needs at least one phone.";
 const NEW_CARD = { ...BLANK_CARD, phones: [], tagIds: [] };
@@ -71,7 +72,7 @@ function wantedList(card, { listStatus = card.listStatus, listReason }) {
 }
 
 async function checkedChanges(ctx, card, typed) {
-	const { name, email, birthday, adConsent = card.adConsent } = typed;
+	const { name, email, birthday, adConsent } = typed;
 	if (birthday && hasYear(birthday) && birthday > ctx.today)
 		throw invalid("birthday", "A birthday cannot be in the future.");
 	const listChanges = differences(card, wantedList(card, typed));
@@ -83,15 +84,15 @@ async function checkedChanges(ctx, card, typed) {
 		phones: await wantedPhones(ctx, card, typed),
 		tagIds: await wantedTags(ctx, card, typed),
 		...listChanges,
-		...(adConsent !== card.adConsent &&
-			consentChange(card, { isGiven: adConsent, at: ctx.now, by: "staff" })),
+		...(await consentByStaff(ctx, card, adConsent)),
 	});
 }
 
 export const editGuest = (ctx, id, typed) =>
 	write(ctx, async (ctx) => {
 		const card = await getCard(ctx, id);
-		await saveCard(ctx, card, await checkedChanges(ctx, card, typed));
+		const saved = await saveCard(ctx, card, await checkedChanges(ctx, card, typed));
+		await followCard(ctx, card, saved);
 		return getCard(ctx, id);
 	});
 

@@ -5,6 +5,7 @@ import { number, record } from "../base/shapes.js";
 import { absorbCard, laterOf, mergedFields } from "../cards/absorb.js";
 import { CARD, findCard, getCard } from "../cards/read.js";
 import { all, first, inVenue } from "../db/rows.js";
+import { followCard } from "../reservations/follow.js";
 import { updateBooking } from "../reservations/store.js";
 
 export const MERGE_PREVIEW = record({ merged: CARD, other: CARD, bookings: number, notes: number });
@@ -57,6 +58,7 @@ export const mergeGuests = (ctx, id, otherId) =>
 		const other = await otherCard(ctx, card, otherId);
 		const bookings = await all(ctx.db.selectFrom("reservations").selectAll().where("guestId", "=", otherId));
 		for (const booking of bookings) await updateBooking(ctx, booking, { guestId: id }, "rehome");
-		await absorbCard(ctx, card, other);
+		const merged = await absorbCard(ctx, card, other);
+		for (const before of [card, other]) await followCard(ctx, before, merged);
 		return getCard(ctx, id);
 	});

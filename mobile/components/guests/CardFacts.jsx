@@ -25,7 +25,9 @@ export default function CardFacts({ guest }) {
 			))}
 			<Fact icon="mail-outline">{guest.email}</Fact>
 			<Fact icon="gift-outline">{birthdayText(guest.birthday)}</Fact>
-			<Fact icon="time-outline">{lastVisitOn && t("guest.lastVisit", { date: formatDate(lastVisitOn) })}</Fact>
+			<Fact icon="time-outline">
+				{lastVisitOn && t("guest.lastVisit", { date: formatDate(lastVisitOn) })}
+			</Fact>
 			<Fact icon="megaphone-outline">{joinFacts(adConsent ? t("guest.consents") : refusal, how)}</Fact>
 		</>
 	);

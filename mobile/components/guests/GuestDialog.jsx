@@ -42,7 +42,12 @@ export default function GuestDialog({ guest, onClose }) {
 		<FormDialog title={t("guest.edit")} saving={saving} otherAction={offer} onClose={onClose}>
 			<GuestFields form={form} />
 			{mergingId && (
-				<MergeDialog guestId={card.id} otherId={mergingId} onMerged={carryOnWith} onClose={() => setMergingId(null)} />
+				<MergeDialog
+					guestId={card.id}
+					otherId={mergingId}
+					onMerged={carryOnWith}
+					onClose={() => setMergingId(null)}
+				/>
 			)}
 		</FormDialog>
 	);

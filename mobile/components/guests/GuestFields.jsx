@@ -14,7 +14,9 @@ function ListFields({ form }) {
 		if (listStatus === field.value) return;
 		const saved = form.formState.defaultValues;
 		field.onChange(listStatus);
-		form.setValue("listReason", listStatus === saved.listStatus ? saved.listReason : "", { shouldDirty: true });
+		form.setValue("listReason", listStatus === saved.listStatus ? saved.listReason : "", {
+			shouldDirty: true,
+		});
 	}
 	return (
 		<>
@@ -39,7 +41,14 @@ export default function GuestFields({ form }) {
 		<>
 			<Bound control={control} name="name" as={TextField} kind="name" label={t("common.name")} />
 			<PhoneListField control={control} />
-			<Bound control={control} name="email" as={TextField} kind="email" autoComplete="off" label={t("common.email")} />
+			<Bound
+				control={control}
+				name="email"
+				as={TextField}
+				kind="email"
+				autoComplete="off"
+				label={t("common.email")}
+			/>
 			<Bound
 				control={control}
 				name="birthday"

@@ -1,3 +1,4 @@
+export { default as AddGuestButton } from "./AddGuestButton";
 export { default as CampaignDialog } from "./CampaignDialog";
 export { default as DeleteGuestButton } from "./DeleteGuestButton";
 export { default as GuestBadges } from "./GuestBadges";

@@ -6,10 +6,9 @@ import { useTranslation } from "react-i18next";
 import { Platform } from "react-native";
 import { useTheme } from "../../hooks/useTheme";
 import { formatDate } from "../../utils/format";
-import Button from "./Button";
 import PickerField from "./PickerField";
 
-export default function DateField({ value, onChange, isClearable, ...field }) {
+export default function DateField({ value, onChange, ...field }) {
 	const { t } = useTranslation();
 	const theme = useTheme();
 	const [isOpen, setIsOpen] = useState(false);
@@ -32,9 +31,6 @@ export default function DateField({ value, onChange, isClearable, ...field }) {
 		>
 			{isOpen && (
 				<DateTimePicker {...picker} display="inline" themeVariant={theme.isDark ? "dark" : "light"} />
-			)}
-			{isClearable && Boolean(value) && (
-				<Button kind="quiet" label={t("common.clear")} onPress={() => onChange("")} />
 			)}
 		</PickerField>
 	);

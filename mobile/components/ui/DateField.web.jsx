@@ -6,7 +6,7 @@ import { useTheme } from "../../hooks/useTheme";
 import Field from "./Field";
 import { inputStylesFor } from "./inputStyles";
 
-export default function DateField({ value, onChange, isClearable, ...field }) {
+export default function DateField({ value, onChange, ...field }) {
 	const theme = useTheme();
 	const input = useStyles(inputStylesFor);
 	return (
