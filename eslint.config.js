@@ -28,6 +28,7 @@ const SERVER_LAYERS = [
 	"booking-page",
 	"reports",
 	"matching",
+	"imports",
 	"backups",
 	"demo",
 ];

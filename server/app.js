@@ -17,11 +17,10 @@ import { acceptUploads, UPLOAD_TYPE } from "./files/uploads.js";
 import { sendError } from "./http/errors.js";
 import { jsonBytes } from "./http/jsonBytes.js";
 import { describeAnswers, registerRoute, validatorCompiler } from "./http/router.js";
+import { limitSlowSenders } from "./http/slowSenders.js";
 import { webApp } from "./http/webApp.js";
 import { createReportRunner } from "./reports/runner.js";
 import { ROUTES } from "./routes.js";
-
-const REQUEST_TIMEOUT_MS = 30_000;
 
 // Many clients send a JSON content type with no body on DELETE.
 function acceptEmptyJson(app) {
@@ -54,7 +53,6 @@ export async function buildApp({
 		logger,
 		bodyLimit: LIMITS.bodyBytes,
 		trustProxy: settings.trustProxy,
-		requestTimeout: REQUEST_TIMEOUT_MS,
 		// A report's GET is logged as an export, which a HEAD must not be.
 		exposeHeadRoutes: false,
 		frameworkErrors: sendError,
@@ -63,6 +61,7 @@ export async function buildApp({
 	const files = createFileReader();
 	app.addHook("onClose", () => Promise.all([reports.close(), files.close()]));
 
+	limitSlowSenders(app);
 	app.decorateRequest("ctx", null);
 	app.addHook("onRequest", (request, reply, done) => {
 		const now = clock();

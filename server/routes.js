@@ -8,6 +8,7 @@ import cards from "./guests/cardRoutes.js";
 import guests from "./guests/routes.js";
 import halls from "./halls/routes.js";
 import bookingImport from "./imports/bookingsRoutes.js";
+import imports from "./imports/routes.js";
 import matching from "./matching/routes.js";
 import numbers from "./partners/numberRoutes.js";
 import partners from "./partners/routes.js";
@@ -33,6 +34,7 @@ export const ROUTES = [
 	statements,
 	matching,
 	bookingImport,
+	imports,
 	waitlist,
 	bookingPage,
 	calls,

@@ -5,6 +5,8 @@ import { DateTime, Info } from "luxon";
 const LANGUAGES = ["en", "de", "fr", "es", "it", "pt", "nl", "pl", "cs", "sv", "tr", "ru", "uk"];
 const YEARS_AHEAD = 10;
 const A_LEAP_YEAR = 2000;
+// What Apple's contacts write for a birthday with no year.
+const NO_YEAR = "1604";
 const SPREADSHEET_DAY_ZERO = DateTime.utc(1899, 12, 30);
 
 const INSTANT = /^\d{4}-\d\d-\d\d[T ]\d\d:\d\d\S* ?(Z|[+-]\d\d:?\d\d)$/;
@@ -99,8 +101,9 @@ export function dateOf(parts, { order, today, isBirthday }) {
 	const inOrder = order === "mdy" ? parts.pair?.toReversed() : parts.pair;
 	const [day, month] = (inOrder ?? [parts.day, parts.month]).map(Number);
 	const latest = Number(today.slice(0, 4)) + (isBirthday ? 0 : YEARS_AHEAD);
-	const year = parts.year ? fullYear(parts.year, latest) : A_LEAP_YEAR;
+	const hasYear = parts.year && !(isBirthday && parts.year === NO_YEAR);
+	const year = hasYear ? fullYear(parts.year, latest) : A_LEAP_YEAR;
 	if (!(year >= 1900 && year < 2200 && day <= 31 && month <= 12 && DateTime.utc(year, month, day).isValid))
 		return null;
-	return `${parts.year ? year : "-"}-${padded(month)}-${padded(day)}`;
+	return `${hasYear ? year : "-"}-${padded(month)}-${padded(day)}`;
 }

@@ -1,12 +1,12 @@
 // A file's bytes as rows of text. There may be several ways to read it: each sheet, or each separator.
-// A grid has `sheet`, its first rows as `top`, and `rows()`. A row is { row, cells }, and is never empty.
+// A grid has `sheet`, its first rows as `top`, and `eachRow(visit)`. A row is { row, cells }, and is never empty.
 import { isUtf8 } from "node:buffer";
 import { LIMITS } from "@reservation-book/rules";
 import chardet from "chardet";
 import iconv from "iconv-lite";
 import Papa from "papaparse";
 import { invalid } from "../base/refusals.js";
-import { noTable, tooLargeUnpacked, tooManyRows } from "./refusals.js";
+import { noTable, tooLargeUnpacked } from "./refusals.js";
 
 const TOP_ROWS = 30;
 const TOP_CHARACTERS = 100_000;
@@ -33,11 +33,18 @@ const tidy = (text) =>
 		.replace(/^'(?=[-=+@\d])/, "")
 		.normalize();
 
-function keep(rows, row, texts) {
-	const cells = texts.map(tidy);
-	// A ruled line says as little as an empty row.
-	if (cells.some((cell) => /[^\s`=_*~+|:,;-]/.test(cell))) rows.push({ row, cells });
-	if (rows.length > LIMITS.fileRows + TOP_ROWS) throw tooManyRows();
+// A ruled line says as little as an empty row.
+const saysSomething = (cell) => /[^\s`=_*~+|:,;-]/.test(cell);
+
+function visitUnlessEmpty(visit, row, texts) {
+	const cells = texts.map((text) => text && tidy(text));
+	if (cells.some(saysSomething)) visit({ row, cells });
+}
+
+function topOf(eachRow) {
+	const rows = [];
+	eachRow((row) => rows.length < TOP_ROWS && rows.push(row));
+	return rows;
 }
 
 function decode(bytes) {
@@ -49,17 +56,16 @@ function decode(bytes) {
 	return iconv.decode(bytes, encoding);
 }
 
-function separatedRows(text, delimiter, preview) {
-	const rows = [];
+function eachSeparatedRow(text, delimiter, visit, preview) {
 	let row = 0;
 	function step({ data, errors }) {
 		row++;
 		if (errors.length > 0 && !preview)
 			throw invalid("file", `Row ${row} has a quotation mark (") that is not closed properly.`);
-		keep(rows, row, data);
+		visitUnlessEmpty(visit, row, data);
 	}
-	Papa.parse(text, { delimiter, newline: "\n", preview, step });
-	return rows;
+	// The fast mode would hold every line at once.
+	Papa.parse(text, { delimiter, newline: "\n", fastMode: false, preview, step });
 }
 
 function textGrids(bytes) {
@@ -73,8 +79,8 @@ function textGrids(bytes) {
 	if (text.includes("\0")) throw noTable(`It holds data that is not text. ${SAVE_AS}`);
 	return SEPARATORS.map((separator) => ({
 		sheet: null,
-		top: separatedRows(text.slice(0, TOP_CHARACTERS), separator, TOP_ROWS * 2).slice(0, TOP_ROWS),
-		rows: () => separatedRows(text, separator),
+		top: topOf((visit) => eachSeparatedRow(text.slice(0, TOP_CHARACTERS), separator, visit, TOP_ROWS * 2)),
+		eachRow: (visit) => eachSeparatedRow(text, separator, visit),
 	}));
 }
 
@@ -108,9 +114,9 @@ async function sheetsOf(bytes) {
 
 async function workbookGrids(bytes) {
 	return (await sheetsOf(bytes)).map(({ sheet, data }) => {
-		const rows = [];
-		data.forEach((values, at) => keep(rows, at + 1, values.map(cellText)));
-		return { sheet, top: rows.slice(0, TOP_ROWS), rows: () => rows };
+		const eachRow = (visit) =>
+			data.forEach((values, at) => visitUnlessEmpty(visit, at + 1, values.map(cellText)));
+		return { sheet, top: topOf(eachRow), eachRow };
 	});
 }
 

@@ -14,8 +14,8 @@ const spellingsOf = (title) => [title, title.replace(/[([].*/, ""), ...title.spl
 
 /** Each field's names as tests of a title's key. The names go best first, and patterns come last. */
 export function recognisersOf(fields) {
-	const all = Object.entries(fields).flatMap(([field, { names, many }]) =>
-		names.map((name) => ({ field, many, name: name instanceof RegExp ? name : keyOf(name) })),
+	const all = Object.entries(fields).flatMap(([field, { names, many, never }]) =>
+		names.map((name) => ({ field, many, never, name: name instanceof RegExp ? name : keyOf(name) })),
 	);
 	const isPattern = ({ name }) => name instanceof RegExp;
 	return [
@@ -28,9 +28,10 @@ export function recognisersOf(fields) {
 function recognise(titles, recognisers) {
 	const spellings = titles.map((title) => spellingsOf(title.slice(0, TITLE_LENGTH)));
 	const found = titles.map(() => null);
-	for (const { field, many, fits } of recognisers) {
+	for (const { field, many, never, fits } of recognisers) {
 		spellings.forEach((keys, at) => {
-			if (!found[at] && keys.some(fits) && (many || !found.includes(field))) found[at] = field;
+			if (found[at] || !keys.some(fits) || never?.test(keys[0])) return;
+			if (many || !found.includes(field)) found[at] = field;
 		});
 	}
 	return found;

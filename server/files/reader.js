@@ -1,8 +1,10 @@
 // Reads large files off the main thread, where they would hold up bookings.
 import { invalid, Refusal } from "../base/refusals.js";
+import { unpacked } from "./packs.js";
 import { tooLargeUnpacked } from "./refusals.js";
 
 const SMALL_FILE_BYTES = 100_000;
+const SMALL_REFINED_BYTES = 4000;
 const IDLE_MS = 60_000;
 const GIVE_UP_MS = 60_000;
 
@@ -13,7 +15,7 @@ async function startThread() {
 		minThreads: 0,
 		maxThreads: 1,
 		idleTimeout: IDLE_MS,
-		resourceLimits: { maxYoungGenerationSizeMb: 16, maxOldGenerationSizeMb: 384 },
+		resourceLimits: { maxYoungGenerationSizeMb: 8, maxOldGenerationSizeMb: 192 },
 		atomics: "disabled",
 	});
 }
@@ -25,23 +27,30 @@ function refuseIfVast(error) {
 
 export function createFileReader() {
 	let thread;
+
+	// The parsers load with the first file.
+	async function readTable(bytes, layout, options) {
+		const { isWorkbook } = await import("./grids.js");
+		if (bytes.length <= (layout.refine ? SMALL_REFINED_BYTES : SMALL_FILE_BYTES) && !isWorkbook(bytes))
+			return (await import("./table.js")).readTable(bytes, layout, options);
+
+		const { table, refusal } = await (
+			await (thread ??= startThread())
+		)
+			.run({ bytes, layout, options }, { signal: AbortSignal.timeout(GIVE_UP_MS) })
+			.catch(refuseIfVast);
+		if (refusal) throw new Refusal(refusal.status, refusal.code, refusal.message, refusal.details);
+		return table;
+	}
+
 	return {
-		/** `readTable` for a request's body and query. The parsers load with the first file. */
+		/** Reads a request's body as its query says (see table.js). `rows` can be walked once. */
 		async read({ venue, today }, bytes, layout, { columns, dateOrder, sheet }) {
 			if (!Buffer.isBuffer(bytes))
 				throw invalid("file", "Send the file as the request's body, as application/octet-stream.");
 			const options = { columns, dateOrder, sheet, today, timezone: venue.timezone };
-			const { isWorkbook } = await import("./grids.js");
-			if (bytes.length <= SMALL_FILE_BYTES && !isWorkbook(bytes))
-				return (await import("./table.js")).readTable(bytes, layout, options);
-
-			const { table, refusal } = await (
-				await (thread ??= startThread())
-			)
-				.run({ bytes, layout, options }, { signal: AbortSignal.timeout(GIVE_UP_MS) })
-				.catch(refuseIfVast);
-			if (refusal) throw new Refusal(refusal.status, refusal.code, refusal.message, refusal.details);
-			return table;
+			const { reading, packs } = await readTable(bytes, layout, options);
+			return { reading, rows: unpacked(packs) };
 		},
 		close: async () => (await thread)?.destroy(),
 	};

@@ -2,6 +2,8 @@
 //   names    its usual column titles, best first. A RegExp is tried last, on a title's letters in lower case
 //   type     text, code (digits that must be exact), count, date, birthday or time
 //   many     true if several columns may hold it. Its value is then a list
+//   first    with `many`: a RegExp for the titles of the columns that lead the list
+//   never    a RegExp for titles that only look like the field's
 //   within   for a time with no column of its own: the date field that may hold it
 // Each row is { row, cells, values, problems }. A value that is blank or cannot be read is null.
 import { LIMITS } from "@reservation-book/rules";
@@ -9,9 +11,11 @@ import { invalid } from "../base/refusals.js";
 import { dateOf, dateParts, orderOf, readTime } from "./dates.js";
 import { gridsOf } from "./grids.js";
 import { findHeader, recognisersOf, withChoices } from "./header.js";
+import { packed } from "./packs.js";
 import { noTable, question, tooManyRows } from "./refusals.js";
 
 const EXAMPLES = 3;
+const EXAMPLE_ROWS = 50;
 const QUOTED_LENGTH = 60;
 
 // Outlook writes 0/0/00 for no date.
@@ -30,16 +34,15 @@ function readCount(text) {
 	return digits ? Number(digits.replace(/\D/g, "")) : null;
 }
 
-function dateReader({ rows, column, type, reading }, { dateOrder, today, timezone }) {
-	const texts = [...new Set(rows.map(({ cells }) => textAt(cells, column)))];
+function dateReader({ rowOfText, type, reading }, { dateOrder, today, timezone }) {
+	const texts = [...rowOfText.keys()];
 	const parts = texts.map((text) =>
 		text.length <= QUOTED_LENGTH ? dateParts(plainly(text), timezone) : null,
 	);
 	const { order, unsettled } = dateOrder ? { order: dateOrder } : orderOf(parts);
 	if (unsettled !== undefined) {
 		const text = texts[unsettled];
-		const { row } = rows.find(({ cells }) => cells[column] === text);
-		const message = `Row ${row} has the date "${text}". Say whether the day or the month comes first.`;
+		const message = `Row ${rowOfText.get(text)} has the date "${text}". Say whether the day or the month comes first.`;
 		throw question("dateOrder", message, reading);
 	}
 	reading.dateOrder ??= order;
@@ -66,12 +69,14 @@ const TYPES = {
 	],
 };
 
-function rowReader(rows, reading, width, fields, options) {
-	const readers = reading.columns.flatMap(({ field }, column) => {
+function rowReader(dates, reading, width, fields, options) {
+	const readers = reading.columns.flatMap(({ field, title }, column) => {
 		if (!field) return [];
 		const [readerFor, fault] = TYPES[fields[field].type];
-		return { field, column, fault, read: readerFor({ rows, column, reading, ...fields[field] }, options) };
+		const read = readerFor({ rowOfText: dates.get(column), reading, ...fields[field] }, options);
+		return { field, column, fault, read, leads: Number(fields[field].first?.test(title) ?? 0) };
 	});
+	readers.sort((a, b) => b.leads - a.leads);
 	const columnOf = (wanted) => readers.find(({ field }) => field === wanted)?.column;
 	const entries = Object.entries(fields);
 	const sharing = entries.filter(([field, { within }]) => within && columnOf(field) === undefined);
@@ -101,49 +106,76 @@ function gridsOnSheet(grids, sheet) {
 	return named;
 }
 
-function rowsUnder({ grid, row: start, titles, hasTitles }) {
+function eachRowUnder({ grid, row: start, titles, hasTitles }, visit) {
 	// A printed list repeats its titles on each page.
 	const isTitles = (cells) => hasTitles && titles.every((title, at) => title === (cells[at] ?? ""));
-	const rows = grid.rows().filter(({ row, cells }) => row >= start && !isTitles(cells));
-	if (rows.length > LIMITS.fileRows) throw tooManyRows();
-	return rows;
+	grid.eachRow((row) => row.row >= start && !isTitles(row.cells) && visit(row));
 }
 
-function describeColumns({ titles, found, hasTitles }, rows, chosen) {
+function fieldsOfColumns({ titles, found, hasTitles }, chosen) {
 	const [, beyond] = chosen.find(([, column]) => column >= titles.length) ?? [];
 	if (beyond) throw invalid("columns", `This table has only ${titles.length} columns, counted from 0.`);
-	const firstRows = rows.slice(0, 50);
-	return withChoices(hasTitles ? found : found.map(() => null), chosen).map((field, column) => ({
+	return withChoices(hasTitles ? found : found.map(() => null), chosen);
+}
+
+/** A first pass that keeps no rows but the first. `dates` gives each date column's texts, with a row that has each. */
+function survey(header, types) {
+	const dateColumns = types.flatMap((type, column) => (TYPES[type]?.[0] === dateReader ? column : []));
+	const dates = new Map(dateColumns.map((column) => [column, new Map()]));
+	const seen = { rowCount: 0, rowsWithColumns: 0, firstRows: [], dates };
+	eachRowUnder(header, ({ row, cells }) => {
+		if (++seen.rowCount > LIMITS.fileRows) throw tooManyRows();
+		if (cells.length > 1) seen.rowsWithColumns++;
+		if (seen.firstRows.length < EXAMPLE_ROWS) seen.firstRows.push(cells);
+		for (const [column, rowOfText] of dates) {
+			const text = textAt(cells, column);
+			if (!rowOfText.has(text)) rowOfText.set(text, row);
+		}
+	});
+	return seen;
+}
+
+const describeColumns = ({ titles, hasTitles }, columnFields, firstRows) =>
+	columnFields.map((field, column) => ({
 		title: hasTitles ? shortened(titles[column]) : "",
 		field,
 		examples: firstRows
-			.map(({ cells }) => shortened(cells[column] ?? ""))
+			.map((cells) => shortened(cells[column] ?? ""))
 			.filter(Boolean)
 			.slice(0, EXAMPLES),
 	}));
+
+async function refinerOf(refine, reading) {
+	return refine ? (await import(refine.module)).default(refine.given, reading) : (row) => row;
 }
 
 /**
+ * Gives { reading, packs }: how the file was understood, and its rows for `unpacked`.
  * `needs` lists the sets of fields of which the file must have one, and `lacking` says so in words.
+ * `refine` moves slow work on rows into the reader's thread: the default export of its `module` takes its
+ * `given` and the reading, and returns a function from row to row.
  * `options` are the query's `columns`, `dateOrder` and `sheet`, with the venue's `today` and `timezone`.
  */
-export async function readTable(bytes, { fields, needs, lacking }, options) {
+export async function readTable(bytes, { fields, needs, lacking, refine }, options) {
 	const grids = await gridsOf(bytes);
 	const header = findHeader(gridsOnSheet(grids, options.sheet), recognisersOf(fields));
-	const rows = rowsUnder(header);
-	const rowsWithColumns = rows.filter(({ cells }) => cells.length > 1).length;
-	if (!header.found.some(Boolean) && rowsWithColumns * 2 <= rows.length)
+	const columnFields = fieldsOfColumns(header, options.columns ?? []);
+	const types = columnFields.map((field) => fields[field]?.type);
+	const { rowCount, rowsWithColumns, firstRows, dates } = survey(header, types);
+	if (!header.found.some(Boolean) && rowsWithColumns * 2 <= rowCount)
 		throw noTable("It has no columns with titles.");
 
 	const reading = {
 		sheet: header.grid.sheet,
 		sheets: grids.map(({ sheet }) => sheet).filter(Boolean),
 		headerRow: header.hasTitles ? header.row : null,
-		columns: describeColumns(header, rows, options.columns ?? []),
+		columns: describeColumns(header, columnFields, firstRows),
 		dateOrder: null,
-		rowCount: rows.length,
+		rowCount,
 	};
-	const has = (wanted) => reading.columns.some(({ field }) => field === wanted);
-	if (!needs.some((set) => set.every(has))) throw question("columns", lacking, reading);
-	return { reading, rows: rows.map(rowReader(rows, reading, header.titles.length, fields, options)) };
+	if (!needs.some((set) => set.every((field) => columnFields.includes(field))))
+		throw question("columns", lacking, reading);
+	const read = rowReader(dates, reading, header.titles.length, fields, options);
+	const refined = await refinerOf(refine, reading);
+	return { reading, packs: packed((add) => eachRowUnder(header, (row) => add(refined(read(row))))) };
 }

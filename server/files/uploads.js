@@ -3,6 +3,7 @@ import { choiceField, LIMITS } from "@reservation-book/rules";
 import { z } from "zod";
 import { listOf, number, record, text, texts } from "../base/shapes.js";
 import { sendError } from "../http/errors.js";
+import { allowSlowUpload } from "../http/slowSenders.js";
 import { tooLarge } from "./refusals.js";
 
 export const UPLOAD_TYPE = "application/octet-stream";
@@ -13,6 +14,7 @@ export function acceptUploads(scope) {
 	scope.removeAllContentTypeParsers();
 	scope.addContentTypeParser("*", { parseAs: "buffer" }, (request, bytes, done) => done(null, bytes));
 	scope.addHook("onRoute", (route) => void (route.bodyLimit = LIMITS.fileBytes));
+	scope.addHook("preParsing", allowSlowUpload);
 	scope.setErrorHandler((error, request, reply) => {
 		if (error.statusCode !== 413) return sendError(error, request, reply);
 		// Closed while it is still sending, a client sees a broken pipe and never the limit.

@@ -2,9 +2,10 @@
 import { setTimeout as rest } from "node:timers/promises";
 import { Refusal } from "../base/refusals.js";
 
-const BATCH_MS = 4;
-const FIRST_BATCH_ROWS = 5;
-const MOST_BATCH_ROWS = 200;
+const ROWS_A_BATCH = 5;
+const BUSY_MS = 1;
+const STAY_POLITE_MS = 1000;
+const REST_PER_WORK = 1.5;
 const SAMPLES = 5;
 
 const lastOfVenue = new Map();
@@ -34,10 +35,23 @@ async function inTurn(venueId, work) {
 	}
 }
 
+/** While the server has other work, an import leaves it more than half of the time. */
+function createPace() {
+	let lastBusyAt = -Infinity;
+	return async (work) => {
+		const start = performance.now();
+		await work();
+		const end = performance.now();
+		const before = performance.eventLoopUtilization();
+		await rest(end - lastBusyAt < STAY_POLITE_MS ? (end - start) * REST_PER_WORK : 1);
+		if (performance.eventLoopUtilization(before).active > BUSY_MS) lastBusyAt = end;
+	};
+}
+
 function* inGroups(rows, size) {
 	let group = [];
 	for (const row of rows) {
-		if (group.push(row) < size()) continue;
+		if (group.push(row) < size) continue;
 		yield group;
 		group = [];
 	}
@@ -63,20 +77,18 @@ async function takeInto(result, rows, take) {
  * That does its own writing, or none in a dry run, and gives one outcome for each row:
  * "added", "updated", "unchanged", { message } to reject it, or null for a row that is no record.
  */
-export const importRows = (ctx, { query, body }, layout, take) =>
+export const importRows = (ctx, { query, body }, layout, take, rowsABatch = ROWS_A_BATCH) =>
 	inTurn(ctx.venue.id, async () => {
 		const { reading, rows } = await ctx.files.read(ctx, body, layout, query);
 		const result = { added: 0, updated: 0, unchanged: 0, rejected: [], samples: [], reading };
 		const progress = { done: 0, total: reading.rowCount };
 		progressOfVenue.set(ctx.venue.id, progress);
-		let size = FIRST_BATCH_ROWS;
-		for (const batch of inGroups(rows, () => size)) {
-			const start = performance.now();
-			await takeInto(result, batch, take);
+		const restAfter = createPace();
+		for (const batch of inGroups(rows, rowsABatch)) {
+			// A preview that nobody waits for would only hold up the next one.
+			if (query.dryRun && ctx.request.socket.destroyed) break;
+			await restAfter(() => takeInto(result, batch, take));
 			progress.done += batch.length;
-			size =
-				performance.now() - start < BATCH_MS ? Math.min(size + 5, MOST_BATCH_ROWS) : Math.ceil(size * 0.8);
-			await rest(1);
 		}
 		return result;
 	});

@@ -43,8 +43,9 @@ export function sharesName(one, other) {
 }
 
 export async function eachInTurn(items, work) {
-	for (const [at, item] of items.entries()) {
-		if (at % ROWS_AT_A_TIME === ROWS_AT_A_TIME - 1) await letOthersRun();
+	let count = 0;
+	for (const item of items) {
+		if (++count % ROWS_AT_A_TIME === 0) await letOthersRun();
 		work(item);
 	}
 }

@@ -56,24 +56,22 @@ export const THEIR_LIST = {
 	lacking: "No column of references was found, nor one of dates and one of names. Say which column is which.",
 };
 
-const TOTAL = /^((grand |sub ?)?total(s|e|es)?|sum|summe|gesamt(summe)?|totaal|итого|всего):?$/i;
+export const TOTAL = /^((grand |sub ?)?total(s|e|es)?|sum|summe|gesamt(summe)?|totaal|итого|всего):?$/i;
 const ABSENT = /no.?show|cancel|storn|annul|anul|abgesagt|nicht (erschienen|gekommen)|отмен|неявк/;
 
 /** Whether they too say that the party did not come. */
 export const isMarkedAbsent = ({ status }) => ABSENT.test(foldText(status ?? ""));
 
 // A sum, a footnote, or the row of our own export that another row stands for.
-function isAside({ values: { reference, date, name, otherName, status } }) {
+function isAside({ reference, date, name, otherName, status }) {
 	const labels = [reference, name, otherName].filter(Boolean);
 	return status === "replaced" || (!date && (labels.length === 0 || labels.some((text) => TOTAL.test(text))));
 }
 
-export const theirBookings = (rows) =>
-	rows
-		.filter((row) => !isAside(row))
-		.map(({ row, values: { name, otherName, ...values }, problems }) => ({
-			row,
-			...values,
-			name: [otherName, name].filter(Boolean).join(" ") || null,
-			problems,
-		}));
+export function* theirBookings(rows) {
+	for (const { row, values, problems } of rows) {
+		if (isAside(values)) continue;
+		const { name, otherName, ...rest } = values;
+		yield { row, ...rest, name: [otherName, name].filter(Boolean).join(" ") || null, problems };
+	}
+}

@@ -23,7 +23,10 @@ const LAYOUT = {
 };
 const CTX = { venue: { timezone: "Europe/Berlin" }, today: "2027-03-04" };
 
-const read = (file, query = {}) => reader.read(CTX, Buffer.from(file), LAYOUT, query);
+async function read(file, query = {}) {
+	const { rows, reading } = await reader.read(CTX, Buffer.from(file), LAYOUT, query);
+	return { rows: [...rows], reading };
+}
 const valuesOf = async (file, field, query) =>
 	(await read(file, query)).rows.map(({ values }) => values[field]);
 const column = (field, cells, query) =>
@@ -168,7 +171,9 @@ test("a workbook's table is found on any sheet, with its real dates and times", 
 		birthday: null,
 		people: 2,
 	};
-	assert.deepEqual(rows, [{ row: 4, values, problems: [] }]);
+	assert.deepEqual(rows, [
+		{ row: 4, cells: ["Ada", "00123", "2027-03-04", "19:30:00", "2"], values, problems: [] },
+	]);
 	assert.deepEqual([reading.sheet, reading.sheets], ["March", ["Cover", "March", "April"]]);
 	assert.deepEqual(await valuesOf(file, "name", { sheet: "April" }), ["Ben"]);
 });
