@@ -1,11 +1,11 @@
 import { nameKey } from "@reservation-book/rules";
 import { v7 as newId } from "uuid";
-import { isEmpty } from "../activity/changes.js";
 import { createRecord } from "../activity/records.js";
 import { write } from "../activity/write.js";
 import { cardsInOrder } from "../cards/read.js";
 import { createCard, saveCard } from "../cards/store.js";
 import { insert, isAmong, preparedAll } from "../db/rows.js";
+import { followCard } from "../reservations/follow.js";
 import { importRows } from "./batches.js";
 import { noteKey, planRow } from "./guestPlans.js";
 import { GUESTS_FILE } from "./guestsFile.js";
@@ -66,7 +66,7 @@ async function planRows(ctx, rows, known) {
 async function carryOut(ctx, { outcome, card, changes, notes, newTags }) {
 	for (const tag of newTags) await createRecord(ctx, "tags", { ...tag, color: TAG_COLOUR });
 	if (outcome === "added") await createCard(ctx, { ...card, ...changes });
-	else if (!isEmpty(changes)) await saveCard(ctx, card, changes);
+	else await followCard(ctx, card, await saveCard(ctx, card, changes));
 	for (const note of notes) {
 		const byWhom = { staffId: ctx.staff.id, createdAt: ctx.now };
 		await insert(ctx.db, "guestNotes", { id: newId(), guestId: card.id, ...note, ...byWhom });
