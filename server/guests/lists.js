@@ -14,6 +14,7 @@ import { z } from "zod";
 import { phoneOrRefuse } from "../base/refusals.js";
 import { number, record } from "../base/shapes.js";
 import { cardsInOrder, LAST_VISIT_ON, VISITS } from "../cards/read.js";
+import { isSqlite } from "../db/connect.js";
 import { requireOwn } from "../db/ownership.js";
 import { pageOf } from "../db/paging.js";
 import { all, inVenue } from "../db/rows.js";
@@ -33,8 +34,15 @@ const isBookedFrom = (date) =>
 	sql`exists (select 1 from reservations where "guestId" = guests.id
 		and status in (${sql.join(ACTIVE_STATUSES)}) and "serviceDate" >= ${date})`;
 
-export async function filteredGuests(ctx, { q, tagId, listStatus, notSeenDays, birthdayMonth }) {
-	let query = q ? searchIn(ctx, "guests", q) : inVenue(ctx, "guests");
+// Cards lie in the same order as their phones and bookings, so reading them all is far quicker that way than by name.
+const asStored = ({ db, venue }) =>
+	db.selectFrom("guests").where(isSqlite(db) ? sql`+"venueId"` : "venueId", "=", venue.id);
+
+const byName = (ctx) => inVenue(ctx, "guests");
+
+export async function filteredGuests(ctx, filters, everyGuest = byName) {
+	const { q, tagId, listStatus, notSeenDays, birthdayMonth } = filters;
+	let query = q ? searchIn(ctx, "guests", q) : everyGuest(ctx);
 	if (listStatus) query = query.where("listStatus", "=", listStatus);
 	if (birthdayMonth)
 		query = query.where("birthday", "like", `%-${String(birthdayMonth).padStart(2, "0")}-__`);
@@ -71,7 +79,7 @@ function sorted({ db }, guests, sort) {
 }
 
 export async function listGuests(ctx, { phone, sort, limit, cursor, ...filters }) {
-	let guests = await filteredGuests(ctx, filters);
+	let guests = await filteredGuests(ctx, filters, sort === "name" ? byName : asStored);
 	if (phone) {
 		const owner = inVenue(ctx, "guestPhones")
 			.select("guestId")
@@ -102,7 +110,7 @@ const NOBODY = { guests: 0, consenting: 0, noConsent: 0, blacklisted: 0, unreach
 export const GUEST_COUNTS = record(Object.fromEntries(Object.keys(NOBODY).map((name) => [name, number])));
 
 export async function countGuests(ctx, filters) {
-	const guests = await filteredGuests(ctx, filters);
+	const guests = await filteredGuests(ctx, filters, asStored);
 	const groups = await all(
 		guests.select([CAMPAIGN_GROUP.as("campaignGroup"), sql`count(*)`.as("size")]).groupBy("campaignGroup"),
 	);
