@@ -4,7 +4,10 @@ import { useMoment } from "./useMoment";
 import { useSavingForm } from "./useSavingForm";
 import { useVenue } from "./useVenue";
 
-/** A card's form. `otherId` is the card that stood in the way of a save, for as long as that refusal shows. */
+/**
+ * A card's form, which calls `save(values, changed)`.
+ * `otherId` is the card that stood in the way of a save, for as long as that refusal shows.
+ */
 export function useGuestForm(card, save) {
 	const { venue } = useVenue();
 	const { today } = useMoment();
@@ -13,7 +16,7 @@ export function useGuestForm(card, save) {
 		schema: guestFormSchema(venue, today),
 		defaultValues: formValuesOf(card),
 		save: (values) =>
-			save(values).catch((error) => {
+			save(values, saving.changedOf(values)).catch((error) => {
 				setClash(error);
 				throw error;
 			}),

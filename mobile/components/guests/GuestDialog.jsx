@@ -16,8 +16,8 @@ export default function GuestDialog({ guest, onClose }) {
 	// The card as the form started from it. `guest` moves on with colleagues' edits.
 	const [card, setCard] = useState(guest);
 	const [mergingId, setMergingId] = useState(null);
-	const { saving, otherId } = useGuestForm(card, (values) =>
-		editGuest(card.id, editOf(card, saving.changedOf(values), values)).then(onClose),
+	const { saving, otherId } = useGuestForm(card, (values, changed) =>
+		editGuest(card.id, editOf(card, changed, values)).then(onClose),
 	);
 	const { form } = saving;
 
