@@ -10,6 +10,7 @@ import halls from "./halls/routes.js";
 import bookingImport from "./imports/bookingsRoutes.js";
 import imports from "./imports/routes.js";
 import matching from "./matching/routes.js";
+import notes from "./guests/noteRoutes.js";
 import numbers from "./partners/numberRoutes.js";
 import partners from "./partners/routes.js";
 import reports from "./reports/routes.js";
@@ -27,6 +28,7 @@ export const ROUTES = [
 	blocks,
 	reservations,
 	guests,
+	notes,
 	cards,
 	partners,
 	numbers,

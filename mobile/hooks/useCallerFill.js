@@ -1,30 +1,35 @@
 import { readPhone } from "@reservation-book/rules";
 import { useQuery } from "@tanstack/react-query";
-import { useEffect, useRef } from "react";
+import { useEffect, useRef, useState } from "react";
 import { useWatch } from "react-hook-form";
 import { guestByPhoneQuery } from "../services/guests";
 import { useDebounced } from "./useDebounced";
+import { useKnownGuest } from "./useKnownGuest";
 import { useVenue } from "./useVenue";
 
-/** Whose number is being typed: a `partner`'s, a known `guest`'s, or nobody's yet. */
+/** Whose number is being typed: a `partner`'s, a `known` guest's, or nobody's yet. */
 function useCaller(typed) {
 	const { venue, partners } = useVenue();
 	const { phone = null } = readPhone(typed, venue.country);
 	const partner = partners.find(({ phones }) => phones.includes(phone)) ?? null;
 	const isSettled = useDebounced(phone) === phone;
-	const { data } = useQuery({
+	const card = useQuery({
 		...guestByPhoneQuery(phone),
 		enabled: isSettled && phone !== null && !partner,
 	});
-	return { partner, guest: partner ? null : (data ?? null) };
+	const known = useKnownGuest(card, { phone: partner ? null : phone });
+	return { partner, known };
 }
 
 /** Fills a form's name from a known guest's phone, and its partner from a partner's. */
 export function useCallerFill(form) {
-	const caller = useCaller(useWatch({ control: form.control, name: "phone" }));
-	const knownName = caller.guest?.name ?? "";
+	const phone = useWatch({ control: form.control, name: "phone" });
+	const [firstPhone] = useState(phone);
+	const isSavedPhone = Boolean(phone) && phone === firstPhone;
+	const caller = useCaller(phone);
+	const knownName = caller.known?.guest?.name ?? "";
 	const partnerId = caller.partner?.archived ? undefined : caller.partner?.id;
-	const filledName = useRef("");
+	const filledName = useRef(form.getValues("nameFromCard") ? form.getValues("guestName") : "");
 	const filledPartner = useRef(null);
 	const tappedPartnerId = useRef(null);
 
@@ -42,10 +47,12 @@ export function useCallerFill(form) {
 	useEffect(() => {
 		const name = form.getValues("guestName");
 		if (name === undefined || (name !== "" && name !== filledName.current)) return;
+		// A saved booking keeps its name while its card is still loading.
+		if (isSavedPhone && !knownName) return;
 		filledName.current = knownName;
 		if (name !== knownName)
 			form.setValue("guestName", knownName, { shouldValidate: form.formState.isSubmitted });
-	}, [form, knownName]);
+	}, [form, knownName, isSavedPhone]);
 
 	// So does a filled partner, whose number may be just the start of a stranger's. A tap or a reference keeps it.
 	useEffect(() => {

@@ -40,6 +40,8 @@ const COMPUTED = {
 		"unseat",
 		"seen",
 		"note",
+		"correctNote",
+		"removeNote",
 		"export",
 		"take",
 		...MOVES,

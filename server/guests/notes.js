@@ -1,9 +1,10 @@
 import { v7 as newId } from "uuid";
+import { differences, isEmpty } from "../activity/changes.js";
 import { write } from "../activity/write.js";
-import { duplicate, invalid } from "../base/refusals.js";
+import { duplicate, found, invalid } from "../base/refusals.js";
 import { instant, record, text } from "../base/shapes.js";
 import { getOwn } from "../db/ownership.js";
-import { all, first, insert } from "../db/rows.js";
+import { all, first, insert, inVenue, update } from "../db/rows.js";
 
 export const NOTE = record({
 	id: text,
@@ -50,4 +51,27 @@ export const addNote = (ctx, guestId, { id = newId(), kind, text }) =>
 		await insert(ctx.db, "guestNotes", note);
 		ctx.log({ action: "note", entity: "guest", id: guestId });
 		return { note: written(note), isNew: true };
+	});
+
+// A note belongs to a venue through its card.
+async function getNote(ctx, id) {
+	const notes = inVenue(ctx, "guests").innerJoin("guestNotes", "guestNotes.guestId", "guests.id");
+	return found(await first(notes.selectAll("guestNotes").where("guestNotes.id", "=", id)), "note");
+}
+
+export const correctNote = (ctx, id, wanted) =>
+	write(ctx, async (ctx) => {
+		const note = await getNote(ctx, id);
+		const changes = differences(note, wanted);
+		if (isEmpty(changes)) return written(note);
+		await update(ctx.db, "guestNotes", id, changes);
+		ctx.log({ action: "correctNote", entity: "guest", id: note.guestId });
+		return written({ ...note, ...changes });
+	});
+
+export const removeNote = (ctx, id) =>
+	write(ctx, async (ctx) => {
+		const { guestId } = await getNote(ctx, id);
+		await ctx.db.deleteFrom("guestNotes").where("id", "=", id).execute();
+		ctx.log({ action: "removeNote", entity: "guest", id: guestId });
 	});

@@ -11,6 +11,9 @@ export async function guests(page, look) {
 	await close(page);
 	await button(page, /Anna Muster/).click();
 	await look("guest-card", text(page, "Sparkling water"));
+	await button(page, /^Correct the note/).click();
+	await look("guest-note", heading(page, "Correct the note"));
+	await close(page);
 	await button(page, "Edit").click();
 	await look("guest-edit", heading(page, "Edit guest"));
 	await close(page);

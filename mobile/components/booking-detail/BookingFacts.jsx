@@ -1,14 +1,15 @@
 import { formatMoney, formatPhone, serviceDateOf } from "@reservation-book/rules";
 import { useQuery } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
+import { useKnownGuest } from "../../hooks/useKnownGuest";
 import { useVenue } from "../../hooks/useVenue";
 import { guestQuery } from "../../services/guests";
 import { openBookingById } from "../../src/stores/useOpenBookingStore";
 import { formatPeople, joinFacts } from "../../utils/format";
 import { dueTime } from "../../utils/walkIn";
 import { BookingBadges } from "../bookings";
-import { KnownGuest } from "../guests";
-import { Banner, Button, Divider, Fact, Stack } from "../ui";
+import { GuestWarnings, KnownGuest } from "../guests";
+import { Banner, Button, Divider, Fact, PhoneLink, Stack } from "../ui";
 
 export default function BookingFacts({ booking }) {
 	const { t } = useTranslation();
@@ -19,9 +20,11 @@ export default function BookingFacts({ booking }) {
 		startAt: booking.bookedAt,
 		serviceDate: serviceDateOf(booking.bookedAt, venue),
 	};
-	const { data: guest } = useQuery({ ...guestQuery(guestId), enabled: Boolean(guestId) });
+	const card = useQuery({ ...guestQuery(guestId), enabled: Boolean(guestId) });
+	const known = useKnownGuest(card, { booking });
 	return (
 		<Stack gap={8}>
+			<GuestWarnings known={known} />
 			<BookingBadges namesEverySource booking={booking} />
 			<Fact icon="people-outline">
 				{joinFacts(
@@ -33,10 +36,14 @@ export default function BookingFacts({ booking }) {
 			<Fact icon="time-outline">
 				{booked && t("seat.bookedFor", { time: dueTime(booked, booking.serviceDate, venue) })}
 			</Fact>
-			<Fact icon="call-outline">{phone && formatPhone(phone)}</Fact>
-			<Fact icon="business-outline">
-				{contactPhone && t("booking.via", { phone: formatPhone(contactPhone) })}
-			</Fact>
+			<PhoneLink phone={phone} />
+			{contactPhone && (
+				<PhoneLink
+					phone={contactPhone}
+					icon="business-outline"
+					label={t("booking.via", { phone: formatPhone(contactPhone) })}
+				/>
+			)}
 			<Fact icon="pricetag-outline">{partnerRef && t("booking.referenceIs", { partnerRef })}</Fact>
 			<Fact icon="cash-outline">
 				{Number.isInteger(billAmount) &&
@@ -53,8 +60,8 @@ export default function BookingFacts({ booking }) {
 					/>
 				</Banner>
 			)}
-			{guest && <Divider />}
-			{guest && <KnownGuest guest={guest} bookingId={booking.id} />}
+			{known?.guest && <Divider />}
+			<KnownGuest known={known} bookingId={booking.id} />
 		</Stack>
 	);
 }

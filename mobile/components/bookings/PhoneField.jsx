@@ -1,12 +1,12 @@
 // A form's `phone`, with what is known about its owner beneath it.
 import { useTranslation } from "react-i18next";
 import { useCallerFill } from "../../hooks/useCallerFill";
-import { KnownGuest } from "../guests";
+import { GuestWarnings, KnownGuest } from "../guests";
 import { Banner, Bound, TextField } from "../ui";
 
 export default function PhoneField({ form, bookingId, label, autoFocus }) {
 	const { t } = useTranslation();
-	const { guest, partner } = useCallerFill(form);
+	const { known, partner } = useCallerFill(form);
 	return (
 		<>
 			<Bound
@@ -17,7 +17,8 @@ export default function PhoneField({ form, bookingId, label, autoFocus }) {
 				autoFocus={autoFocus}
 				label={label ?? t("common.phone")}
 			/>
-			{guest && <KnownGuest guest={guest} bookingId={bookingId} />}
+			<GuestWarnings known={known} />
+			<KnownGuest known={known} bookingId={bookingId} />
 			{partner && (
 				<Banner
 					tone={partner.archived ? "accent" : "info"}

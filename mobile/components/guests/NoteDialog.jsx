@@ -2,20 +2,37 @@ import { guestNoteSchema, NOTE_KINDS } from "@reservation-book/rules";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useSavingForm } from "../../hooks/useSavingForm";
-import { addNote } from "../../services/guests";
+import { addNote, correctNote, removeNote } from "../../services/notes";
 import { newId } from "../../utils/newId";
-import { Bound, ChoiceField, FormDialog, TextField } from "../ui";
+import { Bound, ChoiceField, FormDialog, RemoveButton, TextField } from "../ui";
 
-export default function NoteDialog({ guestId, onClose }) {
+/** Corrects `note`, or adds one. */
+export default function NoteDialog({ guestId, note, onClose }) {
 	const { t } = useTranslation();
 	const [id] = useState(newId);
 	const saving = useSavingForm({
 		schema: guestNoteSchema,
-		defaultValues: { kind: "preference", text: "" },
-		save: (note) => addNote(guestId, { ...note, id }).then(onClose),
+		defaultValues: { kind: note?.kind ?? "preference", text: note?.text ?? "" },
+		save: (values) =>
+			(note ? correctNote(note.id, saving.changedOf(values)) : addNote(guestId, { ...values, id })).then(
+				onClose,
+			),
 	});
+	const remove = note && (
+		<RemoveButton
+			label={t("common.remove")}
+			question={t("note.askRemove")}
+			message={note.text}
+			onRemove={() => removeNote(note.id).then(onClose)}
+		/>
+	);
 	return (
-		<FormDialog title={t("notes.add")} saving={saving} onClose={onClose}>
+		<FormDialog
+			title={note ? t("note.correct") : t("notes.add")}
+			saving={saving}
+			otherAction={remove}
+			onClose={onClose}
+		>
 			<Bound
 				control={saving.control}
 				name="kind"

@@ -12,6 +12,7 @@ import floor from "./floor.json";
 import guestList from "./guestList.json";
 import guests from "./guests.json";
 import imports from "./imports.json";
+import notes from "./notes.json";
 import numbers from "./numbers.json";
 import links from "./links.json";
 import marks from "./marks.json";
@@ -35,6 +36,7 @@ export default {
 	...guestList,
 	...guests,
 	...imports,
+	...notes,
 	...numbers,
 	...links,
 	...marks,
