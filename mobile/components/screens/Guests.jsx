@@ -8,7 +8,7 @@ import { usePagedList } from "../../hooks/usePagedList";
 import { useVenue } from "../../hooks/useVenue";
 import { guestCountQuery, guestsQuery } from "../../services/guests";
 import { cardName, formatDate, formatDay, formatPeople, formatVisits, joinFacts } from "../../utils/format";
-import { CampaignDialog, GuestBadges, GuestFilters } from "../guests";
+import { AddGuestButton, CampaignDialog, GuestBadges, GuestFilters } from "../guests";
 import { Avatar, Button, EmptyState, List, ListRow, Screen, SearchField, Stack, Text } from "../ui";
 
 export default function Guests({ navigation }) {
@@ -41,7 +41,15 @@ export default function Guests({ navigation }) {
 			hint={filters.q ? t("guests.noMatchHint") : t("guestList.noMatchHint")}
 		/>
 	) : (
-		<EmptyState icon="people-outline" title={t("guests.empty")} hint={t("guests.emptyHint")} />
+		<EmptyState icon="people-outline" title={t("guests.empty")} hint={t("guests.emptyHint")}>
+			{isManager && (
+				<Button
+					kind="secondary"
+					label={t("imports.guests.title")}
+					onPress={() => navigation.navigate("Import")}
+				/>
+			)}
+		</EmptyState>
 	);
 	const datesOf = ({ lastVisitOn, birthday }) =>
 		joinFacts(
@@ -77,7 +85,12 @@ export default function Guests({ navigation }) {
 			isTab
 			title={t("screens.Guests")}
 			subtitle={counts ? formatPeople(counts.guests) : " "}
-			actions={exportButton}
+			actions={
+				<>
+					{exportButton}
+					<AddGuestButton />
+				</>
+			}
 			dataKey={query.queryKey}
 		>
 			<List query={guests} header={header} empty={empty} renderRow={renderRow} />
