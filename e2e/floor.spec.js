@@ -48,7 +48,7 @@ test("tables say who is late, over time or next, beside the arrivals", async ({ 
 	server.setTime(friday("17:45"));
 	await house.open({ path: "floor" });
 	await expect(
-		button(page, "T1 · Seated · Over time · Next: Ben Sample · due 18:00 · 3 guests"),
+		button(page, "T1 · Seated · Over time · Next: Ben Sample · due 18:00 · 3 guests · First visit"),
 	).toBeVisible();
 	await expect(button(page, "T2 · Late · 17:15 · Cleo Late · 2 guests")).toBeVisible();
 	await expect(text(page.getByTestId("next-arrivals"), "Ben Sample")).toBeVisible();
