@@ -3,15 +3,13 @@ import {
 	isActive,
 	isManager,
 	MINUTE,
-	NEEDS_NAME_OR_PHONE,
-	needsNameOrPhone,
 	ON_TIME_MIN,
 	serviceDateOf,
 } from "@reservation-book/rules";
 import { differences, isEmpty } from "../activity/changes.js";
 import { write } from "../activity/write.js";
 import { conflict, invalid, phoneOrRefuse, requireManager } from "../base/refusals.js";
-import { cardWithPhone, linkCard, sortOutPhone } from "../cards/link.js";
+import { cardWithPhone, sortOutPhone } from "../cards/link.js";
 import { getOwn, requireOwn } from "../db/ownership.js";
 import { assertPartnerFits, assertPlaceable, assertVersion, withWarnings } from "./checks.js";
 import {
@@ -22,6 +20,7 @@ import {
 	headCount,
 } from "./corrections.js";
 import { finishParties } from "./moves.js";
+import { relinkGuest } from "./relink.js";
 import { releaseOriginal } from "./replacement.js";
 import { updateBooking } from "./store.js";
 
@@ -46,20 +45,6 @@ async function wantedValues(ctx, current, fields) {
 		wanted.guestName = (await cardWithPhone(ctx, phone))?.name ?? null;
 	const { arrivedSize = current.arrivedSize, partySize = current.partySize } = fields;
 	return { ...wanted, arrivedSize: headCount(arrivedSize, partySize) };
-}
-
-async function relinkGuest(ctx, current, next) {
-	const hadContact = current.guestName || current.phone;
-	if (hadContact && !next.guestName && !next.phone && !next.contactPhone && needsNameOrPhone(next)) {
-		throw invalid("guestName", NEEDS_NAME_OR_PHONE);
-	}
-	// The phone may have left its card since, and the booking then stays with that card.
-	const isOnItsCard = async () =>
-		next.phone && (await cardWithPhone(ctx, next.phone))?.id === current.guestId;
-	const guestDeleted = current.guestDeleted && !next.guestName && !next.phone;
-	if (next.phone === current.phone && !(await isOnItsCard())) return { guestDeleted };
-	const card = await linkCard(ctx, next);
-	return { guestDeleted, guestId: card?.id ?? null, guestName: next.guestName ?? card?.name ?? null };
 }
 
 function assertStartFits({ now }, { status }, startAt) {
@@ -103,10 +88,10 @@ export const editBooking = (ctx, id, { version, finishIds, ...fields }) =>
 			Object.assign(changes, { bookedAt: null, beforeSeat: null });
 		}
 		const tables = isAttributionOnly ? null : await assertPlaceable(ctx, next, current);
-		if ("phone" in changes || "guestName" in changes)
-			Object.assign(changes, await relinkGuest(ctx, current, next));
-
-		const booking = await finishIfNobodyCame(ctx, await updateBooking(ctx, current, changes, "edit"));
+		const save = (link) => updateBooking(ctx, current, { ...changes, ...link }, "edit");
+		const isGuestChanged = "phone" in changes || "guestName" in changes;
+		const edit = { current, next, isNameGiven: Boolean(fields.guestName), save };
+		const booking = await finishIfNobodyCame(ctx, await (isGuestChanged ? relinkGuest(ctx, edit) : save()));
 		const card = booking.phone && (await cardWithPhone(ctx, booking.phone));
 		return withWarnings(ctx, booking, { tables, card });
 	});

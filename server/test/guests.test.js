@@ -67,6 +67,7 @@ test("a booking's name fills an empty card name and never overwrites one", async
 
 test("adding or correcting a phone takes the visit and its wishes to the right card", async () => {
 	const { book, pass, edit, cardOf, list } = await openRestaurant(server);
+	await book({ ...BEN, on: ["T2"] });
 	const booking = await pass(await book({ wishes: "Window seat" }), "seated");
 	const wishesOf = async ({ guestId }) =>
 		(await list(`/guests/${guestId}/notes`)).map(({ kind, text, createdAt }) => [kind, text, createdAt]);

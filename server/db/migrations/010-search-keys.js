@@ -43,7 +43,8 @@ async function rewriteKeys(db, table, columns, keyOf) {
 		const keys = JSON.stringify(Object.fromEntries(rows.map((row) => [row.seq, keyOf(row)])));
 		const pairs = isSqlite(db) ? sql`json_each(${keys})` : sql`json_each_text(${keys}::json)`;
 		await sql`update ${sql.table(table)} set "searchKey" = made.value from ${pairs} as made
-			where seq = cast(made.key as bigint) and "searchKey" <> made.value`.execute(db);
+			where seq = cast(made.key as bigint) and seq > ${last} and seq <= ${rows.at(-1).seq}
+			and "searchKey" <> made.value`.execute(db);
 		last = rows.at(-1).seq;
 	}
 }
