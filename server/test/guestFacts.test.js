@@ -20,6 +20,7 @@ test("each change to a card shows in the very next list of a day whose booking h
 	const note = await addNote(hostess, later, "Peanuts", "other");
 	const editNote = (fields) => ok(hostess.patch(`/notes/${note.id}`, fields));
 
+	let walkIn;
 	let expected = CLEAN;
 	for (const [change, facts] of [
 		[() => {}, {}],
@@ -37,9 +38,9 @@ test("each change to a card shows in the very next list of a day whose booking h
 		[() => ok(hostess.post(`/reservations/${lunch.id}/unseat`)), { visits: 0 }],
 		[() => pass(lunch, "seated", "finished"), { visits: 1 }],
 		[() => ok(edit(lunch, { arrivedSize: 0 }, manager)), { visits: 0 }],
-		[() => book({ ...ADA, source: "walkin", on: ["T2"] }), { visits: 1 }],
+		[async () => (walkIn = await book({ ...ADA, source: "walkin", on: ["T2"] })), { visits: 1 }],
 		[() => ok(edit(lunch, { arrivedSize: 2 }, manager)), { visits: 2 }],
-		[() => ok(edit(lunch, BEN, manager)), { visits: 1 }],
+		[() => ok(edit(walkIn, BEN)), { visits: 1 }],
 	]) {
 		await change();
 		expected = { ...expected, ...facts };
