@@ -54,7 +54,8 @@ export function useKnownGuest(card, { booking, phone }) {
 		notes: notes.data ?? [],
 		hasFacts: Boolean(facts),
 		hasFailed,
-		isChecking: !isChecked && !hasFailed && isSlow,
+		// A booking brings current facts with it, while those found for a phone may be old.
+		isChecking: !isChecked && !hasFailed && isSlow && !booking?.guest,
 		retry: () => Promise.all([card.refetch(), cardId && notes.refetch()]),
 	};
 }

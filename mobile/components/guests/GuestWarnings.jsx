@@ -24,7 +24,7 @@ export default function GuestWarnings({ known }) {
 					<Button kind="secondary" label={t("known.checkAgain")} onPress={retry} />
 				</Banner>
 			)}
-			{!hasFacts && isChecking && (
+			{isChecking && (
 				<Fact variant="small" icon="time-outline">
 					{t("known.checking")}
 				</Fact>
