@@ -22,17 +22,17 @@ test("earlier days, searches and the offline copy lose the guest, and keep the b
 	await expect(button(page, /^Ada Example · T1 · 19:00/)).toBeVisible();
 	await radio(page, /^Friday 2 April/).click();
 	await tab(page, "Guests").click();
-	await field(page, /Search/).fill("ada");
+	await field(page, "Name or phone").fill("ada");
 	await expect(button(page, /Ben Sample/)).toHaveCount(0);
 	await expect(button(page, /Ada Example/)).toBeVisible();
-	await field(page, /Search/).fill("ben");
+	await field(page, "Name or phone").fill("ben");
 	await expect(button(page, /Ada Example/)).toHaveCount(0);
 
 	await ok(house.manager.delete(`/guests/${guestId}`));
 	await forgotten(page);
 	await page.route(isApi, (route) => route.abort());
 	expect(await stored(page)).not.toMatch(/Ada Example|23125001/);
-	await field(page, /Search/).fill("ada");
+	await field(page, "Name or phone").fill("ada");
 	await expect(button(page, /Ben Sample/)).toHaveCount(0);
 	await expect(text(page, /Ada Example/)).toHaveCount(0);
 	await tab(page, "Day Book").click();

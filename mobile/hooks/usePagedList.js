@@ -1,6 +1,6 @@
 import { useInfiniteQuery } from "@tanstack/react-query";
 import { POLL_MS } from "../constants/tokens";
-import { useIsInView } from "./useIsInView";
+import { useIsSubscribed } from "./useIsInView";
 
 const select = ({ pages }) => pages.flatMap(({ items }) => items);
 
@@ -10,6 +10,6 @@ export const usePagedList = (query, options) =>
 		...query,
 		select,
 		refetchInterval: POLL_MS.slow,
-		subscribed: useIsInView(),
+		subscribed: useIsSubscribed(),
 		...options,
 	});

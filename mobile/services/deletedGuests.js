@@ -1,6 +1,7 @@
 // Once anyone has deleted a guest, this device drops or reloads all that it holds of guests.
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { hashKey } from "@tanstack/react-query";
+import { create } from "zustand";
 import { queryClient } from "../src/config/queryClient";
 import { forgetReplies } from "./http";
 
@@ -8,6 +9,9 @@ const DEALT_WITH = "guestDeletions";
 
 // Any other kind of query counts as naming guests, so that a new one is safe.
 const WITHOUT_GUESTS = ["me", "halls", "tables", "partners", "tags", "blocks", "screen"];
+
+/** A covered screen hears nothing of its queries, so it watches this to let go of what it drew. */
+export const useTimesForgotten = create(() => 0);
 
 /**
  * `kept` are the queries of the offline copy, which are reloaded so that the book is never missing.
@@ -30,5 +34,6 @@ export async function forgetDeletedGuests({ id, guestDeletions }, kept) {
 	// A failed reload keeps what it had, such as the deleted guest's own card.
 	await queryClient.resetQueries(passing((query) => !query.isActive() || query.state.status === "error"));
 	for (const query of kept) await queryClient.fetchQuery(query);
+	useTimesForgotten.setState((times) => times + 1);
 	await AsyncStorage.setItem(DEALT_WITH, mark);
 }

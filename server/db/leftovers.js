@@ -6,7 +6,7 @@ import { sizeOf } from "./sqliteFile.js";
 
 const [read, sync] = [fs.read, fs.fdatasync].map(promisify);
 
-const PAGES_PER_READ = 256;
+const PAGES_PER_READ = 1024;
 // The end of a stale copy may have been written over.
 const TRACE_BYTES = 16;
 // By page type: https://www.sqlite.org/fileformat.html#b_tree_pages

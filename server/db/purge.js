@@ -1,7 +1,7 @@
 import { setTimeout as pause } from "node:timers/promises";
 import { adapterOf } from "./connect.js";
 
-const WAIT_MS = 5000;
+const WAIT_MS = 10_000;
 const PAGES_PER_TURN = 100;
 
 async function purge(db, texts) {

@@ -1,9 +1,11 @@
+import { setTimeout as pause } from "node:timers/promises";
 import { blankFields, bookingFieldsWhere } from "@reservation-book/rules";
 import { sql } from "kysely";
 import { write } from "../activity/write.js";
 import { cardWithPhone } from "../cards/link.js";
 import { partnerWithPhone } from "../cards/partnerPhones.js";
 import { getCard } from "../cards/read.js";
+import { isSqlite } from "../db/connect.js";
 import { purgeDeleted } from "../db/purge.js";
 import { all, update } from "../db/rows.js";
 import { bookingSearchKey } from "../reservations/store.js";
@@ -47,6 +49,31 @@ const PERSONAL = [
 
 const personalTexts = (rows) => rows.flatMap((row) => PERSONAL.map((column) => row[column])).filter(Boolean);
 
+const blankedKey = (booking) => bookingSearchKey({ ...booking, ...BLANKED_BOOKING });
+
+const REST_MS = 1;
+
+/**
+ * Leaving SQLite's search index is the slow part, so it goes first, a booking at a time, with others' writes between.
+ * A key is derived and in no reply, so this needs no `write`, and loses nothing if it is cut short.
+ * Returns the keys that it erased.
+ */
+async function eraseSearchKeys(ctx, id) {
+	if (!isSqlite(ctx.db)) return [];
+	await getCard(ctx, id);
+	const bookings = await all(ctx.db.selectFrom("reservations").selectAll().where("guestId", "=", id));
+	for (const booking of bookings) {
+		await ctx.db
+			.updateTable("reservations")
+			.set({ searchKey: blankedKey(booking) })
+			.where("id", "=", booking.id)
+			.where("version", "=", booking.version)
+			.execute();
+		await pause(REST_MS);
+	}
+	return bookings.map(({ searchKey }) => searchKey).filter(Boolean);
+}
+
 /** Returns the texts that it erased. */
 const eraseRows = (ctx, id) =>
 	write(ctx, async (ctx) => {
@@ -66,7 +93,7 @@ const eraseRows = (ctx, id) =>
 			.where("reservationId", "in", theirBookings.select("id"))
 			.execute();
 		for (const booking of bookings) {
-			const searchKey = bookingSearchKey({ ...booking, ...BLANKED_BOOKING });
+			const searchKey = blankedKey(booking);
 			const stamp = { updatedAt: now, version: booking.version + 1 };
 			await update(db, "reservations", booking.id, { ...BLANKED_BOOKING, searchKey, ...stamp });
 		}
@@ -83,5 +110,6 @@ const eraseRows = (ctx, id) =>
 
 /** Removes everything personal. Dates, tables, sizes, statuses and partners stay, so no count changes. */
 export async function eraseGuest(ctx, id) {
-	await purgeDeleted(ctx.db, await eraseRows(ctx, id));
+	const keys = await eraseSearchKeys(ctx, id);
+	await purgeDeleted(ctx.db, [...keys, ...(await eraseRows(ctx, id))]);
 }
