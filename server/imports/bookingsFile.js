@@ -13,6 +13,7 @@ import {
 } from "@reservation-book/rules";
 import { z } from "zod";
 import { invalid, phoneOrRefuse } from "../base/refusals.js";
+import { TOTAL } from "../matching/theirList.js";
 
 const titles = (list) => list.split(/,\s*/);
 const text = (list) => ({ type: "text", names: titles(list) });
@@ -157,7 +158,7 @@ export function readBooking(values, venue, hasTimeColumn) {
 
 /** A sum or a footnote under the table. */
 export const isNoBooking = ({ date, time, phone, ...values }) =>
-	!date && !time && !phone && /^((grand )?total|summe|gesamt)?:?$/i.test(nameIn(values) ?? "");
+	!date && !time && !phone && (!nameIn(values) || TOTAL.test(nameIn(values)));
 
 export const sampleOf = (
 	{ date, time, partySize, phone, tables, partner, reference, wishes, ...values },
