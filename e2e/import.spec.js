@@ -74,8 +74,9 @@ test("an import shows its progress, and one whose answer is lost is safe to run 
 	const sent = new Promise((resolve) => page.route("**/imports/reservations", resolve, { times: 1 }));
 	await button(page, "Import 1 booking").click();
 	await expect(page.getByRole("progressbar", { name: "Importing" })).toHaveAttribute("aria-valuenow", "25");
-	await (await sent).fetch();
-	await (await sent).abort();
+	const held = await sent;
+	await house.manager.post("/imports/reservations", held.request().postDataBuffer());
+	await held.abort();
 	await expect(text(page, "The import may not have finished")).toBeVisible();
 	await button(page, "Import 1 booking").click();
 	await expect(figure(page, "Already here: 1")).toBeVisible();
