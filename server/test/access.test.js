@@ -15,6 +15,7 @@ const FOR_HOSTESS = [
 	/^GET \/(halls|tables|tags|partners|availability|special-days|calls\/incoming)$/,
 	/^\w+ \/waitlist/,
 	/^\w+ \/blocks/,
+	/^\w+ \/notes/,
 	/^\w+ \/reservations(?!.*reopen)/,
 	/^(GET|PATCH|POST) \/guests(?!\/export|.*merge)/,
 	/^POST \/calls\/:id\/take$/,
