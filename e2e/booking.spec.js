@@ -17,7 +17,7 @@ test("four people at 19:00 on T1 are saved and show in the Day Book", async ({ p
 	await startBooking(page, { people: "4 guests" });
 	await expect(checkbox(page, /^T1/)).toBeChecked();
 	await save(page);
-	await expect(button(page, /^Ben Sample · T1 · 19:00 · 4 guests · Confirmed/)).toBeInViewport();
+	await expect(button(page, "Ben Sample · T1 · 19:00 · 4 guests · Confirmed")).toBeInViewport();
 	expect(await house.day()).toMatchObject([
 		{ startAt: "2027-04-02T17:00:00.000Z", partySize: 4, source: "phone" },
 	]);
