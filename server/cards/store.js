@@ -2,7 +2,7 @@
 import { v7 as newId } from "uuid";
 import { differences, isEmpty } from "../activity/changes.js";
 import { requireManager } from "../base/refusals.js";
-import { insert, update } from "../db/rows.js";
+import { insert, toRow, update } from "../db/rows.js";
 import { cardSearchKey } from "./read.js";
 
 export const BLANK_CARD = {
@@ -25,19 +25,43 @@ async function insertLists({ db, venue }, guestId, { phones = [], tagIds = [] })
 	for (const tagId of tagIds) await insert(db, "guestTags", { guestId, tagId });
 }
 
+const newCard = (ctx, { id = newId(), phones, tagIds = [], ...columns }) => ({
+	id,
+	venueId: ctx.venue.id,
+	...BLANK_CARD,
+	...differences(BLANK_CARD, columns),
+	createdAt: ctx.now,
+	phones,
+	tagIds,
+});
+
+const recordOf = ({ phones, tagIds: _tagIds, ...card }) => ({
+	...card,
+	searchKey: cardSearchKey(card.name, phones),
+});
+
+async function finishNewCard(ctx, card) {
+	await insertLists(ctx, card.id, card);
+	ctx.log({ action: "create", entity: "guest", id: card.id });
+	return card;
+}
+
 /** The caller has made sure that no card or partner has the `phones`. The card returned has no counters. */
-export async function createCard(ctx, { id = newId(), phones, tagIds = [], ...columns }) {
-	const card = {
-		id,
-		venueId: ctx.venue.id,
-		...BLANK_CARD,
-		...differences(BLANK_CARD, columns),
-		createdAt: ctx.now,
-	};
-	await insert(ctx.db, "guests", { ...card, searchKey: cardSearchKey(card.name, phones) });
-	await insertLists(ctx, id, { phones, tagIds });
-	ctx.log({ action: "create", entity: "guest", id });
-	return { ...card, phones, tagIds };
+export async function createCard(ctx, fields) {
+	const card = newCard(ctx, fields);
+	await insert(ctx.db, "guests", recordOf(card));
+	return finishNewCard(ctx, card);
+}
+
+/** The same for many. SQLite writes out its search index after each statement, so they share one. */
+export async function createCards(ctx, list) {
+	if (list.length === 0) return;
+	const cards = list.map((fields) => newCard(ctx, fields));
+	await ctx.db
+		.insertInto("guests")
+		.values(cards.map((card) => toRow("guests", recordOf(card))))
+		.execute();
+	for (const card of cards) await finishNewCard(ctx, card);
 }
 
 /** Saves what differs from the card. */

@@ -3,9 +3,8 @@ import { setTimeout as rest } from "node:timers/promises";
 import { Refusal } from "../base/refusals.js";
 
 const ROWS_A_BATCH = 5;
-const BUSY_MS = 1;
-const STAY_POLITE_MS = 1000;
-const REST_PER_WORK = 1.5;
+const BUSY_FOR_MS = 500;
+const REST_PER_WORK = 1.25;
 const SAMPLES = 5;
 
 const lastOfVenue = new Map();
@@ -35,17 +34,22 @@ async function inTurn(venueId, work) {
 	}
 }
 
-/** While the server has other work, an import leaves it more than half of the time. */
-function createPace() {
-	let lastBusyAt = -Infinity;
-	return async (work) => {
-		const start = performance.now();
-		await work();
-		const end = performance.now();
-		const before = performance.eventLoopUtilization();
-		await rest(end - lastBusyAt < STAY_POLITE_MS ? (end - start) * REST_PER_WORK : 1);
-		if (performance.eventLoopUtilization(before).active > BUSY_MS) lastBusyAt = end;
-	};
+const lastSaveAt = new WeakMap();
+
+/** Whether someone has just sent the HTTP server something to save. */
+function isBusy(server) {
+	if (!lastSaveAt.has(server)) {
+		lastSaveAt.set(server, -Infinity);
+		server.on("request", ({ method }) => method === "GET" || lastSaveAt.set(server, performance.now()));
+	}
+	return performance.now() - lastSaveAt.get(server) < BUSY_FOR_MS;
+}
+
+/** While others are saving, an import leaves them more than half of the time. */
+async function restAfter({ request }, work) {
+	const start = performance.now();
+	await work();
+	await rest(isBusy(request.server.server) ? (performance.now() - start) * REST_PER_WORK : 1);
 }
 
 function* inGroups(rows, size) {
@@ -83,11 +87,10 @@ export const importRows = (ctx, { query, body }, layout, take, rowsABatch = ROWS
 		const result = { added: 0, updated: 0, unchanged: 0, rejected: [], samples: [], reading };
 		const progress = { done: 0, total: reading.rowCount };
 		progressOfVenue.set(ctx.venue.id, progress);
-		const restAfter = createPace();
 		for (const batch of inGroups(rows, rowsABatch)) {
 			// A preview that nobody waits for would only hold up the next one.
 			if (query.dryRun && ctx.request.socket.destroyed) break;
-			await restAfter(() => takeInto(result, batch, take));
+			await restAfter(ctx, () => takeInto(result, batch, take));
 			progress.done += batch.length;
 		}
 		return result;

@@ -3,14 +3,14 @@ import { v7 as newId } from "uuid";
 import { createRecord } from "../activity/records.js";
 import { write } from "../activity/write.js";
 import { cardsInOrder } from "../cards/read.js";
-import { createCard, saveCard } from "../cards/store.js";
+import { createCards, saveCard } from "../cards/store.js";
 import { insert, isAmong, preparedAll } from "../db/rows.js";
 import { followCard } from "../reservations/follow.js";
 import { importRows } from "./batches.js";
 import { noteKey, planRow } from "./guestPlans.js";
 import { GUESTS_FILE } from "./guestsFile.js";
 
-const ROWS_A_WRITE = 50;
+const ROWS_A_WRITE = 100;
 const TAG_COLOUR = "#F59E0B";
 
 const havingPhones = (db, table, { venueId, phones }) =>
@@ -63,10 +63,8 @@ async function planRows(ctx, rows, known) {
 	return rows.map((row) => row.values && planRow(row, known, now));
 }
 
-async function carryOut(ctx, { outcome, card, changes, notes, newTags }) {
-	for (const tag of newTags) await createRecord(ctx, "tags", { ...tag, color: TAG_COLOUR });
-	if (outcome === "added") await createCard(ctx, { ...card, ...changes });
-	else await followCard(ctx, card, await saveCard(ctx, card, changes));
+async function saveRest(ctx, { outcome, card, changes, notes }) {
+	if (outcome === "updated") await followCard(ctx, card, await saveCard(ctx, card, changes));
 	for (const note of notes) {
 		const byWhom = { staffId: ctx.staff.id, createdAt: ctx.now };
 		await insert(ctx.db, "guestNotes", { id: newId(), guestId: card.id, ...note, ...byWhom });
@@ -74,11 +72,25 @@ async function carryOut(ctx, { outcome, card, changes, notes, newTags }) {
 	if (notes.length > 0 && outcome === "updated") ctx.log({ action: "note", entity: "guest", id: card.id });
 }
 
+async function carryOut(ctx, plans) {
+	for (const tag of plans.flatMap(({ newTags }) => newTags))
+		await createRecord(ctx, "tags", { ...tag, color: TAG_COLOUR });
+	const added = plans.filter(({ outcome }) => outcome === "added");
+	await createCards(
+		ctx,
+		added.map(({ card, changes }) => ({ ...card, ...changes })),
+	);
+	for (const plan of plans) await saveRest(ctx, plan);
+}
+
 // The cards are read afresh in each write, since staff go on working in between.
 const saveRows = (ctx, rows) =>
 	write(ctx, async (ctx) => {
 		const plans = await planRows(ctx, rows, nothingKnown());
-		for (const plan of plans) if (plan?.card) await carryOut(ctx, plan);
+		await carryOut(
+			ctx,
+			plans.filter((plan) => plan?.card),
+		);
 		return plans;
 	});
 
