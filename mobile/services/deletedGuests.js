@@ -15,7 +15,7 @@ export const useTimesForgotten = create(() => 0);
 
 /**
  * `kept` are the queries of the offline copy, which are reloaded so that the book is never missing.
- * If the connection drops on the way this rejects, and the next call starts again.
+ * If the connection drops on the way the next call starts again.
  */
 export async function forgetDeletedGuests({ id, guestDeletions }, kept) {
 	const mark = `${id} ${guestDeletions}`;
@@ -31,7 +31,13 @@ export async function forgetDeletedGuests({ id, guestDeletions }, kept) {
 	// A read that set out before the deletion would bring the guest back.
 	await queryClient.cancelQueries({ predicate: namesGuests });
 	await queryClient.refetchQueries({ predicate: namesGuests, type: "active" });
-	// A failed reload keeps what it had, such as the deleted guest's own card.
+	const failures = queryClient
+		.getQueryCache()
+		.findAll(passing((query) => query.isActive()))
+		.map(({ state }) => state.error);
+	// Emptying a query that got no answer could close a form with what was typed in it.
+	if (failures.some((error) => error?.code === "offline")) return;
+	// A refused reload keeps what it had, such as the deleted guest's own card.
 	await queryClient.resetQueries(passing((query) => !query.isActive() || query.state.status === "error"));
 	for (const query of kept) await queryClient.fetchQuery(query);
 	useTimesForgotten.setState((times) => times + 1);

@@ -20,7 +20,9 @@ async function bookOfGuests(t, count) {
 	}
 	function tracesOf({ guestName, phone }) {
 		const bytes = ["", "-wal"].map((ending) => fs.readFileSync(fileOf(env) + ending, "latin1")).join();
-		return [guestName, guestName.toLowerCase(), phone.slice(3)].filter((trace) => bytes.includes(trace));
+		return [guestName, guestName.toLowerCase().replaceAll(" ", ""), phone.slice(3)].filter((trace) =>
+			bytes.includes(trace),
+		);
 	}
 	return { env, manager, bookings, tracesOf };
 }
