@@ -7,6 +7,7 @@ import { blocks } from "./tour/blocks.js";
 import { clashes } from "./tour/clashes.js";
 import { dayBook } from "./tour/dayBook.js";
 import { floorPlan } from "./tour/floorPlan.js";
+import { guestCards } from "./tour/guestCards.js";
 import { guests } from "./tour/guests.js";
 import { hallEditor } from "./tour/hallEditor.js";
 import { moveIn } from "./tour/moveIn.js";
@@ -27,6 +28,7 @@ const AREAS = [
 	blocks,
 	waitingList,
 	guests,
+	guestCards,
 	office,
 	reports,
 	monthEnd,

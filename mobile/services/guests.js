@@ -7,10 +7,6 @@ export const guestCountQuery = (filters) => ({
 	queryFn: () => get("/guests/count", filters),
 });
 export const guestQuery = (id) => ({ queryKey: ["guest", id], queryFn: () => get(`/guests/${id}`) });
-export const notesQuery = (id) => ({
-	queryKey: ["notes", id],
-	queryFn: () => getItems(`/guests/${id}/notes`),
-});
 export const guestByPhoneQuery = (phone) => ({
 	queryKey: ["guestByPhone", phone],
 	queryFn: async () => (await getItems("/guests", { phone }))[0] ?? null,
@@ -24,7 +20,6 @@ export const addGuest = (guest) => send("POST", "/guests", guest);
 export const mergeGuests = (id, otherId) => send("POST", `/guests/${id}/merge`, { otherId });
 export const editGuest = (id, changes) => send("PATCH", `/guests/${id}`, changes);
 export const deleteGuest = (id) => send("DELETE", `/guests/${id}`);
-export const addNote = (id, note) => send("POST", `/guests/${id}/notes`, note);
 export const campaignFile = (filters) => getFile("/guests/export", filters);
 
 export const saveTag = (id, tag) => (id ? send("PATCH", `/tags/${id}`, tag) : send("POST", "/tags", tag));
