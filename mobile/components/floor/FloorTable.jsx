@@ -25,14 +25,15 @@ function PartySize({ size, color }) {
 	);
 }
 
-function Marks({ marks, room }) {
+// A small table has them down its side, as bare icons, so that its name stays readable.
+function Marks({ marks, room, isSmall }) {
 	const theme = useTheme();
 	const shown = [...marks.warnings, ...detailsIn(room, marks)];
 	if (shown.length === 0) return null;
 	const borderColor = marks.warnings.length > 0 ? theme.error : theme.border;
 	return (
-		<View style={[styles.marks, { backgroundColor: theme.card, borderColor }]}>
-			<MarkIcons marks={shown} />
+		<View style={[styles.marks, isSmall && styles.downTheSide, { backgroundColor: theme.card, borderColor }]}>
+			<MarkIcons marks={isSmall ? shown.map((mark) => ({ ...mark, short: null })) : shown} />
 		</View>
 	);
 }
@@ -83,7 +84,7 @@ export default function FloorTable({ table, plan, look, booking, next, block, fr
 				isMarked={Boolean(block)}
 				lines={[isShort ? t(`tableStateShort.${look}`) : word, ...linesOf(isShort)]}
 			/>
-			{marks && <Marks marks={marks} room={place.width - ROOM_FOR_SIZE} />}
+			{marks && <Marks marks={marks} room={place.width - ROOM_FOR_SIZE} isSmall={isShort} />}
 			{size !== null && <PartySize size={size} color={color} />}
 		</Touch>
 	);
@@ -101,7 +102,7 @@ const styles = StyleSheet.create({
 	},
 	marks: {
 		position: "absolute",
-		top: -7,
+		top: -5,
 		left: -1,
 		flexDirection: "row",
 		alignItems: "center",
@@ -110,5 +111,6 @@ const styles = StyleSheet.create({
 		borderWidth: 1,
 		borderRadius: 7,
 	},
+	downTheSide: { top: -4, left: -4, flexDirection: "column", gap: 0, paddingHorizontal: 0, borderWidth: 0 },
 	figure: { lineHeight: 14, fontWeight: "800", userSelect: "none" },
 });
