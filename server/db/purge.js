@@ -2,10 +2,13 @@ import { setTimeout as pause } from "node:timers/promises";
 import { adapterOf } from "./connect.js";
 
 const WAIT_MS = 10_000;
+const REST_MS = 20;
 const PAGES_PER_TURN = 100;
 
 async function purge(db, texts) {
 	const { checkpoints, leftovers } = adapterOf(db);
+	// A booking that waited for the deletion should not wait for its checkpoint too.
+	await pause(REST_MS);
 	await checkpoints.soon();
 	const pages = await leftovers.find(texts);
 	while (pages.length > 0) {
