@@ -61,7 +61,7 @@ test("at its largest the page is under 50 KB, and needs no script or other file"
 });
 
 test("a sent form ends with its details, and sending it again takes no second table", async () => {
-	const { submit, day, cardOf } = await openPage();
+	const { submit, day, cardOf, pass } = await openPage();
 	const form = { note: "No nuts", adConsent: "on" };
 	const { body } = await submit(form);
 	for (const words of ["Request received", "Thursday 4 March 2027", "19:00", ADA.guestName, "No nuts"]) {
@@ -71,7 +71,7 @@ test("a sent form ends with its details, and sending it again takes no second ta
 	const [booking, ...others] = await day();
 	assert.deepEqual(others, []);
 	assertHas(booking, { ...ADA, status: "pending", startAt: berlin("19:00"), wishes: "No nuts" });
-	assert.equal((await cardOf(booking)).adConsent, true);
+	assert.equal((await cardOf(await pass(booking, "confirmed"))).adConsent, true);
 });
 
 test("a mistake is shown on its field and keeps what was typed", async () => {
