@@ -5,7 +5,8 @@ import { tooLargeUnpacked } from "./refusals.js";
 
 const SMALL_FILE_BYTES = 100_000;
 const SMALL_REFINED_BYTES = 4000;
-const IDLE_MS = 60_000;
+// An idle thread keeps its memory, which the import that follows needs.
+const IDLE_MS = 2000;
 const GIVE_UP_MS = 60_000;
 
 async function startThread() {
