@@ -30,6 +30,8 @@ export function leftoversIn(database, file) {
 		// While the -wal is empty and the write lock is ours, nothing else writes to the file.
 		if (sizeOf(`${file}-wal`) > 0) return false;
 		if (setting("page_count") >= MOST_PAGES) throw new Error("The file is too large to be cleared.");
+		// Its map pages could be taken for pages of a table.
+		if (setting("auto_vacuum")) throw new Error("A file with auto_vacuum on cannot be cleared.");
 		const page = Buffer.alloc(setting("page_size"));
 		for (const position of positions) {
 			if (fs.readSync(descriptor, page, 0, page.length, position) < page.length) continue;
