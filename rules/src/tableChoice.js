@@ -134,10 +134,11 @@ export function bestTables(free, partySize, { floor = free, isOnline = false } =
 
 /** Each of these starts that has room, with its best tables. */
 export function slotsWithRoom(starts, { tables, takenSpans, blocks = [], partySize, durationMin, isOnline }) {
+	const offered = isOnline ? tables.filter(({ online }) => online !== false) : tables;
 	let before = null;
 	return starts.flatMap((startAt) => {
 		const visit = { startAt, endAt: startAt + durationMin * MINUTE };
-		const free = withoutBlocked(freeTables(tables, takenSpans, visit), visit, blocks);
+		const free = withoutBlocked(freeTables(offered, takenSpans, visit), visit, blocks);
 		if (free.length !== before?.free.length || free.some((table, at) => table !== before.free[at])) {
 			const best = bestTables(free, partySize, { floor: tables, isOnline });
 			before = { free, tableIds: best?.map(({ id }) => id) };

@@ -15,7 +15,8 @@ import { z } from "zod";
 import { prepareRefusal, refusalOfIssues } from "../http/errors.js";
 import { pagePath } from "./links.js";
 import { render } from "./render.js";
-import { countRequest, lastOnlineDate, onlineSlots, requestTable } from "./requests.js";
+import { countRequest, requestTable } from "./requests.js";
+import { lastOnlineDate, onlineSlots } from "./rules.js";
 
 const FIELDS = [
 	"date",

@@ -1,52 +1,22 @@
-// Requests from the guests' page. Whatever online rule refuses one, the answer is the same, so that it reveals nothing.
-import { addDays, foldText, MINUTE, serviceDateOf } from "@reservation-book/rules";
+// Requests from the guests' page.
+import { foldText } from "@reservation-book/rules";
 import { v7 as newId } from "uuid";
 import { write } from "../activity/write.js";
 import { networkOf, spend } from "../auth/throttle.js";
-import { conflict, invalid, phoneOrRefuse } from "../base/refusals.js";
+import { invalid, phoneOrRefuse } from "../base/refusals.js";
 import { cardWithPhone, linkCard, sortOutPhone } from "../cards/link.js";
 import { partnerWithPhone } from "../cards/partnerPhones.js";
 import { getOwn } from "../db/ownership.js";
-import { all, inVenue } from "../db/rows.js";
-import { IS_ACTIVE, IS_ONLINE_REQUEST } from "../reservations/active.js";
-import { openSlots } from "../reservations/availability.js";
 import { insertBooking, newBooking, updateBooking } from "../reservations/store.js";
 import { atVenue, venueWhere } from "../venue/venues.js";
 import { DEAD_LINK, partnerOfLink } from "./links.js";
-
-const MOST_UPCOMING_PER_PHONE = 3;
-
-const noTables = () => conflict("no_tables", "Sorry, no tables available for this request.");
+import { networkMarkOrRefuse, upcomingRequestsOf, visitOrRefuse } from "./rules.js";
 
 /** `ctx` at the venue with this slug, or null. */
 export async function atVenueBySlug(ctx, slug) {
 	const venue = /^[a-z0-9-]+$/i.test(slug) && (await venueWhere(ctx.db, "slug", slug.toLowerCase()));
 	return venue ? { ...ctx, ...atVenue(venue, ctx.now) } : null;
 }
-
-export const lastOnlineDate = ({ venue, today }) => addDays(today, venue.onlineDaysAhead);
-
-export async function onlineSlots(ctx, { date, partySize, startAt: wanted }) {
-	const { venue, now, today } = ctx;
-	if (!venue.onlineEnabled || partySize > venue.onlineMaxParty || date < today || date > lastOnlineDate(ctx))
-		return [];
-	return openSlots(ctx, {
-		date,
-		partySize,
-		isOnline: true,
-		only: (startAt) => startAt > now && (wanted ?? startAt) === startAt,
-	});
-}
-
-const upcomingRequestsOf = (ctx, phone) =>
-	all(
-		inVenue(ctx, "reservations")
-			.select(["id", "startAt", "partySize", "guestName", "partnerId", "partnerRef"])
-			.where(IS_ACTIVE)
-			.where("startAt", ">", ctx.now)
-			.where(IS_ONLINE_REQUEST)
-			.where((eb) => eb("phone", "=", phone).or("contactPhone", "=", phone)),
-	);
 
 const isSameName = (saved, typed) => foldText(saved ?? "") === foldText(typed);
 
@@ -75,8 +45,7 @@ async function attributionOf(ctx, { partnerKey, partnerRef = null }) {
 }
 
 async function placeRequest(ctx, request) {
-	const { venue } = ctx;
-	const { guestName, phone, partySize, startAt, note, adConsent = false } = request;
+	const { guestName, phone, partySize, note, adConsent = false } = request;
 	const attribution = await attributionOf(ctx, request);
 	const { partnerId, partnerRef } = attribution;
 	const numberOwner = await partnerWithPhone(ctx, phone);
@@ -89,20 +58,17 @@ async function placeRequest(ctx, request) {
 		return;
 	}
 
-	const [slot] = await onlineSlots(ctx, { date: serviceDateOf(startAt, venue), partySize, startAt });
+	const networkMark = await networkMarkOrRefuse(ctx, attribution);
+	const visit = await visitOrRefuse(ctx, request);
 	const known = await cardWithPhone(ctx, phone);
-	const isLimited = !numberOwner || numberOwner.archived;
-	const hasTooMany = isLimited && upcoming.length >= MOST_UPCOMING_PER_PHONE;
-	if (!slot || known?.listStatus === "black" || hasTooMany) throw noTables();
 
 	const draft = newBooking(ctx, {
 		id: newId(),
 		guestName,
 		...(await sortOutPhone(ctx, phone)),
 		partySize,
-		startAt,
-		endAt: startAt + venue.defaultDurationMin * MINUTE,
-		tableIds: slot.tableIds,
+		...visit,
+		networkMark,
 		...attribution,
 		status: "pending",
 		wishes: note ?? null,

@@ -12,7 +12,8 @@ import { instant, number, pagedList, record, text } from "../base/shapes.js";
 import { wholeList } from "../db/paging.js";
 import { created } from "../http/router.js";
 import { getLink, LINK, makeLink, turnLinkOff } from "./links.js";
-import { atVenueBySlug, countRequest, onlineSlots, requestTable } from "./requests.js";
+import { atVenueBySlug, countRequest, requestTable } from "./requests.js";
+import { onlineSlots } from "./rules.js";
 
 const slugField = lineField("Give the venue's slug.");
 

@@ -11,6 +11,7 @@ import * as guestDetails from "./migrations/008-guest-details.js";
 import * as guestFacts from "./migrations/009-guest-facts.js";
 import * as searchKeys from "./migrations/010-search-keys.js";
 import * as deletion from "./migrations/011-deletion.js";
+import * as onlineRules from "./migrations/013-online-rules.js";
 
 export const MIGRATIONS = {
 	"001-first-release": firstRelease,
@@ -24,6 +25,7 @@ export const MIGRATIONS = {
 	"009-guest-facts": guestFacts,
 	"010-search-keys": searchKeys,
 	"011-deletion": deletion,
+	"013-online-rules": onlineRules,
 };
 
 export async function migrate(db, migrations = MIGRATIONS) {

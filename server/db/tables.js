@@ -23,7 +23,7 @@ export const TABLES = {
 	},
 	staff: { noun: "staff member", entity: "staff", flags: ["active"] },
 	statements: { noun: "statement", entity: "statement", flags: ["withdrawn"], json: ["totals", "settled"] },
-	tables: { noun: "table", entity: "table", flags: ["active", "combinable"] },
+	tables: { noun: "table", entity: "table", flags: ["active", "combinable", "online"] },
 	tags: { noun: "tag", entity: "tag" },
 	venues: { entity: "venue", flags: ["onlineEnabled"], json: ["hours", "specialDays"] },
 	waitEntries: { noun: "waiting list entry", entity: "waitEntry" },

@@ -30,6 +30,7 @@ const LAYOUT = pagedList(
 		w: number,
 		h: number,
 		combinable: flag,
+		online: flag,
 		active: flag,
 	}),
 );

@@ -25,6 +25,7 @@ const NEW_TABLE = {
 	w: USUAL_SIDE,
 	h: USUAL_SIDE,
 	combinable: false,
+	online: true,
 	active: true,
 };
 

@@ -1,4 +1,4 @@
-import { specialDaySchema, venueEditSchema, venueSetupSchema } from "@reservation-book/rules";
+import { specialDaySchema, venueChangeSchema, venueSetupSchema } from "@reservation-book/rules";
 import { pagedList, record } from "../base/shapes.js";
 import { wholeList } from "../db/paging.js";
 import { created } from "../http/router.js";
@@ -20,7 +20,7 @@ export default [
 		route: "PATCH /venue",
 		summary: "Change the venue's details, hours or online rules",
 		access: "manager",
-		body: venueEditSchema,
+		body: venueChangeSchema,
 		reply: VENUE.extend({ affected: AFFECTED }),
 		run: (ctx, { body }) => editVenue(ctx, body),
 	},

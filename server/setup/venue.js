@@ -4,7 +4,7 @@ import { v7 as newId } from "uuid";
 import { createRecord, editRecord } from "../activity/records.js";
 import { write } from "../activity/write.js";
 import { isSignUpOpen } from "../auth/signUp.js";
-import { conflict, forbidden, invalid } from "../base/refusals.js";
+import { conflict, forbidden, invalid, phoneOrRefuse } from "../base/refusals.js";
 import { slugOf } from "../base/slugs.js";
 import { first, insert, inVenue } from "../db/rows.js";
 import { upcomingWhere } from "../reservations/affected.js";
@@ -12,7 +12,13 @@ import { atVenue, describeVenue, venueWhere } from "../venue/venues.js";
 import { isLeftOutside } from "./outsideHours.js";
 import { keepLocalTimes } from "./timeZone.js";
 
-const ONLINE_DEFAULTS = { onlineEnabled: false, onlineMaxParty: 8, onlineDaysAhead: 60 };
+const ONLINE_DEFAULTS = {
+	onlineEnabled: false,
+	onlineMaxParty: 8,
+	onlineDaysAhead: 60,
+	onlineLeadMin: 30,
+	onlineMaxCoversPerSlot: null,
+};
 
 async function freeSlug(db, name) {
 	const slug = slugOf(name, "venue");
@@ -29,6 +35,8 @@ export async function createVenue(ctx, { managerName, ...fields }) {
 		specialDays: [],
 		guestDeletions: 0,
 		...fields,
+		phone: phoneOrRefuse(fields.phone, fields) ?? null,
+		address: fields.address ?? null,
 		currency: fields.currency ?? currencyOf(fields.country),
 		...ONLINE_DEFAULTS,
 	};
@@ -43,7 +51,7 @@ export async function createVenue(ctx, { managerName, ...fields }) {
 		if (!(await isSignUpOpen(ctx)))
 			throw forbidden("This server takes no new venues. Ask a manager for an invite.");
 		await insert(ctx.db, "venues", venue);
-		ctx.log({ action: "create", entity: "venue", id: venue.id, after: fields });
+		ctx.log({ action: "create", entity: "venue", id: venue.id, after: { ...fields, phone: venue.phone } });
 		await createRecord(ctx, "staff", manager);
 	});
 	return describeVenue(venue, ctx.settings);
@@ -72,12 +80,16 @@ async function assertCurrencyCanChange(ctx, from, to) {
 	);
 }
 
-export const editVenue = (ctx, { managerName, ...fields }) =>
+export const editVenue = (ctx, { managerName, weekdayHours, ...fields }) =>
 	write(ctx, async (ctx) => {
 		if (managerName) await editRecord(ctx, "staff", ctx.staff, { name: managerName });
 		const current = await venueWhere(ctx.db, "id", ctx.venue.id);
 		await assertCurrencyCanChange(ctx, current.currency, fields.currency);
-		const saved = await editRecord(ctx, "venues", current, fields);
+		const saved = await editRecord(ctx, "venues", current, {
+			...fields,
+			phone: phoneOrRefuse(fields.phone, { country: fields.country ?? current.country }),
+			hours: { ...(fields.hours ?? current.hours), ...weekdayHours },
+		});
 		const { timezone } = saved;
 		const altered =
 			timezone === current.timezone ? null : await keepLocalTimes(ctx, current.timezone, timezone);

@@ -3,7 +3,7 @@ import { byLabel } from "@reservation-book/rules";
 import { invalid } from "../base/refusals.js";
 import { preparedAll, preparedFirst } from "../db/rows.js";
 
-const SEATING_COLUMNS = ["id", "hallId", "label", "minSeats", "maxSeats", "combinable", "active"];
+const SEATING_COLUMNS = ["id", "hallId", "label", "minSeats", "maxSeats", "combinable", "online", "active"];
 const PLAN_COLUMNS = ["x", "y", "w", "h"];
 
 const tablesOfVenue = preparedAll((db, { venueId }) =>

@@ -15,6 +15,8 @@ const SHOWN = {
 	id: text,
 	slug: text,
 	name: text,
+	phone: text,
+	address: text,
 	timezone: text,
 	country: text,
 	currency: text,
@@ -26,6 +28,8 @@ const SHOWN = {
 	onlineEnabled: flag,
 	onlineMaxParty: number,
 	onlineDaysAhead: number,
+	onlineLeadMin: number,
+	onlineMaxCoversPerSlot: number,
 	guestDeletions: number,
 };
 

@@ -22,6 +22,8 @@ export const TABLE_SHAPES = ["round", "square", "rect"];
 export const PLAN_EXTENT = 10_000;
 
 export const MOST_PERIODS = 3;
+export const MOST_LEAD_MIN = 7 * 24 * 60;
+export const MOST_COVERS_PER_SLOT = 10_000;
 
 const NO_HOURS = `Give an opening and a closing time for each of up to ${MOST_PERIODS} periods, or null for closed.`;
 
@@ -62,8 +64,16 @@ export const specialDaySchema = asPeriod(
 
 const NO_CURRENCY = "Choose a currency, like EUR.";
 
+const weekOf = (dayField) =>
+	z.strictObject(
+		Object.fromEntries(WEEKDAYS.map((day) => [day, dayField])),
+		`Give the hours for ${WEEKDAYS.join(", ")}.`,
+	);
+
 const venueFields = {
 	name: lineField("Enter the venue's name."),
+	phone: optionalLineField,
+	address: optionalLineField,
 	timezone: lineField("Choose a time zone.").refine(isTimeZone, "Choose a time zone like Europe/Berlin."),
 	country: z.string("Choose a country.").trim().toUpperCase().refine(isCountry, "Choose a country, like DE."),
 	currency: z
@@ -72,10 +82,7 @@ const venueFields = {
 		.toUpperCase()
 		.refine((code) => CURRENCIES.includes(code), NO_CURRENCY)
 		.optional(),
-	hours: z.strictObject(
-		Object.fromEntries(WEEKDAYS.map((day) => [day, dayHoursField.default(null)])),
-		`Give the hours for ${WEEKDAYS.join(", ")}.`,
-	),
+	hours: weekOf(dayHoursField.default(null)),
 	lastSeatingMin: wholeNumberField(0, LIMITS.maxDurationMin, "The last seating in minutes")
 		.nullable()
 		.optional(),
@@ -89,9 +96,16 @@ export const onlineRulesSchema = z.object({
 	onlineEnabled: flagField,
 	onlineMaxParty: partySizeField,
 	onlineDaysAhead: wholeNumberField(0, 730, "The number of days"),
+	onlineLeadMin: wholeNumberField(0, MOST_LEAD_MIN, "The notice in minutes"),
+	onlineMaxCoversPerSlot: wholeNumberField(1, MOST_COVERS_PER_SLOT, "The number of guests").nullable(),
 });
 
 export const venueEditSchema = venueSetupSchema.extend(onlineRulesSchema.shape).partial();
+
+/** `hours` is the whole week, and closes a day that it leaves out. `weekdayHours` changes only the days it names. */
+export const venueChangeSchema = venueEditSchema.extend({
+	weekdayHours: weekOf(dayHoursField.optional()).optional(),
+});
 
 export const hallSchema = z.object({
 	id: idField,
@@ -115,6 +129,7 @@ const tableFields = z.object({
 	w: planLength.positive("A table needs a width."),
 	h: planLength.positive("A table needs a height."),
 	combinable: flagField,
+	online: flagField,
 	active: flagField,
 });
 
