@@ -2,9 +2,16 @@ import { isDeepStrictEqual } from "node:util";
 import { bookingFieldsWhere, toIso, venueEditSchema } from "@reservation-book/rules";
 import { v7 as newId } from "uuid";
 
-// Only these fields keep their values in the log. The rest could say something about a guest.
+/** Their old and new values are kept when they change, until the guest is deleted. */
+export const PERSONAL_VALUES = {
+	reservation: bookingFieldsWhere(({ personal, logged }) => personal && logged),
+	waitEntry: ["guestName", "phone"],
+	guest: ["name", "phones", "email", "listStatus", "listReason", "noteKind", "note"],
+};
+
+// These keep their values for good. Any other field is logged by name only.
 const VALUES_KEPT = {
-	reservation: bookingFieldsWhere(({ logged }) => logged === "value"),
+	reservation: bookingFieldsWhere(({ personal, logged }) => !personal && logged === "value"),
 	waitEntry: ["partySize", "wantedAt", "source", "partnerId", "partnerRef", "state", "reservationId"],
 	venue: Object.keys(venueEditSchema.shape),
 	staff: ["name", "role", "active"],
@@ -36,25 +43,37 @@ export const differences = (current, wanted) =>
 
 export const isEmpty = (changes) => Object.keys(changes).length === 0;
 
-function describeChanges(entity, before, after, currency) {
+// A new record holds its own personal values, and the first change of one logs it.
+const keepsValue = (action, entity, field) =>
+	VALUES_KEPT[entity]?.includes(field) || (action !== "create" && PERSONAL_VALUES[entity]?.includes(field));
+
+function describeChanges({ action, entity, before = {}, after = {} }, currency) {
 	const changes = {};
 	for (const field in differences(before, after)) {
 		const shown = (value = null) => (INSTANTS.includes(field) ? toIso(value) : value);
-		const isKept = VALUES_KEPT[entity]?.includes(field);
+		const isKept = keepsValue(action, entity, field);
 		changes[field] = isKept ? { from: shown(before[field]), to: shown(after[field]) } : {};
 		if (isKept && MONEY.includes(field)) changes[field].currency = currency;
 	}
 	return changes;
 }
 
-export const activityRow = (ctx, { action, entity, id, before = {}, after = {} }) => ({
+// Another phone may take a booking off its card, and the guest's deletion must still find its rows.
+function departure({ entity, before, after }) {
+	if (entity !== "reservation" || !before?.guestId) return null;
+	if (after.phone === undefined || after.phone === before.phone) return null;
+	return { formerGuestId: before.guestId, formerPhone: after.phone ? null : before.phone };
+}
+
+export const activityRow = (ctx, entry) => ({
 	id: newId(),
 	venueId: ctx.venue.id,
 	staffId: ctx.staff?.id ?? null,
-	action,
-	entity,
-	entityId: id,
+	action: entry.action,
+	entity: entry.entity,
+	entityId: entry.id,
 	at: ctx.now,
 	serviceDate: ctx.today,
-	changes: describeChanges(entity, before, after, ctx.venue.currency),
+	changes: describeChanges(entry, ctx.venue.currency),
+	...departure(entry),
 });

@@ -1,6 +1,8 @@
 // The one path by which a venue's data changes.
 import { sql } from "kysely";
 import { activityRow } from "./changes.js";
+import { forgetDroppedCard, handOverRows } from "./forget.js";
+import { keepNameIfChanged } from "./names.js";
 import { isSqlite } from "../db/connect.js";
 import { prepared } from "../db/prepared.js";
 import { insert } from "../db/rows.js";
@@ -38,6 +40,14 @@ class ChangeWatch {
 	}
 }
 
+async function saveRow(ctx, row) {
+	await keepNameIfChanged(ctx.db, row);
+	await insert(ctx.db, "activity", row);
+	if (row.entity !== "guest") return;
+	if (row.action === "merge") await handOverRows(ctx, row.changes.otherId.to, row.entityId);
+	if (row.action === "delete") await forgetDroppedCard(ctx, row.entityId);
+}
+
 /**
  * Runs `work(ctx)` in a transaction, with `ctx.db` replaced by it and `ctx.log` added.
  * The revision goes first, because its row lock lines up the venue's writers on PostgreSQL.
@@ -56,7 +66,7 @@ export async function write(ctx, work) {
 					? new Error("This write changed a row without calling ctx.log")
 					: NOTHING_CHANGED;
 			}
-			for (const entry of entries) await insert(db, "activity", activityRow(ctx, entry));
+			for (const entry of entries) await saveRow({ ...ctx, db }, activityRow(ctx, entry));
 		});
 	} catch (error) {
 		if (error !== NOTHING_CHANGED) throw error;

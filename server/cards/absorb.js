@@ -1,5 +1,6 @@
 // Two cards of one person become one. Calls and waiting parties find their card by phone, so they come along.
 import { hasYear, LIMITS } from "@reservation-book/rules";
+import { keepName } from "../activity/names.js";
 import { invalid } from "../base/refusals.js";
 import { consentChange, lastWordOn } from "./consent.js";
 import { saveCard } from "./store.js";
@@ -46,6 +47,7 @@ export async function absorbCard(ctx, card, other) {
 	const fields = mergedFields(card, other);
 	// This files them as former phones, so that one which the card does not take is still found at deletion.
 	await db.deleteFrom("guestPhones").where("guestId", "=", other.id).execute();
+	await keepName(db, other.id, other.name);
 	for (const [table, column] of Object.entries(POINTING_AT_A_CARD)) {
 		await db
 			.updateTable(table)

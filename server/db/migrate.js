@@ -12,6 +12,7 @@ import * as guestFacts from "./migrations/009-guest-facts.js";
 import * as searchKeys from "./migrations/010-search-keys.js";
 import * as deletion from "./migrations/011-deletion.js";
 import * as onlineRules from "./migrations/013-online-rules.js";
+import * as activityNames from "./migrations/015-activity-names.js";
 
 export const MIGRATIONS = {
 	"001-first-release": firstRelease,
@@ -26,6 +27,7 @@ export const MIGRATIONS = {
 	"010-search-keys": searchKeys,
 	"011-deletion": deletion,
 	"013-online-rules": onlineRules,
+	"015-activity-names": activityNames,
 };
 
 export async function migrate(db, migrations = MIGRATIONS) {

@@ -1,6 +1,7 @@
 import { setTimeout as pause } from "node:timers/promises";
 import { blankFields, bookingFieldsWhere } from "@reservation-book/rules";
 import { sql } from "kysely";
+import { forgetGuest } from "../activity/forget.js";
 import { write } from "../activity/write.js";
 import { cardWithPhone } from "../cards/link.js";
 import { partnerWithPhone } from "../cards/partnerPhones.js";
@@ -27,14 +28,16 @@ async function phonesEverUsed(ctx, card, bookings) {
 const BLANKED_ENTRY = { guestName: null, phone: null };
 const BLANKED_CALL = { phone: null, fromNumber: null, toNumber: null, recordingUrl: null, guestDeleted: 1 };
 
-// One column at a time, so that each statement has an index and reads no history.
+const blankEntries = (db) => db.updateTable("waitEntries").set(BLANKED_ENTRY).returning("id");
+
+// One column at a time, so that each statement has an index and reads no history. Returns its waiting parties.
 async function eraseNumber({ db, venue }, phone) {
 	const withNumber = (query, column) =>
 		query.where("venueId", "=", venue.id).where(column, "=", phone).execute();
-	await withNumber(db.updateTable("waitEntries").set(BLANKED_ENTRY), "phone");
 	await withNumber(db.updateTable("calls").set(BLANKED_CALL), "fromNumber");
 	await withNumber(db.updateTable("calls").set(BLANKED_CALL), "toNumber");
 	await withNumber(db.deleteFrom("formerPhones"), "phone");
+	return withNumber(blankEntries(db), "phone");
 }
 
 const PERSONAL = [
@@ -86,12 +89,10 @@ const eraseRows = (ctx, id) =>
 		const notes = await all(db.selectFrom("guestNotes").select("text").where("guestId", "=", id));
 		const stored = await all(db.selectFrom("guests").selectAll().where("id", "=", id));
 
-		for (const phone of phones) await eraseNumber(ctx, phone);
-		await db
-			.updateTable("waitEntries")
-			.set(BLANKED_ENTRY)
-			.where("reservationId", "in", theirBookings.select("id"))
-			.execute();
+		const entries = await blankEntries(db).where("reservationId", "in", theirBookings.select("id")).execute();
+		for (const phone of phones) entries.push(...(await eraseNumber(ctx, phone)));
+		const recordIds = [...bookings, ...entries].map((record) => record.id);
+		const logged = await forgetGuest(ctx, { id, phones, recordIds });
 		for (const booking of bookings) {
 			const searchKey = blankedKey(booking);
 			const stamp = { updatedAt: now, version: booking.version + 1 };
@@ -105,7 +106,7 @@ const eraseRows = (ctx, id) =>
 			.where("id", "=", venue.id)
 			.execute();
 		ctx.log({ action: "delete", entity: "guest", id });
-		return [...phones, ...personalTexts([...stored, ...bookings, ...notes])];
+		return [...phones, ...logged, ...personalTexts([...stored, ...bookings, ...notes])];
 	});
 
 /** Removes everything personal. Dates, tables, sizes, statuses and partners stay, so no count changes. */

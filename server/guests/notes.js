@@ -59,19 +59,23 @@ async function getNote(ctx, id) {
 	return found(await first(notes.selectAll("guestNotes").where("guestNotes.id", "=", id)), "note");
 }
 
+const logged = ({ kind, text }) => ({ noteKind: kind, note: text });
+
 export const correctNote = (ctx, id, wanted) =>
 	write(ctx, async (ctx) => {
 		const note = await getNote(ctx, id);
 		const changes = differences(note, wanted);
 		if (isEmpty(changes)) return written(note);
 		await update(ctx.db, "guestNotes", id, changes);
-		ctx.log({ action: "correctNote", entity: "guest", id: note.guestId });
+		const [before, after] = [note, changes].map(logged);
+		ctx.log({ action: "correctNote", entity: "guest", id: note.guestId, before, after });
 		return written({ ...note, ...changes });
 	});
 
 export const removeNote = (ctx, id) =>
 	write(ctx, async (ctx) => {
-		const { guestId } = await getNote(ctx, id);
+		const note = await getNote(ctx, id);
 		await ctx.db.deleteFrom("guestNotes").where("id", "=", id).execute();
-		ctx.log({ action: "removeNote", entity: "guest", id: guestId });
+		const [before, after] = [note, { kind: null, text: null }].map(logged);
+		ctx.log({ action: "removeNote", entity: "guest", id: note.guestId, before, after });
 	});

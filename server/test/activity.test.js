@@ -37,7 +37,7 @@ test("a refused or repeated write leaves no row", async () => {
 	assert.equal(await countRows(), before);
 });
 
-test("the log keeps old and new values, but only the name of a personal field", async () => {
+test("the log keeps old and new values", async () => {
 	const { book, edit, list, manager } = await openRestaurant(server);
 	const booking = await book(ADA);
 	await ok(edit(booking, { partySize: 3, startAt: berlin("18:00"), guestName: "New Name", wishes: "Cake" }));
@@ -46,7 +46,7 @@ test("the log keeps old and new values, but only the name of a personal field", 
 	assertHas(cardEdit, {
 		entity: "guest",
 		entityId: booking.guestId,
-		changes: { listStatus: {}, listReason: {} },
+		changes: { listStatus: { from: "none", to: "black" }, listReason: { from: null, to: "Rude" } },
 	});
 	assertHas(bookingEdit, {
 		action: "edit",
@@ -58,8 +58,8 @@ test("the log keeps old and new values, but only the name of a personal field", 
 			partySize: { from: 2, to: 3 },
 			startAt: { from: berlin("19:00"), to: berlin("18:00") },
 			endAt: { from: berlin("21:00"), to: berlin("20:00") },
-			guestName: {},
-			wishes: {},
+			guestName: { from: ADA.guestName, to: "New Name" },
+			wishes: { from: null, to: "Cake" },
 		},
 	});
 });

@@ -165,7 +165,7 @@ test("a manager sees who changed what, from what to what, and a hostess does not
 		at: berlin("13:00"),
 		staffId: (await ok(manager.get("/me"))).staff.id,
 		action: "edit",
-		changes: { partnerId: { from: hotel.id, to: tours.id }, note: {} },
+		changes: { partnerId: { from: hotel.id, to: tours.id }, note: { from: null, to: "Private" } },
 	});
 	assert.equal((await ok(hostess.get(`/reservations/${booking.id}`))).history, undefined);
 });
