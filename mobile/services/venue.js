@@ -1,5 +1,6 @@
 import { queryClient } from "../src/config/queryClient";
 import { serverAddress } from "../src/stores/usePreferencesStore";
+import { meQuery } from "./account";
 import { get, getItems, send, TIMEOUT_MS } from "./http";
 
 export const hallsQuery = { queryKey: ["halls"], queryFn: () => getItems("/halls"), meta: { isKept: true } };
@@ -11,10 +12,19 @@ export const tablesQuery = {
 export const backupsQuery = { queryKey: ["backups"], queryFn: () => get("/backups") };
 
 export const createVenue = (venue) => send("POST", "/venue", venue);
-// A new time zone rewrites every booking.
-export const editVenue = (changes) =>
-	send("PATCH", "/venue", changes, changes.timezone ? TIMEOUT_MS.report : TIMEOUT_MS.write);
-export const saveSpecialDay = (day) => send("POST", "/special-days", day);
+
+/** The reply goes into the app's own copy, which the forms follow and a reload starts from. */
+export async function editVenue(changes) {
+	// A new time zone rewrites every booking.
+	const timeout = changes.timezone ? TIMEOUT_MS.report : TIMEOUT_MS.write;
+	const { affected, ...venue } = await send("PATCH", "/venue", changes, timeout);
+	await queryClient.cancelQueries(meQuery);
+	queryClient.setQueryData(meQuery.queryKey, (me) => me && { ...me, venue });
+	return { ...venue, affected };
+}
+
+export const addSpecialDay = (day) => send("POST", "/special-days", day);
+export const editSpecialDay = (id, changes) => send("PATCH", `/special-days/${id}`, changes);
 export const removeSpecialDay = (id) => send("DELETE", `/special-days/${id}`);
 export const saveHall = (hall) => send("PUT", "/halls", { items: [hall] });
 export const removeHall = (id) => send("DELETE", `/halls/${id}`);

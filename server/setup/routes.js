@@ -1,10 +1,15 @@
-import { specialDaySchema, venueChangeSchema, venueSetupSchema } from "@reservation-book/rules";
+import {
+	specialDayChangeSchema,
+	specialDaySchema,
+	venueChangeSchema,
+	venueSetupSchema,
+} from "@reservation-book/rules";
 import { pagedList, record } from "../base/shapes.js";
 import { wholeList } from "../db/paging.js";
 import { created } from "../http/router.js";
 import { AFFECTED } from "../reservations/affected.js";
 import { SPECIAL_DAY, VENUE } from "../venue/venues.js";
-import { removeSpecialDay, saveSpecialDay } from "./specialDays.js";
+import { editSpecialDay, removeSpecialDay, saveSpecialDay } from "./specialDays.js";
 import { createVenue, editVenue } from "./venue.js";
 
 export default [
@@ -41,6 +46,14 @@ export default [
 			const { day, isNew } = await saveSpecialDay(ctx, body);
 			return created(day, isNew);
 		},
+	},
+	{
+		route: "PATCH /special-days/:id",
+		summary: "Change a special day's dates, hours or reason",
+		access: "manager",
+		body: specialDayChangeSchema,
+		reply: SPECIAL_DAY.extend({ affected: AFFECTED }),
+		run: (ctx, { id, body }) => editSpecialDay(ctx, id, body),
 	},
 	{
 		route: "DELETE /special-days/:id",

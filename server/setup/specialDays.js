@@ -1,4 +1,5 @@
 // Dates with hours of their own. They are part of the venue, so that every rule and device has them.
+import { specialDaySchema } from "@reservation-book/rules";
 import { v7 as newId } from "uuid";
 import { editRecord } from "../activity/records.js";
 import { write } from "../activity/write.js";
@@ -28,30 +29,42 @@ function withRoom(days, today) {
 	throw invalid("from", `A venue has at most ${MOST_KEPT} special days ahead. Remove one first.`);
 }
 
+const specialDayOf = (venue, id) =>
+	found(
+		venue.specialDays.find((day) => day.id === id),
+		"special day",
+	);
+
+async function keepSpecialDay(ctx, current, { id = newId(), from, to, hours, reason = null }) {
+	const day = { id, from, to, hours, reason };
+	const usual = without(current, id);
+	assertAlone(day, usual.specialDays);
+	const specialDays = [...withRoom(usual.specialDays, ctx.today), day];
+	specialDays.sort((a, b) => (a.from < b.from ? -1 : 1));
+	const saved = await editRecord(ctx, "venues", current, { specialDays });
+	// Comparing with the usual hours too gives a repeat the list that its lost reply had.
+	const affected = await upcomingWhere(ctx, (booking) =>
+		[current, usual].some((before) => isLeftOutside(booking, before, saved)),
+	);
+	return { day: { ...day, affected }, isNew: usual.specialDays.length === current.specialDays.length };
+}
+
 /** A known `id` replaces that special day. */
-export const saveSpecialDay = (ctx, { id = newId(), from, to, hours, reason = null }) =>
+export const saveSpecialDay = (ctx, day) =>
+	write(ctx, async (ctx) => keepSpecialDay(ctx, await venueWhere(ctx.db, "id", ctx.venue.id), day));
+
+export const editSpecialDay = (ctx, id, changes) =>
 	write(ctx, async (ctx) => {
-		const day = { id, from, to, hours, reason };
 		const current = await venueWhere(ctx.db, "id", ctx.venue.id);
-		const usual = without(current, id);
-		assertAlone(day, usual.specialDays);
-		const specialDays = [...withRoom(usual.specialDays, ctx.today), day];
-		specialDays.sort((a, b) => (a.from < b.from ? -1 : 1));
-		const saved = await editRecord(ctx, "venues", current, { specialDays });
-		// Comparing with the usual hours too gives a repeat the list that its lost reply had.
-		const affected = await upcomingWhere(ctx, (booking) =>
-			[current, usual].some((before) => isLeftOutside(booking, before, saved)),
-		);
-		return { day: { ...day, affected }, isNew: usual.specialDays.length === current.specialDays.length };
+		const { data, error } = specialDaySchema.safeParse({ ...specialDayOf(current, id), ...changes });
+		if (error) throw invalid(error.issues[0].path[0], error.issues[0].message);
+		return (await keepSpecialDay(ctx, current, data)).day;
 	});
 
 export const removeSpecialDay = (ctx, id) =>
 	write(ctx, async (ctx) => {
 		const current = await venueWhere(ctx.db, "id", ctx.venue.id);
-		found(
-			current.specialDays.find((day) => day.id === id),
-			"special day",
-		);
+		specialDayOf(current, id);
 		const saved = await editRecord(ctx, "venues", current, { specialDays: without(current, id).specialDays });
 		return { affected: await upcomingWhere(ctx, (booking) => isLeftOutside(booking, current, saved)) };
 	});

@@ -21,8 +21,8 @@ export default function AddTablesDialog({ hall, onClose }) {
 	const [ids] = useState(() => Array.from({ length: LIMITS.activeTables }, newId));
 
 	// With no position, the server finds each a free place.
-	function add({ count, hallId, minSeats, maxSeats, shape, w, h, combinable }) {
-		const model = { hallId, minSeats, maxSeats, shape, w, h, combinable };
+	function add({ count, hallId, minSeats, maxSeats, shape, w, h, combinable, online }) {
+		const model = { hallId, minSeats, maxSeats, shape, w, h, combinable, online };
 		const standing = activeTables.filter(({ id }) => !ids.includes(id));
 		const labels = freeLabels(count, standing);
 		return saveTables(labels.map((label, at) => ({ ...model, id: ids[at], label }))).then(onClose);
@@ -40,7 +40,7 @@ export default function AddTablesDialog({ hall, onClose }) {
 	};
 	const saving = useSavingForm({
 		schema,
-		defaultValues: { ...model, count: 1, minSeats: 2, maxSeats: 4, combinable: true },
+		defaultValues: { ...model, count: 1, minSeats: 2, maxSeats: 4, combinable: true, online: true },
 		save: add,
 	});
 	return (

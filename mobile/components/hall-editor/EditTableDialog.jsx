@@ -5,6 +5,7 @@ import { useSavingForm } from "../../hooks/useSavingForm";
 import { useVenue } from "../../hooks/useVenue";
 import { saveTables } from "../../services/venue";
 import { showToast } from "../../src/stores/useOverlayStore";
+import { latestOf } from "../../utils/formEdits";
 import { Bound, RemoveButton, ChoiceField, FormDialog, Stack, Stepper, TextField } from "../ui";
 import SeatingFields from "./SeatingFields";
 import { useBookingsInTheWay } from "./useBookingsInTheWay";
@@ -17,9 +18,10 @@ const schemaFor = (table) =>
 		if (problem) context.addIssue({ code: "custom", path: [problem.field], message: problem.message });
 	});
 
-export default function EditTableDialog({ table, onClose }) {
+export default function EditTableDialog({ table: opened, onClose }) {
 	const { t } = useTranslation();
-	const { halls } = useVenue();
+	const { halls, activeTables } = useVenue();
+	const table = latestOf(opened, activeTables);
 	const { attempt, rows } = useBookingsInTheWay();
 
 	async function save(values) {
@@ -34,6 +36,7 @@ export default function EditTableDialog({ table, onClose }) {
 	const saving = useSavingForm({
 		schema: schemaFor(table),
 		defaultValues: table,
+		follows: true,
 		save: (values) => attempt(save(values), t("table.notChanged")),
 	});
 	const { control, form } = saving;

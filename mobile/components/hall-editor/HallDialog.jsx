@@ -3,20 +3,25 @@ import { hallSchema } from "@reservation-book/rules";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useSavingForm } from "../../hooks/useSavingForm";
+import { useVenue } from "../../hooks/useVenue";
 import { removeHall, saveHall } from "../../services/venue";
+import { latestOf } from "../../utils/formEdits";
 import { newId } from "../../utils/newId";
 import { Bound, RemoveButton, FormDialog, TextField } from "../ui";
 import { useBookingsInTheWay } from "./useBookingsInTheWay";
 
-export default function HallDialog({ hall, onSaved, onClose }) {
+export default function HallDialog({ hall: opened, onSaved, onClose }) {
 	const { t } = useTranslation();
+	const { halls } = useVenue();
+	const hall = opened && latestOf(opened, halls);
 	const [id] = useState(() => hall?.id ?? newId());
 	const { attempt, rows } = useBookingsInTheWay();
 	const saving = useSavingForm({
 		schema: hallSchema,
 		defaultValues: { id, name: hall?.name ?? "" },
+		follows: true,
 		async save(values) {
-			await saveHall(values);
+			if (values.name !== hall?.name) await saveHall(values);
 			onSaved(id);
 			onClose();
 		},

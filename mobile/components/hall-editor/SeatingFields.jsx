@@ -53,6 +53,13 @@ export default function SeatingFields({ form }) {
 				label={t("table.combinable")}
 				hint={t("table.combinableHint")}
 			/>
+			<Bound
+				control={control}
+				name="online"
+				as={Toggle}
+				label={t("field.online")}
+				hint={t("online.tableHint")}
+			/>
 		</>
 	);
 }

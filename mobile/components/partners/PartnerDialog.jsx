@@ -34,6 +34,7 @@ export default function PartnerDialog({ partner, onClose }) {
 			commissionNote: partner?.commissionNote ?? "",
 			phones: partner?.phones.length ? partner.phones.map(formatPhone) : [""],
 		},
+		follows: true,
 		save: (values) => saveAsking(partner?.id, partner ? saving.changedOf(values) : values).then(onClose),
 	});
 	const { control } = saving;

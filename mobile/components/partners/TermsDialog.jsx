@@ -10,6 +10,7 @@ import { removeTerms, saveTerms } from "../../services/partners";
 import { statementsQuery } from "../../services/statements";
 import { describeRates } from "../../utils/describeTerms";
 import { formatDate } from "../../utils/format";
+import { latestOf } from "../../utils/formEdits";
 import { Banner, Bound, DateField, FormDialog, MoneyField, RemoveButton, Text, TextField } from "../ui";
 
 function asTyped(terms, currency) {
@@ -22,8 +23,9 @@ function asTyped(terms, currency) {
 	};
 }
 
-export default function TermsDialog({ partnerId, terms, list, onClose }) {
+export default function TermsDialog({ partnerId, terms: opened, list, onClose }) {
 	const { t } = useTranslation();
+	const terms = opened && latestOf(opened, list);
 	const { currency } = useVenue().venue;
 	const { today } = useMoment();
 	const statements = useQuery(statementsQuery(partnerId)).data?.items ?? [];
@@ -32,6 +34,7 @@ export default function TermsDialog({ partnerId, terms, list, onClose }) {
 	const saving = useSavingForm({
 		schema: typedTermsSchema(currency),
 		defaultValues: { from: terms?.from ?? usualStart, ...asTyped(terms ?? termsOn(today, list), currency) },
+		follows: true,
 		save: (values) => saveTerms(partnerId, terms?.id, values).then(onClose),
 	});
 	const { control } = saving;

@@ -11,7 +11,8 @@ export default function TagDialog({ tag: { id, name = "", color = TAG_COLORS.amb
 	const saving = useSavingForm({
 		schema: tagSchema,
 		defaultValues: { name, color },
-		save: (tag) => saveTag(id, tag).then(onClose),
+		follows: true,
+		save: (tag) => saveTag(id, id ? saving.changedOf(tag) : tag).then(onClose),
 	});
 	const colors = Object.entries(TAG_COLORS).map(([hue, value]) => ({
 		value,

@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useVenue } from "../../hooks/useVenue";
+import { latestOf } from "../../utils/formEdits";
 import { EmptyState, Fab, Icon, List, ListRow } from "../ui";
 import TagDialog from "./TagDialog";
 
@@ -22,7 +23,7 @@ export default function TagsPane() {
 				empty={<EmptyState icon="pricetags-outline" title={t("tags.empty")} hint={t("tags.emptyHint")} />}
 			/>
 			<Fab label={t("tags.new")} onPress={() => setOpenTag({})} />
-			{openTag && <TagDialog tag={openTag} onClose={() => setOpenTag(null)} />}
+			{openTag && <TagDialog tag={latestOf(openTag, tags)} onClose={() => setOpenTag(null)} />}
 		</>
 	);
 }

@@ -1,51 +1,29 @@
 import { LIMITS, WEEKDAYS } from "@reservation-book/rules";
 import { useState } from "react";
-import { useController, useFormState, useWatch } from "react-hook-form";
+import { useFormState, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { commonestHours, daysUnlike } from "../../utils/venueForm";
-import { Card, Chip, Stepper, Text, Toggle } from "../ui";
+import { Card, Chip, Text, Toggle } from "../ui";
+import OptionalNumberField from "./OptionalNumberField";
 import PeriodFields from "./PeriodFields";
 
 const USUAL_LAST_SEATING_MIN = 60;
 
 const each = (days, hoursOf) => Object.fromEntries(days.map((day) => [day, hoursOf(day)]));
 
-function LastSeatingField({ control }) {
-	const { t } = useTranslation();
-	const { field, fieldState } = useController({ control, name: "lastSeatingMin" });
-	const isSet = field.value !== null;
-	return (
-		<>
-			<Toggle
-				label={t("hours.lastSeating")}
-				hint={t(isSet ? "hours.lastSeatingOn" : "hours.lastSeatingOff")}
-				value={isSet}
-				onChange={(isOn) => field.onChange(isOn ? USUAL_LAST_SEATING_MIN : null)}
-			/>
-			{isSet && (
-				<Stepper
-					label={t("hours.lastSeatingMin")}
-					min={0}
-					max={LIMITS.maxDurationMin}
-					step={15}
-					value={field.value}
-					error={fieldState.error?.message}
-					onChange={field.onChange}
-				/>
-			)}
-		</>
-	);
-}
-
 export default function HoursFields({ form }) {
 	const { t } = useTranslation();
 	const hours = useWatch({ control: form.control, name: "hours" });
 	const { errors, isSubmitted, isDirty } = useFormState({ control: form.control });
-	const [isSameEveryDay, setIsSameEveryDay] = useState(
-		() => daysUnlike(hours, commonestHours(hours)).length === 0,
-	);
+	const areDaysAlike = daysUnlike(hours, commonestHours(hours)).length === 0;
+	const [isSameEveryDay, setIsSameEveryDay] = useState(areDaysAlike);
 	// The days' own hours, which come back when the switch is turned off again.
 	const [setAside, setSetAside] = useState({});
+	// A colleague has given a day its own hours, which one row would hide.
+	if (isSameEveryDay && !areDaysAlike) {
+		setIsSameEveryDay(false);
+		setSetAside({});
+	}
 	const asideNames = Object.keys(setAside).map((day) => t(`weekday.${day}`));
 
 	const change = (changed) =>
@@ -98,7 +76,18 @@ export default function HoursFields({ form }) {
 				{t("hours.hint")}
 				{!isSameEveryDay && ` ${t("hours.closeHint")}`}
 			</Text>
-			<LastSeatingField control={form.control} />
+			<OptionalNumberField
+				control={form.control}
+				name="lastSeatingMin"
+				usual={USUAL_LAST_SEATING_MIN}
+				switchLabel={t("hours.lastSeating")}
+				hintOn={t("hours.lastSeatingOn")}
+				hintOff={t("hours.lastSeatingOff")}
+				label={t("hours.lastSeatingMin")}
+				min={0}
+				max={LIMITS.maxDurationMin}
+				step={15}
+			/>
 		</Card>
 	);
 }

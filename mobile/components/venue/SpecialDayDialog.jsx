@@ -5,7 +5,7 @@ import { StyleSheet } from "react-native";
 import { useMoment } from "../../hooks/useMoment";
 import { useSavingForm } from "../../hooks/useSavingForm";
 import { useVenue } from "../../hooks/useVenue";
-import { removeSpecialDay, saveSpecialDay } from "../../services/venue";
+import { addSpecialDay, editSpecialDay, removeSpecialDay } from "../../services/venue";
 import { namePeriod } from "../../utils/format";
 import { newId } from "../../utils/newId";
 import { commonestHours, specialDayFormSchema } from "../../utils/venueForm";
@@ -27,7 +27,11 @@ export default function SpecialDayDialog({ day, onDone, onClose }) {
 			hours: day.hours ?? null,
 			reason: day.reason ?? "",
 		},
-		save: async (values) => onDone((await saveSpecialDay({ ...values, id })).affected),
+		follows: Boolean(day.id),
+		async save(values) {
+			const saved = day.id ? editSpecialDay(id, saving.changedOf(values)) : addSpecialDay({ ...values, id });
+			onDone((await saved).affected);
+		},
 	});
 	const { form, control } = saving;
 	const [from, to, hours] = useWatch({ control, name: ["from", "to", "hours"] });

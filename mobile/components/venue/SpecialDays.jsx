@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { useMoment } from "../../hooks/useMoment";
 import { useVenue } from "../../hooks/useVenue";
 import { joinFacts, namePeriod } from "../../utils/format";
+import { latestOf } from "../../utils/formEdits";
 import { Button, Card, ListRow, Text } from "../ui";
 import SpecialDayDialog from "./SpecialDayDialog";
 
@@ -38,7 +39,13 @@ export default function SpecialDays({ onAffected }) {
 			))}
 			{upcoming.length === 0 && <Text variant="small">{t("specialDays.hint")}</Text>}
 			<Button writes kind="secondary" label={t("specialDays.add")} onPress={() => setOpenDay({})} />
-			{openDay && <SpecialDayDialog day={openDay} onDone={handleDone} onClose={() => setOpenDay(null)} />}
+			{openDay && (
+				<SpecialDayDialog
+					day={latestOf(openDay, venue.specialDays)}
+					onDone={handleDone}
+					onClose={() => setOpenDay(null)}
+				/>
+			)}
 		</Card>
 	);
 }

@@ -33,6 +33,26 @@ export default function VenueFields({ form, isNew, children, afterHours }) {
 			<Card title={t("venue.details")} gap={16}>
 				<Bound control={control} name="name" as={TextField} kind="name" label={t("venue.name")} />
 				{children}
+				{!isNew && (
+					<>
+						<Bound
+							control={control}
+							name="phone"
+							as={TextField}
+							kind="phone"
+							label={t("venue.phone")}
+							hint={t("venue.shownToGuests")}
+						/>
+						<Bound
+							control={control}
+							name="address"
+							as={TextField}
+							kind="name"
+							label={t("venue.address")}
+							hint={t("venue.shownToGuests")}
+						/>
+					</>
+				)}
 				<Bound
 					control={control}
 					name="timezone"

@@ -8,6 +8,10 @@ const upgradeVenue = (kept) => ({
 	currency: currencyOf(kept.country),
 	lastSeatingMin: null,
 	specialDays: [],
+	phone: null,
+	address: null,
+	onlineLeadMin: 30,
+	onlineMaxCoversPerSlot: null,
 	...kept,
 });
 
@@ -21,6 +25,7 @@ function upgradeBooking(kept) {
 // By the first part of the query's key.
 const UPGRADES = {
 	me: (me) => ({ ...me, venue: me.venue && upgradeVenue(me.venue) }),
+	tables: (tables) => tables.map((table) => ({ online: true, ...table })),
 	bookings: (bookings) => bookings.map(upgradeBooking),
 };
 

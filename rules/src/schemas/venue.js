@@ -52,15 +52,16 @@ export const dayHoursField = z
 	})
 	.nullable();
 
-export const specialDaySchema = asPeriod(
-	z.object({
-		id: idField.optional(),
-		from: dateField,
-		to: dateField,
-		hours: dayHoursField,
-		reason: optionalLineField,
-	}),
-);
+const specialDayFields = z.object({
+	from: dateField,
+	to: dateField,
+	hours: dayHoursField,
+	reason: optionalLineField,
+});
+
+export const specialDaySchema = asPeriod(specialDayFields.extend({ id: idField.optional() }));
+
+export const specialDayChangeSchema = specialDayFields.partial();
 
 const NO_CURRENCY = "Choose a currency, like EUR.";
 

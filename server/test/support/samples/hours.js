@@ -21,5 +21,9 @@ export const samples = {
 			},
 		};
 	},
+	"PATCH /special-days/:id": (v) => ({
+		id: v.specialDay,
+		body: { from: "2027-12-24", to: "2027-12-26", hours: ["12:00", "15:00"], reason: `Feast ${v.serial}` },
+	}),
 	"DELETE /special-days/:id": (v) => ({ id: v.specialDay }),
 };
