@@ -90,7 +90,12 @@ export async function buildApp({
 	await app.register(swagger, {
 		openapi: {
 			info: { title: "Reservation Book", version: "1" },
-			components: { securitySchemes: { bearer: { type: "http", scheme: "bearer" } } },
+			components: {
+				securitySchemes: {
+					bearer: { type: "http", scheme: "bearer" },
+					basic: { type: "http", scheme: "basic" },
+				},
+			},
 		},
 		transform: describeRoute,
 	});

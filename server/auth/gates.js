@@ -6,6 +6,11 @@ import { resumeSession } from "./sessions.js";
 
 const bearerOf = (authorization = "") => /^Bearer +(\S+)$/i.exec(authorization)?.[1] ?? "";
 
+function basicPasswordOf(authorization = "") {
+	const encoded = /^Basic +(\S+)$/i.exec(authorization)?.[1] ?? "";
+	return /:([^:]*)$/.exec(Buffer.from(encoded, "base64").toString())?.[1] ?? "";
+}
+
 async function signedIn(ctx, authorization) {
 	const session = await resumeSession(ctx, bearerOf(authorization));
 	if (!session) throw new Refusal(401, "unauthorized", "Sign in again.");
@@ -23,8 +28,13 @@ async function manager(ctx, authorization) {
 }
 
 async function line(ctx, authorization) {
-	const venue = await venueWhere(ctx.db, "lineSecretHash", hashOf(bearerOf(authorization)));
-	if (!venue) throw new Refusal(401, "unauthorized", "This is not the secret of any phone line.");
+	const secret = bearerOf(authorization) || basicPasswordOf(authorization);
+	const venue = await venueWhere(ctx.db, "lineSecretHash", hashOf(secret));
+	if (!venue) {
+		// Many phone systems send a password only when challenged. On any other route a browser would prompt for one.
+		const refusal = new Refusal(401, "unauthorized", "This is not the secret of any phone line.");
+		throw Object.assign(refusal, { challenge: 'Basic realm="Phone line"' });
+	}
 	Object.assign(ctx, atVenue(venue, ctx.now));
 }
 

@@ -1,7 +1,8 @@
 import { text } from "../base/shapes.js";
 import { requireOwn } from "../db/ownership.js";
 import { pageOf } from "../db/paging.js";
-import { CALL, callsQuery, describeCall } from "./read.js";
+import { first } from "../db/rows.js";
+import { CALL, callsQuery, describeCall, onlyMissed } from "./read.js";
 
 const PAGE_SIZE = 100;
 
@@ -21,5 +22,10 @@ export async function listCalls(ctx, { from, to, guestId, cursor }) {
 	}
 	const by = guestId ? ["startedAt", "id"] : ["serviceDate", "startedAt", "id"];
 	const { items, next } = await pageOf(query, { by, direction: "desc", size: PAGE_SIZE, cursor });
-	return { items: await Promise.all(items.map((call) => describeCall(ctx, call))), next };
+	const missed = await first(onlyMissed(query.clearSelect()).select(({ fn }) => fn.countAll().as("count")));
+	return {
+		items: await Promise.all(items.map((call) => describeCall(ctx, call))),
+		next,
+		missedCount: Number(missed.count),
+	};
 }

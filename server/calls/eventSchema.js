@@ -3,14 +3,22 @@ import { lineField, optionalLineField, typedNumber } from "@reservation-book/rul
 import { DateTime } from "luxon";
 import { z } from "zod";
 
-const DIRECTIONS = { in: "in", inbound: "in", incoming: "in", out: "out", outbound: "out", outgoing: "out" };
+const DIRECTION = /^(in|inbound|incoming|out|outbound|outgoing)(?![a-z])/;
 const LONGEST_CALL_SEC = 1_000_000;
 const YEAR_2200_SEC = 7_258_118_400;
 
 const asText = (field) => z.preprocess((value) => (typeof value === "number" ? String(value) : value), field);
 
-const unlessBlank = (field) =>
-	z.preprocess((value) => (value === "" ? null : value), field.nullable()).optional();
+export const UNREADABLE = Symbol("unreadable");
+
+const isBlank = (value) => typeof value === "string" && !value.trim();
+
+// A line does not send a refused hang-up again, so one bad field must not cost the event.
+const ifReadable = (field) =>
+	z
+		.preprocess((value) => (isBlank(value) ? null : value), field.nullable())
+		.catch(UNREADABLE)
+		.optional();
 
 /** ISO 8601, RFC 2822 or Unix time. A time without an offset is the venue's. Null if unreadable. */
 export function readCallTime(text, zone) {
@@ -24,27 +32,19 @@ export function readCallTime(text, zone) {
 	return readings.find(({ year }) => year >= 1970 && year < 2200)?.toMillis() ?? null;
 }
 
-const NO_DURATION = `The duration is a number of seconds from 0 to ${LONGEST_CALL_SEC}.`;
-const NO_LINK = "A recording's link starts with http:// or https:// and has at most 2,000 characters.";
-
 export const callEventSchema = z.object({
 	externalId: asText(lineField("Give the call's externalId.")),
-	fromNumber: asText(optionalLineField).optional(),
-	toNumber: asText(optionalLineField).optional(),
-	direction: unlessBlank(
+	fromNumber: ifReadable(asText(optionalLineField)),
+	toNumber: ifReadable(asText(optionalLineField)),
+	direction: ifReadable(
 		z
 			.string()
+			.trim()
 			.toLowerCase()
-			.pipe(z.enum(Object.keys(DIRECTIONS), "The direction is in or out."))
-			.transform((word) => DIRECTIONS[word]),
+			.regex(DIRECTION)
+			.transform((word) => (word.startsWith("out") ? "out" : "in")),
 	),
-	startedAt: asText(optionalLineField).optional(),
-	durationSec: unlessBlank(
-		typedNumber(
-			z.number(NO_DURATION).min(0, NO_DURATION).max(LONGEST_CALL_SEC, NO_DURATION).transform(Math.ceil),
-		),
-	),
-	recordingUrl: unlessBlank(
-		z.url({ protocol: /^https?$/, normalize: true, error: NO_LINK }).max(2000, NO_LINK),
-	),
+	startedAt: ifReadable(asText(optionalLineField)),
+	durationSec: ifReadable(typedNumber(z.number().min(0).max(LONGEST_CALL_SEC).transform(Math.ceil))),
+	recordingUrl: ifReadable(z.url({ protocol: /^https?$/, normalize: true }).max(2000)),
 });

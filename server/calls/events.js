@@ -2,30 +2,42 @@ import { readPhone, serviceDateOf } from "@reservation-book/rules";
 import { v7 as newId } from "uuid";
 import { createRecord, editRecord } from "../activity/records.js";
 import { write } from "../activity/write.js";
-import { invalid } from "../base/refusals.js";
 import { hashOf, newSecret } from "../base/secrets.js";
 import { getOwn } from "../db/ownership.js";
 import { first, inVenue, update } from "../db/rows.js";
-import { readCallTime } from "./eventSchema.js";
+import { readCallTime, UNREADABLE } from "./eventSchema.js";
+import { UNKNOWN_DURATION } from "./read.js";
 
 const SIP_USER = /\bsips?:([^@;>]+)/i;
 
 const either = (pick, a, b) => (a === null || b === null ? (a ?? b) : pick(a, b));
 
-function readEvent({ country, timezone }, event) {
-	const numberOf = (text) => (text && readPhone(SIP_USER.exec(text)?.[1] ?? text, country).phone) || null;
-	const reportedStartAt = event.startedAt ? readCallTime(event.startedAt, timezone) : null;
-	if (event.startedAt && reportedStartAt === null) {
-		throw invalid("startedAt", "Give the time in ISO 8601, like 2027-03-04T19:00:00+01:00.");
+function readEvent({ venue: { country, timezone }, request }, event) {
+	const dropped = [];
+	function read(field, parse = (value) => value) {
+		const given = event[field] ?? null;
+		if (given === null) return null;
+		const value = given === UNREADABLE ? null : parse(given);
+		if (value === null) dropped.push(field);
+		return value;
 	}
-	return {
-		direction: event.direction ?? null,
-		fromNumber: numberOf(event.fromNumber),
-		toNumber: numberOf(event.toNumber),
-		reportedStartAt,
-		durationSec: event.durationSec ?? null,
-		recordingUrl: event.recordingUrl ?? null,
+	// A withheld number comes as a word, which is no fault of the line's.
+	const numberIn = (field) => {
+		const text = read(field);
+		return (text && readPhone(SIP_USER.exec(text)?.[1] ?? text, country).phone) || null;
 	};
+	const call = {
+		direction: read("direction"),
+		fromNumber: numberIn("fromNumber"),
+		toNumber: numberIn("toNumber"),
+		reportedStartAt: read("startedAt", (text) => readCallTime(text, timezone)),
+		// Any duration, readable or not, says that the call is over.
+		durationSec: read("durationSec") ?? (dropped.includes("durationSec") ? UNKNOWN_DURATION : null),
+		recordingUrl: read("recordingUrl"),
+	};
+	if (dropped.length > 0)
+		request.log.warn({ dropped }, "A call event was kept without its unreadable fields");
+	return call;
 }
 
 // Events repeat and arrive in any order, and every order must give the same call.
@@ -50,7 +62,7 @@ function merge(stored, event, venue) {
 }
 
 export async function receiveCallEvent(ctx, { externalId, ...fields }) {
-	const event = readEvent(ctx.venue, fields);
+	const event = readEvent(ctx, fields);
 	await write(ctx, async (ctx) => {
 		const stored = await first(inVenue(ctx, "calls").selectAll().where("externalId", "=", externalId));
 		if (stored) return editRecord(ctx, "calls", stored, merge(stored, event, ctx.venue));

@@ -1,5 +1,5 @@
 // The calls that are on screen now, with what is known about the caller.
-import { ACTIVE_STATUSES, MINUTE } from "@reservation-book/rules";
+import { ACTIVE_STATUSES, MINUTE, VISIT_STATUSES } from "@reservation-book/rules";
 import { CLOCK_TOLERANCE } from "../auth/throttle.js";
 import { found } from "../base/refusals.js";
 import { listOf, texts } from "../base/shapes.js";
@@ -24,12 +24,14 @@ async function callerCard(ctx, guestId) {
 		card.tagIds.length === 0
 			? []
 			: await all(inVenue(ctx, "tags").selectAll().where("id", "in", card.tagIds));
+	// A party that is late is still to come, and is the likeliest to ring.
 	const next = await first(
 		ctx.db
 			.selectFrom("reservations")
 			.select(BOOKING_COLUMNS)
 			.where("guestId", "=", guestId)
 			.where("status", "in", ACTIVE_STATUSES)
+			.where("status", "not in", VISIT_STATUSES)
 			.where("endAt", ">", ctx.now)
 			.orderBy("startAt")
 			.limit(1),
@@ -60,7 +62,7 @@ export async function incomingCalls(ctx) {
 	const isAhead = (call) => call.firstHeardAt > ctx.now + CLOCK_TOLERANCE;
 	if (justHeard.some(isAhead)) await retireCallsAhead(ctx);
 	const shown = justHeard
-		.filter((call) => !isAhead(call))
+		.filter((call) => !isAhead(call) && !call.staffId)
 		.filter((call) => call.direction !== "out" && call.firstHeardAt - call.startedAt <= TOO_OLD_TO_SHOW)
 		.sort((a, b) => b.firstHeardAt - a.firstHeardAt);
 	return {

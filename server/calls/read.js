@@ -3,6 +3,9 @@ import { sql } from "kysely";
 import { flag, instant, number, record, text } from "../base/shapes.js";
 import { first, inVenue } from "../db/rows.js";
 
+/** Stored for a call that ended with an unreadable duration. Any real one is longer, and so replaces it. */
+export const UNKNOWN_DURATION = -1;
+
 export const CALL = record({
 	id: text,
 	venueId: text,
@@ -38,6 +41,9 @@ export const callsQuery = (ctx) =>
 const nameOf = async ({ db }, table, id) =>
 	id && (await first(db.selectFrom(table).select("name").where("id", "=", id)))?.name;
 
+export const onlyMissed = (query) =>
+	query.where("durationSec", "=", 0).where(sql`coalesce(direction, 'in')`, "=", "in");
+
 function stateOf({ direction, durationSec }) {
 	if (durationSec === null) return "ringing";
 	return direction !== "out" && durationSec === 0 ? "missed" : "ended";
@@ -48,6 +54,7 @@ export async function describeCall(ctx, call) {
 	return {
 		...call,
 		direction: call.direction ?? "in",
+		durationSec: call.durationSec === UNKNOWN_DURATION ? null : call.durationSec,
 		state: stateOf(call),
 		missed: stateOf(call) === "missed",
 		guestId,

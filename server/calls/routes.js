@@ -1,6 +1,6 @@
 import { asPeriod, dateField, idField } from "@reservation-book/rules";
 import { z } from "zod";
-import { flag, pagedList, record, text } from "../base/shapes.js";
+import { flag, number, pagedList, record, text } from "../base/shapes.js";
 import { cursorParam } from "../http/queries.js";
 import { ARCHIVED_CALL, listCalls } from "./archive.js";
 import { connectLine, disconnectLine, receiveCallEvent, takeCall } from "./events.js";
@@ -18,7 +18,7 @@ export default [
 	{ route: "DELETE /telephony/line", summary: "Disconnect the line", access: "manager", run: disconnectLine },
 	{
 		route: "POST /telephony/events",
-		summary: "Report a call, with the line's secret as the bearer token",
+		summary: "Report a call, with the line's secret as the bearer token or the Basic password",
 		access: "line",
 		body: callEventSchema,
 		run: (ctx, { body }) => receiveCallEvent(ctx, body),
@@ -48,7 +48,7 @@ export default [
 		query: asPeriod(
 			z.object({ from: dateField, to: dateField, guestId: idField, cursor: cursorParam }).partial(),
 		),
-		reply: pagedList(ARCHIVED_CALL),
+		reply: pagedList(ARCHIVED_CALL).extend({ missedCount: number }),
 		run: (ctx, { query }) => listCalls(ctx, query),
 	},
 ];

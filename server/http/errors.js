@@ -27,6 +27,7 @@ export function prepareRefusal(error, request, reply) {
 	// A database error's other properties can quote a guest's row.
 	if (refusal.status >= 500) request.log.error({ code: error.code, stack: error.stack }, refusal.message);
 	if (refusal.details.retryAfterSec) reply.header("retry-after", refusal.details.retryAfterSec);
+	if (refusal.challenge) reply.header("www-authenticate", refusal.challenge);
 	reply.removeHeader("etag").code(refusal.status);
 	return refusal;
 }

@@ -70,6 +70,8 @@ export function describeAnswers({ reply, files = [] }) {
 	return { "2xx": { description: "Fields marked x-access are for managers and owners", content } };
 }
 
+const SECURITY = { public: [], line: [{ bearer: [] }, { basic: [] }] };
+
 export function registerRoute(app, gates, declaration) {
 	const { route, access, summary, query, body, reply: shape, polled, run } = declaration;
 	const [method, url] = route.split(" ");
@@ -83,7 +85,7 @@ export function registerRoute(app, gates, declaration) {
 		schema: {
 			summary,
 			tags: [access],
-			security: access === "public" ? [] : [{ bearer: [] }],
+			security: SECURITY[access] ?? [{ bearer: [] }],
 			...(query && { querystring: query }),
 			...(body && { body }),
 		},

@@ -129,7 +129,6 @@ test("times and numbers are read as phone systems send them", async () => {
 	assert.equal(calls.length, times.length);
 	for (const call of calls)
 		assertHas(call, { startedAt: berlin("12:00"), fromNumber: ADA.phone, direction: "in" });
-	await invalid(report({ ...RING, startedAt: "yesterday" }), "startedAt");
 });
 
 test("a call shows for 60 seconds from when it is first heard of, unless it is old or outgoing", async () => {
@@ -183,10 +182,106 @@ test("the first to act on a call handled it", async () => {
 });
 
 test("a recording link must be http(s), and is kept from the hostess", async () => {
-	const { report, overlay } = await openWithLine();
+	const { report, overlay, archive } = await openWithLine();
 	for (const recordingUrl of ["javascript:alert(1)", "ftp://line.example.com/1.mp3", "1.mp3"]) {
-		await invalid(report({ ...RING, recordingUrl }), "recordingUrl");
+		await ok(report({ ...RING, recordingUrl }));
+		assert.equal((await archive())[0].recordingUrl, null);
 	}
 	await ok(report({ ...RING, recordingUrl: "http://line.example.com/1.mp3" }));
 	assert.doesNotMatch(JSON.stringify(await overlay()), /mp3/);
+});
+
+test("a hang-up ends the call whichever optional field is unreadable", async () => {
+	const { report, archive } = await openWithLine();
+	const fields = ["fromNumber", "toNumber", "direction", "startedAt", "recordingUrl"];
+	const values = ["n/a", "x".repeat(3000), "a\0b", -1, true, ["a", "b"], {}];
+	for (const field of fields) {
+		for (const [at, value] of values.entries()) {
+			const externalId = `${field} ${at}`;
+			await ok(report({ ...RING, externalId }));
+			assert.equal((await report({ externalId, durationSec: 42, [field]: value })).status, 204, externalId);
+		}
+	}
+	const calls = await archive();
+	assert.equal(calls.length, fields.length * values.length);
+	const kept = { fromNumber: ADA.phone, direction: "in", startedAt: RING.startedAt };
+	for (const call of calls)
+		assertHas(call, { ...kept, state: "ended", durationSec: 42, toNumber: null, recordingUrl: null });
+	await invalid(report({ ...RING, externalId: "" }), "externalId");
+});
+
+test("an unreadable duration ends the call, and never replaces a readable one", async () => {
+	const { report, archive } = await openWithLine();
+	const after = async (durationSec) => {
+		await ok(report({ ...RING, durationSec }));
+		return (await archive())[0];
+	};
+	assertHas(await after(" "), { state: "ringing" });
+	for (const unreadable of ["1m 5s", -3, 1e12, {}])
+		assertHas(await after(unreadable), { state: "ended", durationSec: null, missed: false });
+	assertHas(await after(0), { state: "missed" });
+	await after(65);
+	assertHas(await after("1m 5s"), { state: "ended", durationSec: 65 });
+});
+
+test("a direction with a suffix is read, so an outgoing call does not ring", async () => {
+	const { report, overlay, archive } = await openWithLine();
+	await ok(report({ ...RING, direction: "Outbound-dial" }));
+	assert.deepEqual([await overlay(), pluck(await archive(), "direction")], [[], ["out"]]);
+});
+
+test("the secret works as a Basic password, and only the line's route challenges", async () => {
+	const { report, archive, manager } = await openWithLine();
+	const basic = (pair) => ({ authorization: `Basic ${Buffer.from(pair).toString("base64")}` });
+	const post = (headers) => server.anonymous.request("POST", "/telephony/events", RING, headers);
+	const secret = report.client.token;
+	for (const user of ["line", "", "zoë@pbx"])
+		assert.equal((await post(basic(`${user}:${secret}`))).status, 204);
+	assert.equal((await archive()).length, 1);
+
+	const wrong = ["line:wrong", `${secret}:`, secret, `line:${manager.token}`].map(basic);
+	for (const headers of [{}, { authorization: "Basic !" }, ...wrong]) {
+		const reply = await post(headers);
+		assert.deepEqual([reply.status, reply.headers["www-authenticate"]], [401, 'Basic realm="Phone line"']);
+	}
+	for (const [method, path] of [
+		["GET", "/me"],
+		["GET", "/calls/incoming"],
+		["PUT", "/telephony/line"],
+	]) {
+		const reply = await server.anonymous.request(method, path, undefined, basic(`x:${manager.token}`));
+		assert.deepEqual([reply.status, reply.headers["www-authenticate"]], [401, undefined], path);
+	}
+});
+
+test("the missed count covers every page, and only the calls asked for", async () => {
+	const { report, manager } = await openWithLine();
+	for (let externalId = 0; externalId < 103; externalId++) await ok(report({ externalId, durationSec: 0 }));
+	await ok(report({ externalId: "answered", durationSec: 5 }));
+	await ok(report({ externalId: "outgoing", direction: "out", durationSec: 0 }));
+	await ok(report({ ...RING, startedAt: "2027-03-01T19:00:00+01:00", durationSec: 0 }));
+	const { items, missedCount } = await ok(manager.get(`/calls?from=${TODAY}&to=${TODAY}`));
+	assert.deepEqual([items.length, missedCount], [100, 103]);
+	assert.equal((await ok(manager.get("/calls"))).missedCount, 104);
+});
+
+test("a late party's booking is its next one, and a seated party's is not", async () => {
+	const { report, overlay, book, pass } = await openWithLine();
+	const present = await book({ ...ADA, at: `${TODAY} 12:00` });
+	const later = await book({ ...ADA, at: "2027-03-10 19:00" });
+	server.now += 60_000;
+	await ok(report(RING));
+	const nextId = async () => (await overlay())[0].guest.nextBooking.id;
+	assert.equal(await nextId(), present.id);
+	await pass(present, "seated");
+	assert.equal(await nextId(), later.id);
+});
+
+test("a call that someone took shows to nobody, whatever the line sends next", async () => {
+	const { report, overlay, manager } = await openWithLine();
+	await ok(report(RING));
+	await ok(manager.post(`/calls/${(await overlay())[0].id}/take`));
+	await ok(report(RING));
+	await ok(report({ ...RING, externalId: "next" }));
+	assert.deepEqual(pluck(await overlay(), "externalId"), ["next"]);
 });
