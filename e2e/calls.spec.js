@@ -1,9 +1,9 @@
 import { execFile } from "node:child_process";
 import { promisify } from "node:util";
-import { clientOf, ok } from "../server/test/support/client.js";
+import { clientOf, hire, ok } from "../server/test/support/client.js";
 import { cliCommand } from "../server/test/support/serverProcess.js";
-import { button, field, radio, text } from "./support/actions.js";
-import { expect, test } from "./support/fixtures.js";
+import { button, dialog, field, openApp, radio, text } from "./support/actions.js";
+import { ADA, expect, friday, test } from "./support/fixtures.js";
 
 const overlay = (page) => page.getByRole("region", { name: "Incoming call" });
 
@@ -30,6 +30,10 @@ test("with no line, Calls and the overlay prompt to set one up", async ({ page, 
 	await button(page, "Connect a line").click();
 	const secret = await page.getByTestId("line-secret").innerText();
 	await expect(text(page, /^curl /)).toContainText(secret);
+	await page.context().grantPermissions(["clipboard-read", "clipboard-write"]);
+	await button(page, /^Copy.*Secret/).click();
+	await expect(text(page, "Copied")).toBeVisible();
+	expect(await page.evaluate(() => navigator.clipboard.readText())).toBe(secret);
 });
 
 test("the stand-in's call shows the guest and tags, and appears in Calls", async ({
@@ -54,7 +58,7 @@ test("the stand-in's call shows the guest and tags, and appears in Calls", async
 	await expect(text(page, /Incoming · 0:04 · Test Manager/)).toBeVisible();
 
 	await button(page, "Back").click();
-	await expect(button(page, /^Ada Example .* Incoming · 0:04/)).toBeVisible();
+	await expect(button(page, /^Ada Example .*Incoming · 0:04/)).toBeVisible();
 	await page.reload();
 	await expect(button(page, /^Ada Example/)).toBeVisible();
 	await expect(overlay(page)).toHaveCount(0);
@@ -103,4 +107,108 @@ test("a recording plays, and a dead link says so", async ({ page, server, house 
 	await expect(text(page, "Playing 0:01")).toBeVisible();
 	await page.getByRole("button", { name: "Play the recording" }).first().click();
 	await expect(text(page, /This recording cannot be played/)).toBeVisible();
+});
+
+test("a recording stops when another starts, and when its screen is left", async ({
+	page,
+	server,
+	house,
+}) => {
+	await house.book();
+	const report = await connectLine(server, house);
+	await page.route("**/recordings/*", (route) => route.fulfill({ contentType: "audio/wav", body: SILENCE }));
+	// Looped, so that only the app can stop one.
+	await page.addInitScript(() => {
+		const { play } = HTMLMediaElement.prototype;
+		window.sounds = new Set();
+		HTMLMediaElement.prototype.play = function () {
+			window.sounds.add(Object.assign(this, { loop: true }));
+			return play.call(this);
+		};
+	});
+	const heard = () =>
+		page.evaluate(() =>
+			[...window.sounds].filter(({ paused }) => !paused).map(({ src }) => src.split("/").at(-1)),
+		);
+	for (const [externalId, time] of [
+		["early", "15:10"],
+		["late", "15:20"],
+	]) {
+		const recordingUrl = `${server.address}/recordings/${externalId}`;
+		await report({
+			externalId,
+			fromNumber: ADA.phone,
+			startedAt: friday(time),
+			durationSec: 2,
+			recordingUrl,
+		});
+	}
+	await house.open({ path: "calls" });
+	for (const name of ["early", "late"]) {
+		await button(page, "Play the recording").click();
+		await expect.poll(heard).toEqual([name]);
+	}
+	await button(page, /^Ada Example/).click();
+	await expect.poll(heard).toEqual([]);
+	await button(page, "Back").click();
+	await expect(page.getByRole("button", { name: "Play the recording" })).toHaveCount(2);
+	expect(await heard()).toEqual([]);
+});
+
+test("a call leaves the screen when a colleague takes it", async ({ page, secondPage, server, house }) => {
+	const report = await connectLine(server, house);
+	await house.open();
+	await openApp(secondPage, server, await hire(server, house.manager, { email: "hostess@example.com" }));
+	await report({ externalId: "a", fromNumber: ADA.phone });
+	await expect(overlay(page)).toContainText("Ringing");
+	await button(overlay(secondPage), "New booking").click();
+	await expect(overlay(page)).toHaveCount(0);
+});
+
+test("the missed count goes past the first page, and follows new calls", async ({ page, server, house }) => {
+	const report = await connectLine(server, house);
+	const miss = (externalId) => report({ externalId, startedAt: friday("15:00"), durationSec: 0 });
+	for (let serial = 0; serial < 103; serial++) await miss(serial);
+	await house.open({ path: "calls" });
+	await expect(text(page, "103 missed")).toBeVisible();
+	await miss("one more");
+	await expect(text(page, "104 missed")).toBeVisible();
+});
+
+test("a guest's number is a link that rings it, on the booking, the card and Calls", async ({
+	page,
+	server,
+	house,
+}) => {
+	await house.book();
+	const report = await connectLine(server, house);
+	// A browser hands a number to the dialler by navigating to it.
+	await page.addInitScript(() => {
+		window.dialled = [];
+		window.navigation.addEventListener("navigate", (event) => {
+			if (!event.destination.url.startsWith("tel:")) return;
+			event.preventDefault();
+			window.dialled.push(event.destination.url);
+		});
+	});
+	async function expectToRing(scope, number) {
+		await scope.getByRole("link", { name: number }).filter({ visible: true }).first().click();
+		await expect
+			.poll(() => page.evaluate(() => window.dialled.splice(0)))
+			.toEqual([`tel:${number.replaceAll(" ", "")}`]);
+	}
+
+	await house.open();
+	await button(page, /Ada Example/).click();
+	await expectToRing(dialog(page), "+49 30 23125001");
+
+	for (const fromNumber of [ADA.phone, "030 23125002"])
+		await report({ externalId: fromNumber, fromNumber, startedAt: friday("15:00"), durationSec: 0 });
+	await house.open({ path: "calls" });
+	await expectToRing(page, "+49 30 23125001");
+	await expectToRing(page, "+49 30 23125002");
+
+	await button(page, /^Ada Example/).click();
+	await expect(button(page, "New booking")).toBeVisible();
+	await expectToRing(page, "+49 30 23125001");
 });

@@ -6,7 +6,7 @@ import { setPreferences, usePreferencesStore } from "../src/stores/usePreference
 
 const DISMISSALS_KEPT = 50;
 
-/** The newest call that this device has not dismissed. */
+/** The newest call that nobody has taken and this device has not dismissed. */
 export function useIncomingCall() {
 	const { data } = useQuery({ ...incomingQuery, refetchInterval: POLL_MS.calls, staleTime: POLL_MS.calls });
 	const dismissedIds = usePreferencesStore(({ dismissedCallIds }) => dismissedCallIds);

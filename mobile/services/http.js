@@ -106,7 +106,7 @@ export const getItems = (path, query, readItem = (item) => item) =>
 	get(path, query, { read: ({ items }) => items.map(readItem) });
 
 const getPage = (path, query, readItem = (item) => item) =>
-	get(path, query, { read: ({ items, next }) => ({ items: items.map(readItem), next }) });
+	get(path, query, { read: (page) => ({ ...page, items: page.items.map(readItem) }) });
 
 /** Options for `usePagedList`. */
 export const pagedQuery = (queryKey, path, query, readItem) => ({

@@ -1,18 +1,16 @@
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useIsInView } from "../../hooks/useIsInView";
+import { useSolePlayback } from "../../hooks/useSolePlayback";
 import { useStaffNames } from "../../hooks/useStaffNames";
 import { useVenue } from "../../hooks/useVenue";
 import { callerName, formatMoment, formatSeconds, formatTime, joinFacts } from "../../utils/format";
-import { Icon, IconButton, ListRow, ring, Text } from "../ui";
+import { Icon, IconButton, ListRow, PhoneLink, ring, Text } from "../ui";
 import Recording from "./Recording";
 
 export default function CallRow({ call, showsDate, onPress }) {
 	const { t } = useTranslation();
 	const { venue } = useVenue();
 	const staffName = useStaffNames();
-	const isInView = useIsInView();
-	const [isPlaying, setIsPlaying] = useState(false);
+	const { isPlaying, start, stop } = useSolePlayback();
 	const { direction, missed, durationSec, startedAt, recordingUrl } = call;
 	const { title, number } = callerName(call);
 	const when = (showsDate ? formatMoment : formatTime)(Date.parse(startedAt), venue);
@@ -22,15 +20,21 @@ export default function CallRow({ call, showsDate, onPress }) {
 			icon={isPlaying ? "stop" : "play"}
 			tone="accent"
 			label={isPlaying ? t("recording.stop") : t("recording.play")}
-			onPress={() => setIsPlaying(!isPlaying)}
+			onPress={isPlaying ? stop : start}
 		/>
 	);
-	const ringBack = call.phone && (
-		<IconButton
-			icon="call-outline"
-			label={t("ring.label", { whom: title })}
-			onPress={() => ring(call.phone)}
-		/>
+	// A caller with no name has the number as the title already.
+	const ringBack = number ? (
+		<PhoneLink phone={call.phone} />
+	) : (
+		call.phone && (
+			<IconButton
+				role="link"
+				icon="call-outline"
+				label={t("ring.label", { whom: title })}
+				onPress={() => ring(call.phone)}
+			/>
+		)
 	);
 	return (
 		<ListRow
@@ -42,12 +46,11 @@ export default function CallRow({ call, showsDate, onPress }) {
 				/>
 			}
 			title={title}
-			subtitle={number}
 			actions={
 				(play || ringBack) && (
 					<>
-						{play}
 						{ringBack}
+						{play}
 					</>
 				)
 			}
@@ -61,9 +64,7 @@ export default function CallRow({ call, showsDate, onPress }) {
 					staffName(call.staffId),
 				)}
 			</Text>
-			{isPlaying && isInView && recordingUrl && (
-				<Recording url={recordingUrl} onEnd={() => setIsPlaying(false)} />
-			)}
+			{isPlaying && recordingUrl && <Recording url={recordingUrl} onEnd={stop} />}
 		</ListRow>
 	);
 }

@@ -55,7 +55,9 @@ export default function LinePane() {
 						{secret}
 					</Copyable>
 				)}
-				<Copyable label={t("line.address")}>{address}</Copyable>
+				<Copyable label={t("line.address")} hint={t("line.addressHint")}>
+					{address}
+				</Copyable>
 				<Copyable label={t("line.sample")}>{sampleRequest(address, secret ?? "SECRET")}</Copyable>
 			</Card>
 			{venue.lineConfigured && (

@@ -11,6 +11,8 @@ import { DayStepper } from "../../calendar";
 import { CallRow, LinePrompt } from "../../calls";
 import { Button, EmptyState, List, Screen, Stack } from "../../ui";
 
+const missedCountOf = ({ pages }) => pages[0].missedCount;
+
 export default function Calls({ navigation }) {
 	const { t } = useTranslation();
 	const { venue } = useVenue();
@@ -18,7 +20,7 @@ export default function Calls({ navigation }) {
 	const [date, setDate] = useState(today);
 	const query = callsQuery({ from: date, to: date });
 	const calls = usePagedList(query, { refetchInterval: POLL_MS.book });
-	const missed = calls.data?.filter((call) => call.missed).length;
+	const missed = usePagedList(query, { select: missedCountOf, refetchInterval: false }).data;
 
 	const header = (
 		<Stack>
