@@ -62,6 +62,7 @@ const APP_LAYERS = [
 	"components/imports",
 	"components/reports",
 	"components/statements",
+	"components/statistics",
 	"components/venue",
 	"components/home",
 	"components/settings",

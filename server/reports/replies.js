@@ -17,8 +17,13 @@ const OUTCOMES = TOTALS.extend(
 	counts("came", "noShows", "cancelled", "open", "amount", "billsMissing", "unpaid"),
 );
 
-export const STATISTICS = record({
-	...counts("covers", "bookings", "noShowRate", "averagePartySize", "turnover"),
+const FIGURES = record(counts("covers", "bookings", "noShowRate", "averagePartySize", "turnover"));
+const DATED_FIGURES = FIGURES.extend({ from: text, to: text });
+
+export const STATISTICS = FIGURES.extend({
+	bookingsAfterToday: number,
+	comparison: record({ current: DATED_FIGURES, previous: DATED_FIGURES }),
+	byDay: listOf(record({ date: text, ...counts("bookings", "covers") })),
 	bySource: listOf(record({ source: text, ...counts("bookings", "covers") })),
 	byStaff: listOf(record({ staffId: text, name: text, ...counts("bookings", "covers") })),
 });

@@ -1,4 +1,4 @@
-import { back, button, openFromMenu, tab, text } from "../actions.js";
+import { back, button, openFromMenu, radio, tab, text } from "../actions.js";
 
 export async function office(page, look) {
 	await tab(page, "Menu").click();
@@ -11,4 +11,8 @@ export async function office(page, look) {
 		await look(name, ready);
 		await back(page);
 	}
+	await openFromMenu(page, "Statistics");
+	await radio(page, "This month").click();
+	await look("statistics-month", text(page, "Show days"));
+	await back(page);
 }

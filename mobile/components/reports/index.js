@@ -1,4 +1,3 @@
-export { default as Bars } from "./Bars";
 export { default as BillField } from "./BillField";
 export { MissingBills, UnsavedBills } from "./BillNotices";
 export { default as CommissionCard } from "./CommissionCard";

@@ -1,4 +1,4 @@
-// Tiles of one figure each. `items` are { label, value, color?, icon? }.
+// Tiles of one figure each. `items` are { label, value, color?, icon?, note? }.
 import { StyleSheet } from "react-native";
 import { RADIUS } from "../../constants/tokens";
 import { useTheme } from "../../hooks/useTheme";
@@ -10,14 +10,14 @@ export default function Figures({ items, tileWidth = 90 }) {
 	const theme = useTheme();
 	return (
 		<Stack wraps gap={10} style={styles.tiles}>
-			{items.map(({ label, value, color = theme.secondary, icon }) => {
+			{items.map(({ label, value, color = theme.secondary, icon, note }) => {
 				const { fill, text } = theme.toneOf(color);
 				return (
 					<Stack
 						key={label}
 						gap={2}
 						role="group"
-						aria-label={`${label}: ${value}`}
+						aria-label={note ? `${label}: ${value}. ${note}` : `${label}: ${value}`}
 						accessible
 						style={[styles.tile, { flexBasis: tileWidth, backgroundColor: fill }]}
 					>
@@ -26,6 +26,11 @@ export default function Figures({ items, tileWidth = 90 }) {
 						<Text variant="label" color={text}>
 							{label}
 						</Text>
+						{Boolean(note) && (
+							<Text variant="small" tone="text">
+								{note}
+							</Text>
+						)}
 					</Stack>
 				);
 			})}

@@ -67,6 +67,11 @@ export function venuePdf(ctx, request, report) {
 		["Average party size", decimal(stats.averagePartySize)],
 		["Table turnover", decimal(stats.turnover, 2)],
 	]);
+	if (stats.bookingsAfterToday > 0) {
+		sheet.paragraph(
+			`Bookings include ${stats.bookingsAfterToday} after today. Covers and the ratios count only what has happened.`,
+		);
+	}
 	const counts = [
 		numberColumn("Bookings", 1, (row) => row.bookings),
 		numberColumn("Covers", 1, (row) => row.covers),

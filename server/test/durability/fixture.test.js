@@ -20,6 +20,9 @@ function withFieldsOf(recorded, value) {
 const schemaOf = async ({ db }) =>
 	(await sql`select name, sql from sqlite_master order by name`.execute(db)).rows;
 
+// An open day with no finished booking has a turnover of 0, where the first release gave none.
+const MEANT_TO_DIFFER = { "/stats?from=2040-01-01&to=2040-01-31": { turnover: 0 } };
+
 const RELEASED_FORMATS = ["001-first-release"];
 
 for (const format of RELEASED_FORMATS) {
@@ -33,7 +36,8 @@ for (const format of RELEASED_FORMATS) {
 		const fresh = await startInProcess(t, onSqlite(t));
 		assert.deepEqual(await schemaOf(server), await schemaOf(fresh), "Add a migration; never edit an old one");
 		for (const [url, recorded] of Object.entries(replies)) {
-			assert.deepEqual(withFieldsOf(recorded, await ok(manager.get(url))), recorded, url);
+			const expected = { ...recorded, ...MEANT_TO_DIFFER[url] };
+			assert.deepEqual(withFieldsOf(recorded, await ok(manager.get(url))), expected, url);
 		}
 
 		const tables = Object.fromEntries(replies["/tables"].items.map(({ label, id }) => [label, id]));

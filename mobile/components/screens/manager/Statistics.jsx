@@ -1,55 +1,36 @@
 import { useTranslation } from "react-i18next";
 import { POLL_MS } from "../../../constants/tokens";
 import { useLiveQuery } from "../../../hooks/useLiveQuery";
+import { useMoment } from "../../../hooks/useMoment";
 import { usePeriod } from "../../../hooks/usePeriod";
-import { useTheme } from "../../../hooks/useTheme";
 import { statsQuery } from "../../../services/reports";
 import { formatPeriod } from "../../../utils/format";
 import { PeriodPicker } from "../../calendar";
-import { Bars } from "../../reports";
-import { Figures, NotLoaded, Page, Screen } from "../../ui";
-
-const ratioText = (ratio, format) => (ratio === null ? "–" : format(ratio));
+import { Bars, Comparison, DayBars, Headline } from "../../statistics";
+import { Card, NotLoaded, Page, Screen } from "../../ui";
 
 function Results({ stats }) {
 	const { t } = useTranslation();
-	const theme = useTheme();
-	const figures = [
-		{ icon: "people", color: theme.success, label: t("outcome.covers"), value: stats.covers },
-		{ icon: "calendar", color: theme.accent, label: t("outcome.bookings"), value: stats.bookings },
-		{
-			icon: "eye-off",
-			color: theme.status.noshow,
-			label: t("stats.noShowRate"),
-			value: ratioText(stats.noShowRate, (rate) => `${(rate * 100).toFixed(1)}%`),
-		},
-		{
-			icon: "person",
-			color: theme.info,
-			label: t("stats.averageParty"),
-			value: ratioText(stats.averagePartySize, (size) => size.toFixed(1)),
-		},
-		{
-			icon: "sync",
-			label: t("stats.turnover"),
-			value: ratioText(stats.turnover, (turns) => turns.toFixed(2)),
-		},
-	];
+	const { today } = useMoment();
 	return (
 		<>
-			<Figures items={figures} tileWidth={140} />
-			<Bars
-				title={t("stats.bySource")}
-				rows={stats.bySource.map((row) => ({ ...row, key: row.source, label: t(`source.${row.source}`) }))}
-			/>
-			<Bars
-				title={t("stats.byStaff")}
-				rows={stats.byStaff.map((row) => ({
-					...row,
-					key: String(row.staffId),
-					label: row.staffId ? row.name : t("stats.online"),
-				}))}
-			/>
+			<Headline stats={stats} today={today} />
+			{stats.byDay.length > 1 && <DayBars byDay={stats.byDay} today={today} />}
+			{stats.comparison && <Comparison {...stats.comparison} today={today} />}
+			<Card title={t("stats.bySource")}>
+				<Bars
+					rows={stats.bySource.map((row) => ({ ...row, key: row.source, label: t(`source.${row.source}`) }))}
+				/>
+			</Card>
+			<Card title={t("stats.byStaff")}>
+				<Bars
+					rows={stats.byStaff.map((row) => ({
+						...row,
+						key: String(row.staffId),
+						label: row.staffId ? row.name : t("stats.online"),
+					}))}
+				/>
+			</Card>
 		</>
 	);
 }

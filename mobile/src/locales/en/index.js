@@ -20,6 +20,7 @@ import matching from "./matching.json";
 import partners from "./partners.json";
 import settings from "./settings.json";
 import statements from "./statements.json";
+import statistics from "./statistics.json";
 import terms from "./terms.json";
 import venue from "./venue.json";
 
@@ -44,6 +45,7 @@ export default {
 	...partners,
 	...settings,
 	...statements,
+	...statistics,
 	...terms,
 	...venue,
 	// The server prints these in its files too.
