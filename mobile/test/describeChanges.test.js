@@ -34,6 +34,25 @@ test("a bill reads as money, and a replacement shows no id", () => {
 	]);
 });
 
+test("a guest's details read as old and new, or as erased", () => {
+	const lines = (action, changes) => read({ entity: "guest", action, changes }).slice(1);
+	const changes = {
+		phones: { from: [], to: ["+493023125001", "+493023125002"] },
+		listStatus: { from: "none", to: "black" },
+		name: { to: "Ben" },
+		email: {},
+	};
+	expect(lines("edit", changes)).toEqual([
+		"Phones: none → +49 30 23125001, +49 30 23125002",
+		"List: Neither → Blacklist",
+		"Name: erased → Ben",
+		"E-mail address changed",
+	]);
+	const removed = { noteKind: { from: "allergy", to: null }, note: { from: "Nuts", to: null } };
+	expect(lines("removeNote", removed)).toEqual(["Kind: Allergy", "Note: Nuts"]);
+	expect(lines("removeNote", { noteKind: {}, note: {} })).toEqual([]);
+});
+
 test("a merge shows no id, and consent reads as one change", () => {
 	const card = (action, changes) => read({ entity: "guest", subject: "Ada", action, changes });
 	expect(card("merge", { otherId: { from: null, to: "an-id" } })).toEqual([

@@ -1,10 +1,18 @@
 // Turns the activity log's rows into sentences.
-import { formatMoney } from "@reservation-book/rules";
+import { formatMoney, formatPhone } from "@reservation-book/rules";
 import { t } from "../src/config/i18n";
 import { nameBlocked } from "./blocks";
 import { formatDate, formatMoment } from "./format";
 
-const WORDED = { status: "status", source: "source", role: "role", shape: "shape", type: "reportType" };
+const WORDED = {
+	status: "status",
+	source: "source",
+	role: "role",
+	shape: "shape",
+	type: "reportType",
+	listStatus: "list",
+	noteKind: "noteKind",
+};
 // These say nothing to a reader, or repeat another field.
 const UNSAID = [
 	"id",
@@ -21,13 +29,20 @@ const UNSAID = [
 ];
 // Nothing else names these once they are gone.
 const SAID_WHEN_REMOVED = ["terms", "block"];
+const PHONES = ["phone", "phones"];
 const DATES = ["from", "to", "sentOn", "paidOn"];
 const IN_STATEMENT_NAME = ["partnerId", "number"];
 const GROUPED = { x: "position", y: "position", w: "size", h: "size", consentAt: "adConsent" };
 
 function valueText(field, value, currency, { venue, halls, tableLabels, partnerName }) {
 	if (field === "replacedBy") return value ? t("change.yes") : t("change.no");
-	if (value === null) return t("change.none");
+	if (value === undefined) return t("change.erased");
+	if (value === null || value.length === 0) return t("change.none");
+	if (PHONES.includes(field))
+		return [value]
+			.flat()
+			.map((phone) => formatPhone(phone))
+			.join(", ");
 	if (typeof value === "boolean") return value ? t("change.yes") : t("change.no");
 	if (currency) return formatMoney(value, currency);
 	if (field === "percent") return `${value}%`;
@@ -40,10 +55,10 @@ function valueText(field, value, currency, { venue, halls, tableLabels, partnerN
 	return String(value);
 }
 
-/** A line for each changed field. Personal fields are logged by name only, and read "changed". */
+/** A line for each changed field. One with no values, such as a deleted guest's, reads "changed". */
 export function describeChanges({ action, entity, changes }, venueData) {
-	const isRemoval = action === "delete";
-	if (entity === "call" || (isRemoval && !SAID_WHEN_REMOVED.includes(entity))) return [];
+	if (entity === "call" || (action === "delete" && !SAID_WHEN_REMOVED.includes(entity))) return [];
+	const isRemoval = ["delete", "removeNote"].includes(action);
 	const isOneValue = isRemoval || ["create", "export"].includes(action);
 	const lines = Object.entries(changes).flatMap(([field, change]) => {
 		const hasValues = "to" in change && field !== "hours";
