@@ -2,18 +2,23 @@ import { codeCheckSchema, codeRequestSchema } from "@reservation-book/rules";
 import { flag, listOf, record, text } from "../base/shapes.js";
 import { invitesFor, RECEIVED_INVITE } from "../staff/invites.js";
 import { STAFF_MEMBER } from "../staff/members.js";
+import { obstacleToJoining } from "../staff/unusedVenue.js";
 import { describeVenue, VENUE } from "../venue/venues.js";
 import { sendCode, signIn } from "./codes.js";
 import { signOut } from "./sessions.js";
 import { isSignUpOpen } from "./signUp.js";
 
-const describeCaller = async (ctx) => ({
-	email: ctx.account.email,
-	staff: ctx.staff,
-	venue: ctx.venue && describeVenue(ctx.venue, ctx.settings),
-	invites: await invitesFor(ctx),
-	canCreateVenue: !ctx.staff && (await isSignUpOpen(ctx)),
-});
+async function describeCaller(ctx) {
+	const invites = await invitesFor(ctx);
+	return {
+		email: ctx.account.email,
+		staff: ctx.staff,
+		venue: ctx.venue && describeVenue(ctx.venue, ctx.settings),
+		invites,
+		obstacleToJoining: ctx.staff && invites.length > 0 ? await obstacleToJoining(ctx) : null,
+		canCreateVenue: !ctx.staff && (await isSignUpOpen(ctx)),
+	};
+}
 
 export default [
 	{
@@ -41,6 +46,7 @@ export default [
 			staff: STAFF_MEMBER,
 			venue: VENUE,
 			invites: listOf(RECEIVED_INVITE),
+			obstacleToJoining: text,
 			canCreateVenue: flag,
 		}),
 		run: describeCaller,

@@ -7,7 +7,8 @@ import { instant, record, text } from "../base/shapes.js";
 import { getOwn } from "../db/ownership.js";
 import { all, first, inVenue } from "../db/rows.js";
 import { atVenue, venueWhere } from "../venue/venues.js";
-import { assertNotActiveAnywhere, getStaffMember, staffQuery } from "./members.js";
+import { getStaffMember, staffQuery } from "./members.js";
+import { dropUnusedVenue } from "./unusedVenue.js";
 
 const INVITE_LIFETIME = 7 * DAY;
 
@@ -68,11 +69,7 @@ export async function acceptInvite(ctx, id) {
 
 	return write({ ...place, staff: { id: staffId } }, async (ctx) => {
 		const { name, role } = await getOwn(ctx, "invites", id);
-		await assertNotActiveAnywhere(
-			ctx,
-			ctx.account.id,
-			"You already work at a venue. Its manager must release you first.",
-		);
+		await dropUnusedVenue(ctx);
 		await ctx.db.deleteFrom("invites").where("id", "=", id).execute();
 		const member = { name, role, active: true };
 		if (former) await editRecord(ctx, "staff", former, member);

@@ -1,5 +1,5 @@
 import { isManager, MANAGER_ROLES } from "@reservation-book/rules";
-import { editRecord } from "../activity/records.js";
+import { deleteRecord, editRecord } from "../activity/records.js";
 import { write } from "../activity/write.js";
 import { conflict } from "../base/refusals.js";
 import { flag, record, text } from "../base/shapes.js";
@@ -33,9 +33,16 @@ async function assertAnotherManager(ctx, leaving) {
 	throw conflict("in_use", `${leaving.name} is the last manager. Make someone else a manager first.`);
 }
 
-export async function assertNotActiveAnywhere({ db }, accountId, message) {
+async function assertNotActiveElsewhere({ db }, { accountId, name }) {
 	const places = db.selectFrom("staff").select("id").where("accountId", "=", accountId);
-	if (await first(places.where("active", "=", 1))) throw conflict("in_use", message);
+	if (await first(places.where("active", "=", 1)))
+		throw conflict("in_use", `${name} now works at another venue.`);
+}
+
+// An invite must not outlive the rights of whoever sent it.
+async function withdrawInvitesOf(ctx, sender) {
+	const sent = inVenue(ctx, "invites").selectAll().where("invitedBy", "=", sender.id).orderBy("id");
+	for (const invite of await all(sent)) await deleteRecord(ctx, "invites", invite);
 }
 
 export const editStaffMember = (ctx, id, wanted) =>
@@ -44,12 +51,9 @@ export const editStaffMember = (ctx, id, wanted) =>
 		const next = { ...current, ...wanted };
 		if (manages(current) && !manages(next)) {
 			await assertAnotherManager(ctx, current);
-			// An invite must not outlive the rights of whoever sent it.
-			await ctx.db.deleteFrom("invites").where("invitedBy", "=", id).execute();
+			await withdrawInvitesOf(ctx, current);
 		}
-		if (!current.active && next.active) {
-			await assertNotActiveAnywhere(ctx, current.accountId, `${current.name} now works at another venue.`);
-		}
+		if (!current.active && next.active) await assertNotActiveElsewhere(ctx, current);
 		if (current.active && !next.active) {
 			await ctx.db.deleteFrom("sessions").where("accountId", "=", current.accountId).execute();
 		}

@@ -45,7 +45,7 @@ export default [
 	},
 	{
 		route: "POST /invites/:id/accept",
-		summary: "Join the venue that invited the caller",
+		summary: "Join the venue that invited the caller, whose own unused venue is deleted",
 		access: "signedIn",
 		reply: STAFF_MEMBER,
 		run: (ctx, { id }) => acceptInvite(ctx, id),
