@@ -113,8 +113,8 @@ test("an invited hostess joins, and her menu has no statistics or reports", asyn
 	await openApp(secondPage, server, await signIn(server, "door@example.com"));
 	await button(secondPage, "Join Test Kitchen").click();
 	await tab(secondPage, "Menu").click();
-	await expect(button(secondPage, "Settings")).toBeVisible();
-	for (const entry of ["Statistics", "Reports", "Calls", "Hall Editor"])
+	await expect(button(secondPage, "Sign out")).toBeVisible();
+	for (const entry of ["Statistics", "Reports", "Calls", "Hall Editor", "Settings"])
 		await expect(button(secondPage, entry)).toHaveCount(0);
 
 	await secondPage.goto(`${server.address}/app/reports`);

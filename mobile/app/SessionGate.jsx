@@ -17,16 +17,20 @@ const onlyScreen = (name, component) => (
 	</Navigation>
 );
 
-function SignedIn() {
-	const me = useQuery({ ...meQuery, refetchInterval: POLL_MS.book });
+function AtVenue({ me }) {
 	const venueData = useVenueData(me.data ?? {});
-	if (me.data && !me.data.venue) return onlyScreen("VenueSetup", VenueSetup);
 	if (!venueData.data) return <Starting error={me.error ?? venueData.error} />;
 	return (
 		<VenueContext value={venueData.data}>
 			<VenueNavigator />
 		</VenueContext>
 	);
+}
+
+function SignedIn() {
+	const me = useQuery({ ...meQuery, refetchInterval: POLL_MS.book });
+	if (me.data && !me.data.venue) return onlyScreen("VenueSetup", VenueSetup);
+	return <AtVenue key={me.data?.venue.id} me={me} />;
 }
 
 export default function SessionGate() {

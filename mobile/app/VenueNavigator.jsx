@@ -23,7 +23,7 @@ const HallEditor = lazyScreen(
 	async () => (await import("../components/screens/manager/HallEditor")).default,
 );
 
-const FOR_ALL = { Home: HomeTabs, ReservationForm, GuestCard, Settings };
+const FOR_ALL = { Home: HomeTabs, ReservationForm, GuestCard };
 const FOR_MANAGERS = {
 	...Object.fromEntries(
 		["Calls", "Statistics", "Reports", "PartnerReport", "Partner", "Import"].map((name) => [
@@ -32,6 +32,7 @@ const FOR_MANAGERS = {
 		]),
 	),
 	HallEditor,
+	Settings,
 };
 
 // Swiping back, which iOS 26 allows from anywhere, would take a drag away from its table.

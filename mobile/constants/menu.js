@@ -8,5 +8,5 @@ export const MENU = [
 	{ screen: "Statistics", icon: "stats-chart-outline", forManagers: true },
 	{ screen: "Reports", icon: "document-text-outline", forManagers: true },
 	{ screen: "HallEditor", icon: "construct-outline", forManagers: true },
-	{ screen: "Settings", icon: "settings-outline" },
+	{ screen: "Settings", icon: "settings-outline", forManagers: true },
 ];

@@ -1,5 +1,5 @@
-import { LINE_SECRET, REGULAR_PHONE } from "../../../server/demo/madeUp.js";
-import { clientOf, ok, signIn } from "../../../server/test/support/client.js";
+import { LINE_SECRET, REGULAR_PHONE, STAFF } from "../../../server/demo/madeUp.js";
+import { clientOf, ok, signIn, TEST_VENUE } from "../../../server/test/support/client.js";
 import { button, field, heading, openApp, text } from "../actions.js";
 
 export async function outside(page, look, server) {
@@ -24,6 +24,21 @@ export async function outside(page, look, server) {
 	await page.goto(`${server.address}/app/menu`);
 	await button(page, "Sign out").click();
 	await look("sign-in", field(page, "E-mail address"));
-	await openApp(page, server, await signIn(server, "newcomer@example.com"));
+	const email = "newcomer@example.com";
+	const newcomer = await signIn(server, email);
+	await openApp(page, server, newcomer);
 	await look("venue-setup", field(page, "Venue name"));
+
+	// The demo manager's own token ended with the sign-out.
+	const manager = await signIn(server, STAFF.manager.email);
+	await ok(manager.post("/invites", { email, name: "Demo Newcomer", role: "hostess" }));
+	await page.reload();
+	await look("venue-setup-invited", button(page, /^Join/));
+	await ok(newcomer.post("/venue", TEST_VENUE));
+	await page.reload();
+	await look("invite-reminder", button(page, /has invited you/));
+	await button(page, /has invited you/).click();
+	await look("menu-invited", button(page, /^Join/));
+	await button(page, /^Join/).click();
+	await look("join-question", button(page, "Delete and join"));
 }

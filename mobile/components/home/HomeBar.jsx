@@ -8,6 +8,7 @@ import { useScreenSize } from "../../hooks/useScreenSize";
 import { useStyles } from "../../hooks/useStyles";
 import { useVenue } from "../../hooks/useVenue";
 import { Logo, Segmented, Stack, Text } from "../ui";
+import InviteReminder from "./InviteReminder";
 
 const TABS = [...MENU.filter(({ isTab }) => isTab), { screen: "Menu", icon: "menu-outline" }];
 
@@ -24,24 +25,30 @@ function HomeBar({ current, onNavigate }) {
 	// A tab keeps its place, such as the Day Book's date, until it is tapped a second time.
 	const handleChange = (screen) => onNavigate(screen, undefined, { merge: screen !== current });
 
+	const reminder = current !== "Menu" && <InviteReminder onPress={() => onNavigate("Menu")} />;
+
 	return (
-		<Stack isRow style={[styles.bar, isPhone ? styles.bottom : styles.top, safeArea]}>
-			{!isPhone && (
-				<Stack isRow fills>
-					<Logo />
-					<Text variant="display" numberOfLines={1} style={[styles.name, isWide && styles.wideName]}>
-						{venue.name}
-					</Text>
-				</Stack>
-			)}
-			<Segmented
-				items={TABS.map(({ screen, icon }) => ({ value: screen, icon, label: t(`screens.${screen}`) }))}
-				value={current}
-				onChange={handleChange}
-				labels={isWide ? "beside" : "below"}
-				style={isPhone ? styles.whole : { width: isWide ? 640 : 420 }}
-			/>
-		</Stack>
+		<>
+			{isPhone && reminder}
+			<Stack isRow style={[styles.bar, isPhone ? styles.bottom : styles.top, safeArea]}>
+				{!isPhone && (
+					<Stack isRow fills>
+						<Logo />
+						<Text variant="display" numberOfLines={1} style={[styles.name, isWide && styles.wideName]}>
+							{venue.name}
+						</Text>
+					</Stack>
+				)}
+				<Segmented
+					items={TABS.map(({ screen, icon }) => ({ value: screen, icon, label: t(`screens.${screen}`) }))}
+					value={current}
+					onChange={handleChange}
+					labels={isWide ? "beside" : "below"}
+					style={isPhone ? styles.whole : { width: isWide ? 640 : 420 }}
+				/>
+			</Stack>
+			{!isPhone && reminder}
+		</>
 	);
 }
 

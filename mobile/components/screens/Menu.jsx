@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { MENU } from "../../constants/menu";
 import { useVenue } from "../../hooks/useVenue";
-import { AccountCard } from "../home";
+import { AccountCard, Invites } from "../home";
 import { ListRow, Page, Screen, Stack } from "../ui";
 
 export default function Menu({ navigation }) {
@@ -12,6 +12,7 @@ export default function Menu({ navigation }) {
 	return (
 		<Screen isTab title={t("screens.Menu")}>
 			<Page>
+				<Invites />
 				<Stack wraps gap={8}>
 					{MENU.filter(({ forManagers }) => isManager || !forManagers).map(({ screen, icon }) => (
 						<View key={screen} style={styles.entry}>

@@ -4,7 +4,6 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { mayLeave, useLeaveGuard } from "../../hooks/useLeaveGuard";
 import { useScreenSize } from "../../hooks/useScreenSize";
-import { useVenue } from "../../hooks/useVenue";
 import { AccountCard } from "../home";
 import {
 	ActivityPane,
@@ -27,7 +26,7 @@ function AccountPane() {
 	);
 }
 
-const FOR_MANAGERS = [
+const SECTIONS = [
 	{ name: "venue", icon: "restaurant-outline", Pane: VenuePane },
 	{ name: "partners", icon: "business-outline", Pane: PartnersPane },
 	{ name: "tags", icon: "pricetags-outline", Pane: TagsPane },
@@ -36,26 +35,23 @@ const FOR_MANAGERS = [
 	{ name: "line", icon: "call-outline", Pane: LinePane },
 	{ name: "import", icon: "arrow-down-circle", screen: "Import" },
 	{ name: "activity", icon: "time-outline", Pane: ActivityPane },
+	{ name: "account", icon: "person-outline", Pane: AccountPane },
 ];
-const ACCOUNT = { name: "account", icon: "person-outline", Pane: AccountPane };
 
 export default function Settings({ navigation, route }) {
 	const { t } = useTranslation();
-	const { isManager } = useVenue();
 	const { isPhone } = useScreenSize();
 	const [isDirty, setIsDirty] = useState(false);
 	useLeaveGuard({ isDirty });
 
-	const sections = isManager ? [...FOR_MANAGERS, ACCOUNT] : [ACCOUNT];
-	const hasList = isPhone && sections.length > 1;
 	const open =
-		sections.find(({ name, Pane }) => Pane && name === route.params?.section) ??
-		(hasList ? null : sections[0]);
+		SECTIONS.find(({ name, Pane }) => Pane && name === route.params?.section) ??
+		(isPhone ? null : SECTIONS[0]);
 
 	async function handleOpen(section) {
-		const { screen } = sections.find(({ name }) => name === section);
+		const { screen } = SECTIONS.find(({ name }) => name === section);
 		if (screen) navigation.navigate(screen);
-		else if (hasList) navigation.push("Settings", { section });
+		else if (isPhone) navigation.push("Settings", { section });
 		else if (section !== open.name && (await mayLeave({ isDirty }))) navigation.setParams({ section });
 	}
 
@@ -65,7 +61,7 @@ export default function Settings({ navigation, route }) {
 				<Page>
 					<BackupNotice />
 					<Stack gap={8}>
-						{sections.map(({ name, icon }) => (
+						{SECTIONS.map(({ name, icon }) => (
 							<ListRow
 								key={name}
 								icon={icon}
@@ -80,11 +76,11 @@ export default function Settings({ navigation, route }) {
 		);
 	}
 	return (
-		<Screen title={hasList ? t(`settings.${open.name}.title`) : t("screens.Settings")}>
+		<Screen title={isPhone ? t(`settings.${open.name}.title`) : t("screens.Settings")}>
 			<View style={styles.panes}>
 				{!isPhone && (
-					<SettingsSidebar sections={sections} value={open.name} onChange={handleOpen}>
-						{isManager && <BackupNotice />}
+					<SettingsSidebar sections={SECTIONS} value={open.name} onChange={handleOpen}>
+						<BackupNotice />
 					</SettingsSidebar>
 				)}
 				<Stack fills gap={0}>

@@ -2,14 +2,12 @@
 import { useQuery } from "@tanstack/react-query";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useAction } from "../../hooks/useAction";
 import { useSavingForm } from "../../hooks/useSavingForm";
 import { meQuery } from "../../services/account";
-import { acceptInvite } from "../../services/staff";
 import { createVenue } from "../../services/venue";
 import { useSessionStore } from "../../src/stores/useSessionStore";
 import { suggestedVenue, venueFormSchema } from "../../utils/venueForm";
-import { SignOutButton } from "../home";
+import { Invites, SignOutButton } from "../home";
 import { Banner, Bound, Button, Page, SaveBar, Screen, TextField } from "../ui";
 import { VenueFields } from "../venue";
 
@@ -17,7 +15,8 @@ export default function VenueSetup() {
 	const { t } = useTranslation();
 	const { email, invites = [], canCreateVenue } = useQuery(meQuery).data ?? {};
 	const [defaultValues] = useState(suggestedVenue);
-	const accept = useAction(acceptInvite);
+	const [wantsOwnVenue, setWantsOwnVenue] = useState(false);
+	const hasForm = canCreateVenue && (invites.length === 0 || wantsOwnVenue);
 	const saving = useSavingForm({
 		schema: venueFormSchema,
 		defaultValues,
@@ -31,30 +30,17 @@ export default function VenueSetup() {
 		<Screen
 			title={t("screens.VenueSetup")}
 			subtitle={email}
-			footer={canCreateVenue && <SaveBar saving={saving} label={t("setup.create")} />}
+			footer={hasForm && <SaveBar saving={saving} label={t("setup.create")} />}
 		>
 			<Page width={640}>
-				{invites.map(({ id, venueName, role }) => (
-					<Banner
-						key={id}
-						tone="success"
-						icon="mail"
-						title={t("setup.invited", { venueName })}
-						message={t(`role.${role}`)}
-					>
-						<Button
-							writes
-							kind="seated"
-							label={t("setup.accept", { venueName })}
-							isBusy={accept.isRunning}
-							onPress={() => accept.run(id)}
-						/>
-					</Banner>
-				))}
+				<Invites />
 				{invites.length === 0 && (
 					<Banner tone="info" message={t(canCreateVenue ? "setup.hint" : "setup.closed")} />
 				)}
-				{canCreateVenue && (
+				{canCreateVenue && !hasForm && (
+					<Button kind="secondary" label={t("setup.createInstead")} onPress={() => setWantsOwnVenue(true)} />
+				)}
+				{hasForm && (
 					<VenueFields isNew form={saving.form}>
 						<Bound
 							control={saving.control}

@@ -1,17 +1,41 @@
 // Invites someone, or edits `member`.
-import { inviteSchema, ROLES, staffEditSchema } from "@reservation-book/rules";
+import { inviteSchema, isManager, ROLES, staffEditSchema } from "@reservation-book/rules";
 import { useTranslation } from "react-i18next";
 import { useSavingForm } from "../../hooks/useSavingForm";
+import { useVenue } from "../../hooks/useVenue";
 import { editStaffMember, invite } from "../../services/staff";
+import { askFirst } from "../../src/stores/useOverlayStore";
 import { Bound, ChoiceField, FormDialog, TextField, Toggle } from "../ui";
+
+/** Which of their own rights a manager would lose by `changes`, if any. */
+function lossIn({ active, role }) {
+	if (active === false) return "deactivateSelf";
+	return role && !isManager(role) ? "demoteSelf" : null;
+}
 
 export default function StaffDialog({ member, onClose }) {
 	const { t } = useTranslation();
+	const { staff } = useVenue();
+
+	const askAbout = (loss) =>
+		askFirst({
+			title: t(`staff.${loss}.title`),
+			message: t(`staff.${loss}.message`),
+			label: t(`staff.${loss}.label`),
+		});
+
+	async function saveMember(changes) {
+		const loss = member.id === staff.id && lossIn(changes);
+		if (loss && !(await askAbout(loss))) return;
+		await editStaffMember(member.id, changes);
+		onClose();
+	}
+
 	const saving = useSavingForm({
 		schema: member ? staffEditSchema : inviteSchema,
 		defaultValues: member ?? { email: "", name: "", role: "hostess" },
-		save: (values) =>
-			(member ? editStaffMember(member.id, saving.changedOf(values)) : invite(values)).then(onClose),
+		follows: true,
+		save: (values) => (member ? saveMember(saving.changedOf(values)) : invite(values).then(onClose)),
 	});
 	const { control } = saving;
 	return (

@@ -45,14 +45,19 @@ export default function StaffPane() {
 			leading={<Avatar name={member.name} />}
 			title={member.name}
 			subtitle={joinFacts(member.active ? t(`role.${member.role}`) : t("staff.inactive"), member.email)}
-			onPress={() => setDialog({ member })}
+			onPress={() => setDialog({ memberId: member.id })}
 		/>
 	);
 	return (
 		<>
 			<List query={staff} header={invited} renderRow={renderRow} />
 			<Fab label={t("staff.invite")} onPress={() => setDialog({})} />
-			{dialog && <StaffDialog member={dialog.member} onClose={() => setDialog(null)} />}
+			{dialog && (
+				<StaffDialog
+					member={staff.data?.find(({ id }) => id === dialog.memberId)}
+					onClose={() => setDialog(null)}
+				/>
+			)}
 		</>
 	);
 }

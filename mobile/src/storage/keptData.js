@@ -47,7 +47,9 @@ export async function forgetDaysBefore(date) {
 	if (old.length > 0) await AsyncStorage.multiRemove(old);
 }
 
-export function wipeKeptData() {
-	queryClient.clear();
+/** `spared` is a query that stays in memory. */
+export function wipeKeptData(spared) {
+	if (spared) queryClient.removeQueries({ predicate: ({ queryKey }) => queryKey[0] !== spared.queryKey[0] });
+	else queryClient.clear();
 	return persister.removeQueries();
 }

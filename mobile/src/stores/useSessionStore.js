@@ -26,12 +26,17 @@ export async function beginSession(token) {
 	useSessionStore.setState({ token });
 }
 
-export async function endSession() {
-	useSessionStore.setState({ token: null });
+/** Drops all that the device holds of a venue, but for a `spared` query. */
+export async function forgetVenue(spared) {
 	closeBooking();
 	clearOverlays();
-	await Promise.all([tokenStorage.clear(), wipeKeptData()]);
+	await wipeKeptData(spared);
 	forgetSavedFiles();
+}
+
+export async function endSession() {
+	useSessionStore.setState({ token: null });
+	await Promise.all([tokenStorage.clear(), forgetVenue()]);
 }
 
 export async function chooseServer(address) {
