@@ -16,20 +16,11 @@ async function openOnline(tables, rules) {
 	const place = await openRestaurant(server, { tables });
 	await place.goOnline(rules);
 	const { slug } = place.venue;
-	const ask = (number, { from = "192.0.2.1", at = "20:00", ...fields } = {}) =>
-		server.anonymous.request(
-			"POST",
-			"/public/bookings",
-			{
-				venue: slug,
-				guestName: `Guest ${number}`,
-				phone: phoneOf(number),
-				partySize: 2,
-				startAt: berlin(at),
-				...fields,
-			},
-			{ "x-forwarded-for": from },
-		);
+	const usualAddress = server.ip;
+	function ask(number, { from = usualAddress, at = "20:00", ...fields } = {}) {
+		server.ip = from;
+		return place.askOnline({ guestName: `Guest ${number}`, phone: phoneOf(number), at, ...fields });
+	}
 	const askMany = (count, fieldsOf = () => ({})) =>
 		Promise.all(Array.from({ length: count }, (_, number) => ask(number, fieldsOf(number))));
 	const offered = async (partySize = 2) =>
@@ -40,7 +31,7 @@ async function openOnline(tables, rules) {
 			),
 			"startAt",
 		);
-	return { ...place, ask, askMany, offered };
+	return { ...place, ask, askMany, offered, usualAddress };
 }
 
 test("a request needs 30 minutes' notice, or as many as the venue sets", async () => {
@@ -96,18 +87,18 @@ test("a table kept for walk-ins is never given online, alone or joined, and staf
 });
 
 test("one network holds five unconfirmed requests at a venue, and a confirmation frees one", async () => {
-	const { manager, ask, askMany, day } = await openOnline(tablesFor(24));
+	const { manager, ask, askMany, day, usualAddress } = await openOnline(tablesFor(24));
 	assert.deepEqual(statusesOf(await askMany(12)), [...repeated(5, 201), ...repeated(7, 429)]);
 	assert.match((await ask(30)).body.message, /^5 requests from your network/);
 	const [first] = await day();
 	assert.equal((await ask(0, { guestName: first.guestName, phone: first.phone })).status, 201);
 	assert.equal((await ask(31, { from: "192.0.2.2" })).status, 201);
-	assert.equal((await (await openOnline(tablesFor(1))).ask(32)).status, 201);
+	assert.equal((await (await openOnline(tablesFor(1))).ask(32, { from: usualAddress })).status, 201);
 
 	await ok(manager.post(`/reservations/${first.id}/status`, { status: "confirmed" }));
 	assert.deepEqual([(await ask(33)).status, (await ask(34)).status], [201, 429]);
 	const stored = await server.db.selectFrom("reservations").selectAll().execute();
-	assert.doesNotMatch(JSON.stringify(stored), /192\.0\.2/);
+	assert.ok(!JSON.stringify(stored).includes(usualAddress));
 });
 
 test("at the network's limit a blacklisted phone gets the same answer as any other", async () => {
