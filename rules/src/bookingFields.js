@@ -52,6 +52,8 @@ export const BOOKING_FIELDS = {
 	heldFromCard: field("flag",    NO,      NO,      NO,      NO,     NO),
 	adConsent:    field("flag",    NO,      NO,      YES,     NO,     NO),
 	requestHash:  field("text",    NO,      NO,      YES,     NO,     NO),
+	pageHash:     field("text",    NO,      NO,      YES,     NO,     NO),
+	networkMark:  field("text",    NO,      NO,      YES,     NO,     NO),
 	searchKey:    field("text",    NO,      NO,      YES,     NO,     NO),
 };
 

@@ -11,6 +11,7 @@ import * as guestDetails from "./migrations/008-guest-details.js";
 import * as guestFacts from "./migrations/009-guest-facts.js";
 import * as searchKeys from "./migrations/010-search-keys.js";
 import * as deletion from "./migrations/011-deletion.js";
+import * as privatePages from "./migrations/012-private-pages.js";
 import * as onlineRules from "./migrations/013-online-rules.js";
 import * as activityNames from "./migrations/015-activity-names.js";
 
@@ -26,6 +27,7 @@ export const MIGRATIONS = {
 	"009-guest-facts": guestFacts,
 	"010-search-keys": searchKeys,
 	"011-deletion": deletion,
+	"012-private-pages": privatePages,
 	"013-online-rules": onlineRules,
 	"015-activity-names": activityNames,
 };
