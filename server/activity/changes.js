@@ -17,7 +17,7 @@ const VALUES_KEPT = {
 	staff: ["name", "role", "active"],
 	invite: ["name", "role"],
 	hall: ["name", "sortOrder"],
-	table: ["label", "hallId", "minSeats", "maxSeats", "shape", "combinable", "active"],
+	table: ["label", "hallId", "minSeats", "maxSeats", "shape", "combinable", "online", "active"],
 	block: ["tableIds", "startAt", "endAt"],
 	guest: ["otherId"],
 	tag: ["name", "color"],

@@ -38,6 +38,22 @@ test("a deleted guest is in neither the database file nor its -wal by the time o
 	assert.deepEqual(left, []);
 });
 
+test("what only the log still held leaves the files too", async (t) => {
+	const { env, manager, bookings, tracesOf } = await bookOfGuests(t, GUESTS);
+	const wishOf = ({ id }) => `"nuts" ${id.slice(-8)} and celery`;
+	for (const booking of bookings) {
+		for (const changes of [{ wishes: wishOf(booking) }, { wishes: null }, { guestName: "Renamed" }])
+			await ok(manager.patch(`/reservations/${booking.id}`, changes));
+	}
+	const holdsWish = ({ id }) =>
+		["", "-wal"].some((ending) => fs.readFileSync(fileOf(env) + ending).includes(`${id.slice(-8)} and`));
+	for (const booking of bookings) {
+		assert.ok(holdsWish(booking));
+		await ok(manager.delete(`/guests/${booking.guestId}`));
+		assert.deepEqual([holdsWish(booking), tracesOf(booking)], [false, []]);
+	}
+});
+
 test("a long read holds up no booking, and the guest leaves the files when it ends", async (t) => {
 	const { env, manager, bookings, tracesOf } = await bookOfGuests(t, 2);
 	const reader = new Database(fileOf(env), { readonly: true }).exec("begin; select * from guests");
