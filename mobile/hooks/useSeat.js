@@ -67,7 +67,7 @@ export function useSeat() {
 
 	/** Saves the move, and offers to undo it. */
 	async function seat(booking, move) {
-		const saved = await advanceBooking(booking.id, { status: "seated", ...move });
+		const saved = await advanceBooking(booking, { status: "seated", ...move });
 		const isCutShort = lengthOf(saved) < lengthOf(booking);
 		showToast(
 			"success",

@@ -35,7 +35,7 @@ export function useStatusMove() {
 		if (!credit) return;
 
 		const move = isReopening ? reopenBooking : advanceBooking;
-		const outcome = await makingRoom((finishIds) => move(booking.id, { status, finishIds, ...credit }));
+		const outcome = await makingRoom((finishIds) => move(booking, { status, finishIds, ...credit }));
 		pauseTaps();
 		if (outcome?.status === status) onDone?.();
 		if (outcome === CHOSE_OTHER_TABLE) openBooking(booking);

@@ -1,6 +1,6 @@
 // Keeps the lists on this device in step with what it has last heard of each booking,
 // so that they are right even if the connection drops before they reload.
-import { addDays, isActive } from "@reservation-book/rules";
+import { addDays, byStart, isActive } from "@reservation-book/rules";
 import { queryClient } from "../src/config/queryClient";
 
 export const LOADED_LISTS = { queryKey: ["bookings"], predicate: ({ state }) => Boolean(state.data) };
@@ -11,8 +11,6 @@ const BELONGS = {
 	around: (booking, date) =>
 		isActive(booking) && booking.serviceDate >= addDays(date, -1) && booking.serviceDate <= addDays(date, 1),
 };
-
-const byStart = (a, b) => a.startAt - b.startAt || (a.id < b.id ? -1 : 1);
 
 /** `change(list, belongs)` gives each list anew, or nothing to leave it. A list keeps its age. */
 function changeLists(change) {

@@ -1,4 +1,4 @@
-import { bookingFieldsWhere } from "@reservation-book/rules";
+import { bookingFieldsWhere, isUnanswered } from "@reservation-book/rules";
 import { replaceOlder, showSaved } from "./bookingLists";
 import { get, getItems, pagedQuery, send } from "./http";
 
@@ -27,7 +27,7 @@ export const dayQuery = (date, isKept) =>
 	listQuery(["day", date], "/reservations", { from: date, to: date }, isKept);
 export const aroundQuery = (date, isKept) =>
 	listQuery(["around", date], "/reservations/around", { date }, isKept);
-export const unseenQuery = listQuery(["unseen"], "/reservations", { unseen: true });
+export const inboxQuery = listQuery(["inbox"], "/reservations/inbox", {});
 export const referenceQuery = (partnerId, partnerRef) =>
 	listQuery(["reference", partnerId, partnerRef], "/reservations", { partnerId, partnerRef });
 
@@ -53,9 +53,21 @@ async function saving(method, path, body) {
 
 export const createBooking = (booking) => saving("POST", "/reservations", booking);
 export const editBooking = (id, changes) => saving("PATCH", `/reservations/${id}`, changes);
-export const advanceBooking = (id, move) => saving("POST", `/reservations/${id}/advance`, move);
 export const settleBooking = (id, result) => saving("POST", `/reservations/${id}/settle`, result);
-export const reopenBooking = (id, move) => saving("POST", `/reservations/${id}/reopen`, move);
-export const markSeen = (id) => saving("POST", `/reservations/${id}/seen`);
+export const reopenBooking = ({ id }, move) => saving("POST", `/reservations/${id}/reopen`, move);
+export const markSeen = (id, version) => saving("POST", `/reservations/${id}/seen`, { version });
 export const unseatBooking = (id, body) => saving("POST", `/reservations/${id}/unseat`, body);
 export const swapBookings = (id, swap) => saving("POST", `/reservations/${id}/swap`, swap);
+
+/** An online request is answered only as it was shown, since its guest can change it. */
+export const advanceBooking = (booking, move) =>
+	saving("POST", `/reservations/${booking.id}/advance`, {
+		...move,
+		...(isUnanswered(booking) && { version: booking.version }),
+	});
+
+export async function declineRequests(requests) {
+	const reply = await send("POST", "/reservations/decline", { requests });
+	await showSaved([...reply.declined, ...reply.skipped].map(readBooking));
+	return reply;
+}

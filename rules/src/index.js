@@ -9,6 +9,7 @@ export * from "./occupancy.js";
 export * from "./phones.js";
 export * from "./placement.js";
 export * from "./plan.js";
+export * from "./requests.js";
 export * from "./rights.js";
 export * from "./schemas/auth.js";
 export * from "./schemas/fields.js";

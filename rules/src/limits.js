@@ -6,6 +6,7 @@ export const LIMITS = {
 	noteLength: 2000,
 	activeTables: 500,
 	partySize: 500,
+	inboxRequests: 1000,
 	phonesPerRecord: 20,
 	minDurationMin: 15,
 	maxDurationMin: 480,

@@ -141,3 +141,5 @@ export function readTimeOfDay(typed) {
 	const hour = half ? (typedHour % 12) + (half.toLowerCase() === "p" ? 12 : 0) : typedHour % 24;
 	return `${String(hour).padStart(2, "0")}:${minutes}`;
 }
+
+export const byStart = (a, b) => a.startAt - b.startAt || (a.id < b.id ? -1 : 1);

@@ -14,6 +14,7 @@ import * as deletion from "./migrations/011-deletion.js";
 import * as privatePages from "./migrations/012-private-pages.js";
 import * as onlineRules from "./migrations/013-online-rules.js";
 import * as activityNames from "./migrations/015-activity-names.js";
+import * as inbox from "./migrations/015-inbox.js";
 
 export const MIGRATIONS = {
 	"001-first-release": firstRelease,
@@ -30,6 +31,7 @@ export const MIGRATIONS = {
 	"012-private-pages": privatePages,
 	"013-online-rules": onlineRules,
 	"015-activity-names": activityNames,
+	"015-inbox": inbox,
 };
 
 export async function migrate(db, migrations = MIGRATIONS) {

@@ -13,6 +13,8 @@ const SPAN_COLUMNS = ["id", "startAt", "endAt", "tableIds", "status", "serviceDa
 // Written as in the partial indexes, or the database would not use them.
 export const IS_ACTIVE = sql`status in ('pending', 'confirmed', 'seated')`;
 export const IS_ONLINE_REQUEST = sql`"createdBy" is null`;
+export const IS_UNSEEN = sql`"seenAt" is null`;
+export const IS_PENDING = sql`status = 'pending'`;
 const IS_SEATED = sql`status = 'seated'`;
 
 function readerOf(columns) {

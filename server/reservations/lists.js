@@ -1,4 +1,4 @@
-import { isManager } from "@reservation-book/rules";
+import { isManager, isOnlineRequest } from "@reservation-book/rules";
 import { sql } from "kysely";
 import { historyOf } from "../activity/log.js";
 import { invalid } from "../base/refusals.js";
@@ -7,9 +7,10 @@ import { HAS_OUTCOME } from "../cards/read.js";
 import { getOwn, requireOwn } from "../db/ownership.js";
 import { pageOf, wholeList } from "../db/paging.js";
 import { all, inVenue } from "../db/rows.js";
-import { IS_ONLINE_REQUEST } from "./active.js";
+import { IS_ONLINE_REQUEST, IS_UNSEEN } from "./active.js";
 import { hasReference } from "./checks.js";
 import { dayList } from "./dayList.js";
+import { withRequestNotes } from "./inbox.js";
 import { BOOKING_COLUMNS } from "./replies.js";
 import { searchBookings } from "./search.js";
 
@@ -33,7 +34,7 @@ function narrowed(query, filters) {
 	}
 	if (from) query = query.where("serviceDate", ">=", from);
 	if (to) query = query.where("serviceDate", "<=", to);
-	if (unseen) query = query.where(IS_ONLINE_REQUEST).where("seenAt", "is", null);
+	if (unseen) query = query.where(IS_ONLINE_REQUEST).where(IS_UNSEEN);
 	return partnerRef ? query.where(hasReference(partnerRef)) : query;
 }
 
@@ -59,7 +60,8 @@ export async function listBookings(ctx, filters) {
 }
 
 export async function getBooking(ctx, id) {
-	const booking = await getOwn(ctx, "reservations", id);
+	const saved = await getOwn(ctx, "reservations", id);
+	const [booking] = isOnlineRequest(saved) ? await withRequestNotes(ctx, [saved]) : [saved];
 	return isManager(ctx.staff.role) ? { ...booking, history: await historyOf(ctx, id) } : booking;
 }
 

@@ -34,10 +34,12 @@ export async function enterStatus(ctx, booking, status) {
 	const hasWaitingWords = booking.heldFromCard || (booking.adConsent && !TAKEN_ON.includes(booking.status));
 	const isTakenOn = hasWaitingWords && TAKEN_ON.includes(status);
 	if (isTakenOn) await adoptRequest(ctx, booking);
+	// Seating a confirmed party from a list does not show what its guest has changed since.
+	const isAnswered = isOnlineRequest(booking) && status !== "seated";
 	return {
 		status,
 		heldFromCard: booking.heldFromCard && !isTakenOn,
-		seenAt: booking.seenAt ?? (isOnlineRequest(booking) ? ctx.now : null),
+		seenAt: booking.seenAt ?? (isAnswered ? ctx.now : null),
 		seatedAt: { seated: booking.seatedAt ?? ctx.now, finished: booking.seatedAt }[status] ?? null,
 		seatedFrom: null,
 		closedAt: isActive({ status }) ? null : ctx.now,

@@ -5,11 +5,13 @@ import {
 	bookingEditSchema,
 	choiceField,
 	dateField,
+	declineSchema,
 	durationField,
 	idField,
 	optionalLineField,
 	partySizeField,
 	reopenSchema,
+	seenSchema,
 	settleSchema,
 	SOURCES,
 	statusChangeSchema,
@@ -19,7 +21,7 @@ import {
 	unseatSchema,
 } from "@reservation-book/rules";
 import { z } from "zod";
-import { instant, number, pagedList, record, text, texts } from "../base/shapes.js";
+import { instant, listOf, number, pagedList, record, text, texts } from "../base/shapes.js";
 import { withGuest, withGuests } from "../cards/facts.js";
 import { wholeList } from "../db/paging.js";
 import { cursorParam, flagParam } from "../http/queries.js";
@@ -28,8 +30,9 @@ import { bookingsAround } from "./active.js";
 import { openSlots } from "./availability.js";
 import { createBooking } from "./create.js";
 import { editBooking } from "./edit.js";
+import { declineRequests, listInbox } from "./inbox.js";
 import { countByDay, getBooking, listBookings } from "./lists.js";
-import { BOOKING_WITH_GUEST, BOOKING_WITH_HISTORY, SAVED_BOOKING } from "./replies.js";
+import { BOOKING_WITH_GUEST, BOOKING_WITH_HISTORY, BOOKING_WITH_NOTES, SAVED_BOOKING } from "./replies.js";
 import { unseatBooking } from "./seat.js";
 import { advanceBooking, changeStatus, markSeen, reopenBooking, settleBooking } from "./status.js";
 import { swapTables } from "./swap.js";
@@ -76,6 +79,25 @@ export default [
 		query: z.object({ date: dateField }),
 		reply: pagedList(BOOKING_WITH_GUEST),
 		run: async (ctx, { query }) => wholeList(await withGuests(ctx, await bookingsAround(ctx, query.date))),
+	},
+	{
+		route: "GET /reservations/inbox",
+		summary: "Online requests that are pending or not yet seen, on any date",
+		access: "staff",
+		polled: true,
+		reply: pagedList(BOOKING_WITH_NOTES),
+		run: async (ctx) => wholeList(await withGuests(ctx, await listInbox(ctx))),
+	},
+	{
+		route: "POST /reservations/decline",
+		summary: "Cancel several online requests, passing over any that is no longer pending as it was",
+		access: "staff",
+		body: declineSchema,
+		reply: record({ declined: listOf(BOOKING_WITH_GUEST), skipped: listOf(BOOKING_WITH_GUEST) }),
+		async run(ctx, { body }) {
+			const { declined, skipped } = await declineRequests(ctx, body.requests);
+			return { declined: await withGuests(ctx, declined), skipped: await withGuests(ctx, skipped) };
+		},
 	},
 	{
 		route: "GET /reservations/:id",
@@ -159,8 +181,9 @@ export default [
 		route: "POST /reservations/:id/seen",
 		summary: "Note that staff have opened a booking",
 		access: "staff",
+		body: seenSchema,
 		reply: BOOKING_WITH_GUEST,
-		run: showingGuest((ctx, { id }) => markSeen(ctx, id)),
+		run: showingGuest((ctx, { id, body }) => markSeen(ctx, id, body?.version)),
 	},
 	{
 		route: "GET /availability",

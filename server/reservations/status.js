@@ -12,7 +12,7 @@ import { write } from "../activity/write.js";
 import { conflict } from "../base/refusals.js";
 import { getOwn } from "../db/ownership.js";
 import { update } from "../db/rows.js";
-import { assertPlaceable } from "./checks.js";
+import { assertPlaceable, assertVersion } from "./checks.js";
 import { assertHeadCountFits, assertMayChange, finishIfNobodyCame, headCount } from "./corrections.js";
 import { creditRequest } from "./credit.js";
 import { isSameSet } from "./edit.js";
@@ -29,9 +29,15 @@ async function correctHeadCount(ctx, current, changes) {
 	return finishIfNobodyCame(ctx, await updateBooking(ctx, current, changes, "edit"));
 }
 
-export const changeStatus = (ctx, id, { status, arrivedSize }) =>
+// A repeat changes nothing, and a closed booking's own refusal says more.
+function assertAsSeen(ctx, booking, status, version) {
+	if (booking.status !== status && isActive(booking)) assertVersion(ctx, booking, version);
+}
+
+export const changeStatus = (ctx, id, { status, arrivedSize, version }) =>
 	write(ctx, async (ctx) => {
 		const current = await getOwn(ctx, "reservations", id);
+		assertAsSeen(ctx, current, status, version);
 		const changes = differences(current, { arrivedSize: headCount(arrivedSize, current.partySize) });
 		if (status === current.status) return correctHeadCount(ctx, current, changes);
 		if (!isEmpty(changes)) assertMayChange(ctx, current, changes);
@@ -60,10 +66,11 @@ export const settleBooking = (ctx, id, { outcome, arrivedSize }) =>
 	});
 
 /** Takes every step on the way to a status, or none. */
-export const advanceBooking = (ctx, id, { status, partnerId, tableIds, finishIds }) =>
+export const advanceBooking = (ctx, id, { status, partnerId, tableIds, finishIds, version }) =>
 	write(ctx, async (ctx) => {
 		await finishParties(ctx, finishIds);
 		let booking = await getOwn(ctx, "reservations", id);
+		assertAsSeen(ctx, booking, status, version);
 		if (partnerId) booking = await creditRequest(ctx, booking, partnerId);
 		if (booking.status === status) {
 			if (!tableIds || isSameSet(tableIds, booking.tableIds)) return booking;
@@ -112,10 +119,11 @@ export const reopenBooking = (ctx, id, { status, finishIds }) =>
 		return updateBooking(ctx, current, changes, "reopen");
 	});
 
-export const markSeen = (ctx, id) =>
+/** A booking that has changed since `version` stays unseen. */
+export const markSeen = (ctx, id, version) =>
 	write(ctx, async (ctx) => {
 		const current = await getOwn(ctx, "reservations", id);
-		if (current.seenAt !== null) return current;
+		if (current.seenAt !== null || (version ?? current.version) !== current.version) return current;
 		await update(ctx.db, "reservations", id, { seenAt: ctx.now });
 		ctx.log({ action: "seen", entity: "reservation", id });
 		return { ...current, seenAt: ctx.now };

@@ -1,13 +1,11 @@
 // The open booking, over whichever screen opened it.
 import { useNavigation } from "@react-navigation/native";
-import { isOnlineRequest } from "@reservation-book/rules";
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useLiveQuery } from "../../hooks/useLiveQuery";
+import { useMarkSeen } from "../../hooks/useMarkSeen";
 import { useVenue } from "../../hooks/useVenue";
-import { bookingQuery, markSeen } from "../../services/reservations";
-import { refreshAll } from "../../src/config/queryClient";
-import { useIsOffline } from "../../src/stores/useConnectionStore";
+import { bookingQuery } from "../../services/reservations";
 import { closeBooking, showBookingStep, useOpenBookingStore } from "../../src/stores/useOpenBookingStore";
 import { formatDay, formatSpan, joinFacts, partyName } from "../../utils/format";
 import { Dialog, NotLoaded } from "../ui";
@@ -17,6 +15,7 @@ import BookingFacts from "./BookingFacts";
 import BookingHistory from "./BookingHistory";
 import HeadCountDialog from "./HeadCountDialog";
 import MoveTableDialog from "./MoveTableDialog";
+import RequestNotes from "./RequestNotes";
 import RetimeButtons from "./RetimeButtons";
 import RetimeDialog from "./RetimeDialog";
 import SeatElsewhereDialog from "./SeatElsewhereDialog";
@@ -43,30 +42,12 @@ function useCloseWithScreen() {
 	}, [navigation]);
 }
 
-function OpenBooking({ id, known, step }) {
-	const { t } = useTranslation();
+function LoadedBooking({ booking, step }) {
 	const { venue } = useVenue();
-	const isOffline = useIsOffline();
-	const query = useLiveQuery(bookingQuery(id));
-	// A copy loaded earlier can be older than what the list shows.
-	const booking = !query.data || known?.version > query.data.version ? known : query.data;
-	const isUnseen = booking?.seenAt === null && isOnlineRequest(booking);
 	const [clashingChange, setClashingChange] = useState(null);
-	useCloseWithScreen();
-
-	// If this fails the request stays counted, and opening it again retries.
-	useEffect(() => {
-		if (isUnseen && !isOffline) markSeen(id).then(refreshAll, () => {});
-	}, [id, isUnseen, isOffline]);
-
-	if (!booking) {
-		return (
-			<Dialog title={t("booking.title")} onClose={closeBooking}>
-				<NotLoaded query={query} />
-			</Dialog>
-		);
-	}
-	const Step = STEPS[step];
+	const handleRead = useMarkSeen(booking);
+	// Seating would confirm the change that is still to be read.
+	const Step = handleRead && step === "seat" ? null : STEPS[step];
 	return (
 		<>
 			<Dialog
@@ -74,16 +55,36 @@ function OpenBooking({ id, known, step }) {
 				subtitle={joinFacts(formatDay(booking.serviceDate, "ccc d LLL yyyy"), formatSpan(booking, venue))}
 				onClose={closeBooking}
 			>
+				<RequestNotes booking={booking} onRead={handleRead} />
 				<BookingFacts booking={booking} />
-				<StatusButtons booking={booking} />
-				<RetimeButtons booking={booking} onClash={setClashingChange} />
-				<BookingActions booking={booking} />
+				{!handleRead && (
+					<>
+						<StatusButtons booking={booking} />
+						<RetimeButtons booking={booking} onClash={setClashingChange} />
+						<BookingActions booking={booking} />
+					</>
+				)}
 			</Dialog>
 			{Step && <Step booking={booking} onClose={() => showBookingStep(null)} />}
 			{clashingChange && (
 				<RetimeDialog booking={booking} change={clashingChange} onClose={() => setClashingChange(null)} />
 			)}
 		</>
+	);
+}
+
+function OpenBooking({ id, known, step }) {
+	const { t } = useTranslation();
+	const query = useLiveQuery(bookingQuery(id));
+	// A copy loaded earlier can be older than what the list shows.
+	const booking = !query.data || known?.version > query.data.version ? known : query.data;
+	useCloseWithScreen();
+
+	if (booking) return <LoadedBooking booking={booking} step={step} />;
+	return (
+		<Dialog title={t("booking.title")} onClose={closeBooking}>
+			<NotLoaded query={query} />
+		</Dialog>
 	);
 }
 

@@ -8,7 +8,14 @@ import { MarkLine } from "../guests";
 import { ListRow } from "../ui";
 import BookingBadges from "./BookingBadges";
 
-export default function BookingRow({ booking, showsDate, isOnCard, actions, onOpen = openBooking }) {
+export default function BookingRow({
+	booking,
+	showsDate,
+	isOnCard,
+	actions,
+	children,
+	onOpen = openBooking,
+}) {
 	const { venue, tableLabels, tagsOf } = useVenue();
 	const { serviceDate, partySize, tableIds, partnerRef } = booking;
 	const [day, time] = [formatDay(serviceDate, "ccc d LLL yyyy"), formatTime(booking.startAt, venue)];
@@ -21,6 +28,7 @@ export default function BookingRow({ booking, showsDate, isOnCard, actions, onOp
 		>
 			<BookingBadges booking={booking} />
 			{!isOnCard && <MarkLine {...marksOf(booking, { tagsOf })} />}
+			{children}
 		</ListRow>
 	);
 }

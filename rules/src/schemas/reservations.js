@@ -65,7 +65,11 @@ export const bookingEditSchema = z
 	})
 	.partial();
 
-export const statusChangeSchema = z.object({ status: choiceField(STATUSES), arrivedSize });
+export const statusChangeSchema = z.object({
+	status: choiceField(STATUSES),
+	arrivedSize,
+	version: version.optional(),
+});
 
 export const advanceSchema = z
 	.object({
@@ -73,6 +77,7 @@ export const advanceSchema = z
 		partnerId: idField.optional(),
 		tableIds: tableIds.optional(),
 		finishIds,
+		version: version.optional(),
 	})
 	.refine(({ status, tableIds }) => status === "seated" || !tableIds, {
 		path: ["tableIds"],
@@ -80,6 +85,18 @@ export const advanceSchema = z
 	});
 
 export const unseatSchema = z.object({ tableIds: tableIds.optional() }).nullish();
+
+export const seenSchema = z.object({ version: version.optional() }).nullish();
+
+export const declineSchema = z.object({
+	requests: z
+		.array(
+			z.object({ id: idField, version: version.optional() }),
+			"Give the requests as a list of {id, version}.",
+		)
+		.min(1, "Choose a request.")
+		.max(LIMITS.inboxRequests, `Choose at most ${LIMITS.inboxRequests} requests.`),
+});
 
 export const swapSchema = z.object({
 	withId: idField,
