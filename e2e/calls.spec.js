@@ -30,10 +30,11 @@ test("with no line, Calls and the overlay prompt to set one up", async ({ page, 
 	await button(page, "Connect a line").click();
 	const secret = await page.getByTestId("line-secret").innerText();
 	await expect(text(page, /^curl /)).toContainText(secret);
-	await page.context().grantPermissions(["clipboard-read", "clipboard-write"]);
 	await button(page, /^Copy.*Secret/).click();
 	await expect(text(page, "Copied")).toBeVisible();
-	expect(await page.evaluate(() => navigator.clipboard.readText())).toBe(secret);
+	await house.open({ path: "guests" });
+	await field(page, "Name or phone").press("ControlOrMeta+v");
+	await expect(field(page, "Name or phone")).toHaveValue(secret);
 });
 
 test("the stand-in's call shows the guest and tags, and appears in Calls", async ({
@@ -209,6 +210,6 @@ test("a guest's number is a link that rings it, on the booking, the card and Cal
 	await expectToRing(page, "+49 30 23125002");
 
 	await button(page, /^Ada Example/).click();
-	await expect(button(page, "New booking")).toBeVisible();
+	await expect(text(page, /advertising/i)).toBeVisible();
 	await expectToRing(page, "+49 30 23125001");
 });
