@@ -8,6 +8,9 @@ export async function dayBook(page, look) {
 	await close(page);
 	await button(page, /New online bookings/).click();
 	await look("inbox", text(dialog(page), "Pending"));
+	await button(page, "Decline several").click();
+	await button(page, "Choose all").click();
+	await look("inbox-decline", button(page, "Choose none"));
 	await close(page);
 	await button(page, "Find a booking").click();
 	await field(page, "Name, phone or reference").fill("muster");
