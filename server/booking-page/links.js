@@ -17,10 +17,15 @@ export const LINK = record({}, { key: text, url: text, path: text });
 /** Where a venue's page is, or the same page under a partner's link. */
 export const pagePath = ({ slug }, key) => (key ? `/book/${slug}/via/${key}` : `/book/${slug}`);
 
-function linkOf({ venue, settings, request }, { linkKey: key }) {
+export const privatePath = (venue, key) => `${pagePath(venue)}/booking/${key}`;
+
+export const publicUrlOf = ({ settings, request }, path) =>
+	(settings.publicUrl ?? `${request.protocol}://${request.host}`) + path;
+
+function linkOf(ctx, { linkKey: key }) {
 	if (!key) return { key: null, url: null, path: null };
-	const path = pagePath(venue, key);
-	return { key, path, url: (settings.publicUrl ?? `${request.protocol}://${request.host}`) + path };
+	const path = pagePath(ctx.venue, key);
+	return { key, path, url: publicUrlOf(ctx, path) };
 }
 
 export const getLink = async (ctx, partnerId) => linkOf(ctx, await getOwn(ctx, "partners", partnerId));

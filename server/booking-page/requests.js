@@ -1,15 +1,15 @@
 // Requests from the guests' page.
-import { foldText } from "@reservation-book/rules";
+import { foldText, isActive } from "@reservation-book/rules";
 import { v7 as newId } from "uuid";
 import { write } from "../activity/write.js";
 import { networkOf, spend } from "../auth/throttle.js";
 import { invalid, phoneOrRefuse } from "../base/refusals.js";
 import { cardWithPhone, linkCard, sortOutPhone } from "../cards/link.js";
-import { partnerWithPhone } from "../cards/partnerPhones.js";
-import { getOwn } from "../db/ownership.js";
-import { insertBooking, newBooking, updateBooking } from "../reservations/store.js";
+import { insertBooking, newBooking } from "../reservations/store.js";
 import { atVenue, venueWhere } from "../venue/venues.js";
-import { DEAD_LINK, partnerOfLink } from "./links.js";
+import { joinRepeat } from "./changes.js";
+import { bookingOfKey, keyFields, noteSent, pageKeyOf, wasSent } from "./keys.js";
+import { DEAD_LINK, partnerOfLink, privatePath } from "./links.js";
 import { networkMarkOrRefuse, upcomingRequestsOf, visitOrRefuse } from "./rules.js";
 
 /** `ctx` at the venue with this slug, or null. */
@@ -20,12 +20,14 @@ export async function atVenueBySlug(ctx, slug) {
 
 const isSameName = (saved, typed) => foldText(saved ?? "") === foldText(typed);
 
-/** The earlier request that this one says again, if any. One concierge sends many guests under one number. */
-function repeatedBy(upcoming, { startAt, partySize, guestName, partnerId, partnerRef }, isFromConcierge) {
-	const alike = upcoming.filter((earlier) => earlier.startAt === startAt && earlier.partySize === partySize);
-	if (!isFromConcierge) return alike[0];
-	const ofGuest = alike.filter(
-		(earlier) => isSameName(earlier.guestName, guestName) && (!partnerId || earlier.partnerId === partnerId),
+/** The earlier request that this one says again, if any. Another name under one number is another guest. */
+function repeatedBy(upcoming, { startAt, partySize, guestName, partnerId, partnerRef }) {
+	const ofGuest = upcoming.filter(
+		(earlier) =>
+			earlier.startAt === startAt &&
+			earlier.partySize === partySize &&
+			isSameName(earlier.guestName, guestName) &&
+			(!partnerId || earlier.partnerId === partnerId),
 	);
 	if (!partnerRef) return ofGuest[0];
 	return (
@@ -44,17 +46,14 @@ async function attributionOf(ctx, { partnerKey, partnerRef = null }) {
 	return { source: "partner", partnerId: partner.id, partnerRef };
 }
 
-async function placeRequest(ctx, request) {
+async function placeRequest(ctx, key, request) {
 	const { guestName, phone, partySize, note, adConsent = false } = request;
 	const attribution = await attributionOf(ctx, request);
-	const { partnerId, partnerRef } = attribution;
-	const numberOwner = await partnerWithPhone(ctx, phone);
-	const upcoming = await upcomingRequestsOf(ctx, phone);
-
-	const earlier = repeatedBy(upcoming, { ...request, ...attribution }, Boolean(partnerId || numberOwner));
+	const earlier =
+		(await bookingOfKey(ctx, key)) ??
+		repeatedBy(await upcomingRequestsOf(ctx, phone), { ...request, ...attribution });
 	if (earlier) {
-		if (partnerRef && !earlier.partnerRef)
-			await updateBooking(ctx, await getOwn(ctx, "reservations", earlier.id), { partnerRef }, "edit");
+		if (isActive(earlier)) await joinRepeat(ctx, earlier, request);
 		return;
 	}
 
@@ -69,6 +68,7 @@ async function placeRequest(ctx, request) {
 		partySize,
 		...visit,
 		networkMark,
+		...keyFields(key, phone),
 		...attribution,
 		status: "pending",
 		wishes: note ?? null,
@@ -85,8 +85,13 @@ export const countRequest = (ctx) =>
 		{ who: networkOf(ctx), most: 30, minutes: 1, what: "booking requests from one network address" },
 	]);
 
-export async function requestTable(ctx, request) {
-	const phone = phoneOrRefuse(request.phone, ctx.venue);
-	await write(ctx, (ctx) => placeRequest(ctx, { ...request, phone }));
-	return { status: "pending", startAt: request.startAt, partySize: request.partySize };
+/** Resolves to the path of the request's private page, or to null for someone who only repeats its details. */
+export async function requestTable(ctx, typed) {
+	const request = { ...typed, phone: phoneOrRefuse(typed.phone, ctx.venue) };
+	const key = pageKeyOf(ctx, request);
+	if (!(await wasSent(ctx, key, request))) {
+		await write(ctx, (ctx) => placeRequest(ctx, key, request));
+		if (request.formKey) await noteSent(ctx, key, request);
+	}
+	return (await bookingOfKey(ctx, key)) && privatePath(ctx.venue, key);
 }

@@ -11,7 +11,7 @@ import { invalid } from "../base/refusals.js";
 import { instant, number, pagedList, record, text } from "../base/shapes.js";
 import { wholeList } from "../db/paging.js";
 import { created } from "../http/router.js";
-import { getLink, LINK, makeLink, turnLinkOff } from "./links.js";
+import { getLink, LINK, makeLink, publicUrlOf, turnLinkOff } from "./links.js";
 import { atVenueBySlug, countRequest, requestTable } from "./requests.js";
 import { onlineSlots } from "./rules.js";
 
@@ -43,10 +43,12 @@ export default [
 			partnerKey: optionalLineField,
 			partnerRef: optionalLineField,
 		}),
-		reply: record({ status: text, startAt: instant, partySize: number }),
+		reply: record({ status: text, startAt: instant, partySize: number, manageUrl: text }),
 		async run(ctx, { body }) {
 			await countRequest(ctx);
-			return created(await requestTable(await atNamedVenue(ctx, body.venue), body));
+			const path = await requestTable(await atNamedVenue(ctx, body.venue), body);
+			const { startAt, partySize } = body;
+			return created({ status: "pending", startAt, partySize, manageUrl: path && publicUrlOf(ctx, path) });
 		},
 	},
 	{

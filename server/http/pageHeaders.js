@@ -1,7 +1,10 @@
 import helmet from "@fastify/helmet";
 
-/** The token lives in localStorage, so no page may run a script from anywhere else. */
-export const registerPageHeaders = (scope) =>
+/**
+ * The token lives in localStorage, so no page may run a script from anywhere else.
+ * A private page's address is its key, so no page names itself as a referrer.
+ */
+export const registerPageHeaders = (scope, { mayBeFramed = false } = {}) =>
 	scope.register(helmet, {
 		contentSecurityPolicy: {
 			useDefaults: false,
@@ -15,9 +18,12 @@ export const registerPageHeaders = (scope) =>
 				objectSrc: ["'none'"],
 				baseUri: ["'none'"],
 				formAction: ["'self'"],
-				frameAncestors: ["'self'"],
+				frameAncestors: mayBeFramed ? null : ["'none'"],
 			},
 		},
+		xFrameOptions: mayBeFramed ? false : { action: "deny" },
+		crossOriginResourcePolicy: { policy: mayBeFramed ? "cross-origin" : "same-origin" },
+		referrerPolicy: { policy: "no-referrer" },
 		// These belong to HTTPS, and the app must work over plain HTTP on a restaurant's network.
 		strictTransportSecurity: false,
 		crossOriginOpenerPolicy: false,
