@@ -2,7 +2,7 @@
 //   type       text, number, flag, instant, ids or json
 //   shown      who gets it in a reply: "staff", "manager" or nobody
 //   logged     what the activity log keeps of a change: its "value", only its "name", or nothing
-//   personal   blanked when the guest is deleted
+//   personal   blanked when the guest is deleted, in the log too
 //   counted    read for a partner's count and file
 //   corrected  can be put right after the booking is closed
 const TRAITS = ["shown", "logged", "personal", "counted", "corrected"];
@@ -20,9 +20,9 @@ export const BOOKING_FIELDS = {
 	id:           field("text",    "staff", NO,      NO,      YES,    NO),
 	venueId:      field("text",    "staff", NO,      NO,      NO,     NO),
 	guestId:      field("text",    "staff", NO,      YES,     NO,     NO),
-	guestName:    field("text",    "staff", "name",  YES,     YES,    NO),
+	guestName:    field("text",    "staff", "value", YES,     YES,    NO),
 	nameFromCard: field("flag",    "staff", NO,      YES,     NO,     NO),
-	phone:        field("text",    "staff", "name",  YES,     NO,     NO),
+	phone:        field("text",    "staff", "value", YES,     NO,     NO),
 	contactPhone: field("text",    "staff", "name",  NO,      NO,     NO),
 	guestDeleted: field("flag",    "staff", NO,      NO,      YES,    NO),
 	partySize:    field("number",  "staff", "value", NO,      YES,    NO),
@@ -38,8 +38,8 @@ export const BOOKING_FIELDS = {
 	status:       field("text",    "staff", "value", NO,      YES,    NO),
 	replacedBy:   field("text",    "staff", "value", NO,      YES,    NO),
 	billAmount:   field("number",  "manager", "value", NO,    YES,    YES),
-	note:         field("text",    "staff", "name",  YES,     NO,     NO),
-	wishes:       field("text",    "staff", "name",  YES,     NO,     NO),
+	note:         field("text",    "staff", "value", YES,     NO,     NO),
+	wishes:       field("text",    "staff", "value", YES,     NO,     NO),
 	seenAt:       field("instant", "staff", NO,      NO,      NO,     NO),
 	seatedAt:     field("instant", "staff", NO,      NO,      NO,     NO),
 	seatedFrom:   field("text",    "staff", NO,      NO,      NO,     NO),

@@ -3,15 +3,11 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { everyDay, ok } from "./support/client.js";
 import { assertHas } from "./support/expect.js";
+import { inputIn, postForm, timesIn, valueIn } from "./support/guestBrowser.js";
 import { ADA, BEN, openRestaurant } from "./support/restaurant.js";
 import { berlin, startApp, TODAY } from "./support/testApp.js";
 
 const server = await startApp();
-const FORM = { "content-type": "application/x-www-form-urlencoded" };
-
-const timesIn = (html) => [...html.matchAll(/name="startAt"[^>]*><span>([^<]*)/g)].map(([, time]) => time);
-const inputIn = (html, name) => new RegExp(`<input[^>]* name="${name}"[^>]*>`).exec(html)[0];
-const valueIn = (html, name) => /value="([^"]*)"/.exec(inputIn(html, name))[1];
 
 async function openPage(options, rules) {
 	const place = await openRestaurant(server, options);
@@ -30,8 +26,7 @@ async function openPage(options, rules) {
 	return {
 		...place,
 		load: (query = "") => server.anonymous.get(url + query),
-		submit: (fields) =>
-			server.anonymous.request("POST", url, String(new URLSearchParams({ ...filled, ...fields })), FORM),
+		submit: (fields) => postForm(server, url, { ...filled, ...fields }),
 	};
 }
 
@@ -62,7 +57,7 @@ test("at its largest the page is under 50 KB, and needs no script or other file"
 
 test("a sent form ends with its details, and sending it again takes no second table", async () => {
 	const { submit, day, cardOf, pass } = await openPage();
-	const form = { note: "No nuts", adConsent: "on" };
+	const form = { formKey: "one form", note: "No nuts", adConsent: "on" };
 	const { body } = await submit(form);
 	for (const words of ["Request received", "Thursday 4 March 2027", "19:00", ADA.guestName, "No nuts"]) {
 		assert.ok(body.includes(words), words);

@@ -23,7 +23,9 @@ test("a request made at night arrives pending on a real table, logged without a 
 	const { askOnline, day, tables, travelTo, list } = await openOnline();
 	await travelTo("03:00");
 	const { status, body } = await askOnline({ note: "No nuts" });
-	assert.deepEqual([status, body], [201, { status: "pending", startAt: berlin("19:00"), partySize: 2 }]);
+	const { manageUrl, ...asked } = body;
+	assert.deepEqual([status, asked], [201, { status: "pending", startAt: berlin("19:00"), partySize: 2 }]);
+	assert.match((await server.anonymous.get(manageUrl)).body, /Request received[^]*No nuts/);
 	const [booking] = await day();
 	assertHas(booking, {
 		...ADA,

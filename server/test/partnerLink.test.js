@@ -2,12 +2,12 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { ok } from "./support/client.js";
 import { assertHas, conflict, invalid, pluck } from "./support/expect.js";
+import { postForm } from "./support/guestBrowser.js";
 import { ADA, BEN, openRestaurant } from "./support/restaurant.js";
 import { berlin, startApp, TODAY } from "./support/testApp.js";
 
 const server = await startApp();
 const DESK = "+493023125090";
-const FORM = { "content-type": "application/x-www-form-urlencoded" };
 const TABLES = { T1: {}, T2: {}, T3: {}, T4: {}, T5: {} };
 
 async function openWithLink(name = "Hotel Astoria") {
@@ -23,8 +23,7 @@ async function openWithLink(name = "Hotel Astoria") {
 		route,
 		link,
 		askByLink: (fields) => place.askOnline({ partnerKey: link.key, ...fields }),
-		submit: (fields, path = link.path) =>
-			server.anonymous.request("POST", path, String(new URLSearchParams({ ...filled, ...fields })), FORM),
+		submit: (fields, path = link.path) => postForm(server, path, { ...filled, ...fields }),
 	};
 }
 
@@ -38,7 +37,8 @@ test("a link can be read again by managers, and its key is in no list or log", a
 
 test("a request by link arrives pending and unseen, and is in the partner's report", async () => {
 	const { askByLink, askOnline, hotel, day, list, manager } = await openWithLink();
-	const reply = await ok(askByLink({ partnerRef: " 00123 " }));
+	const { manageUrl, ...reply } = await ok(askByLink({ partnerRef: " 00123 " }));
+	assert.match((await server.anonymous.get(manageUrl)).body, /Hotel Astoria[^]*00123/);
 	assert.deepEqual(reply, { status: "pending", startAt: berlin("19:00"), partySize: 2 });
 	await ok(askOnline({ ...BEN, at: "20:00" }));
 	const [sent, direct] = await day();
