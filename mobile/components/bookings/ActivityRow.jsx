@@ -8,7 +8,8 @@ import { Card, Icon, Stack, Text, Touch } from "../ui";
 
 function WhichBooking({ booking, venue }) {
 	const { t } = useTranslation();
-	const [day, time] = [formatDay(booking.serviceDate, "ccc d LLL yyyy"), formatTime(booking.startAt, venue)];
+	const day = formatDay(booking.serviceDate, "ccc d LLL yyyy");
+	const time = formatTime(Date.parse(booking.startAt), venue);
 	return (
 		<Stack isRow gap={4}>
 			<Text variant="caption" style={{ flex: 1 }}>
