@@ -20,6 +20,14 @@ export async function outside(page, look, server) {
 
 	await page.goto(`${server.address}/book/made-up-bistro?date=2027-04-03`);
 	await look("booking-page", heading(page, "Made-Up Bistro"));
+	await page.getByRole("radio").first().check();
+	await page.getByLabel("Name").fill("Ada Example");
+	await field(page, "Phone").fill("+49 30 23125901");
+	await button(page, "Request the table").click();
+	await text(page, "Cancel booking").click();
+	await look("private-page", heading(page, "Request received"));
+	await page.getByRole("link", { name: /^Change/ }).click();
+	await look("private-page-change", button(page, "Save changes"));
 
 	await page.goto(`${server.address}/app/menu`);
 	await button(page, "Sign out").click();
