@@ -73,7 +73,7 @@ test("tables that a later release adds are cleared too", async () => {
 });
 
 test("every table leads to a venue by its references, or is known to hold nothing of an unused one", async () => {
-	const OF_NO_VENUE = /^(accounts|sessions|sentCodes|signInCodes|throttles|kysely_.*|sqlite_.*)$/;
+	const OF_NO_VENUE = /^(accounts|sessions|sentCodes|sentForms|signInCodes|throttles|kysely_.*|sqlite_.*)$/;
 	const SEARCH_INDEX = /^(guests|reservations)_(search|trigrams)/;
 	const references = await referencesIn(server.db);
 	const reached = new Set(["venues"]);

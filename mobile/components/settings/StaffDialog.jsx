@@ -7,26 +7,30 @@ import { editStaffMember, invite } from "../../services/staff";
 import { askFirst } from "../../src/stores/useOverlayStore";
 import { Bound, ChoiceField, FormDialog, TextField, Toggle } from "../ui";
 
-/** Which of their own rights a manager would lose by `changes`, if any. */
-function lossIn({ active, role }) {
-	if (active === false) return "deactivateSelf";
-	return role && !isManager(role) ? "demoteSelf" : null;
+/** What to ask a manager before saving these changes to themselves, if anything. */
+function questionBefore({ active, role }, t) {
+	if (active === false)
+		return {
+			title: t("staff.deactivateSelf.title"),
+			message: t("staff.deactivateSelf.message"),
+			label: t("staff.deactivateSelf.label"),
+		};
+	if (role && !isManager(role))
+		return {
+			title: t("staff.demoteSelf.title"),
+			message: t("staff.demoteSelf.message"),
+			label: t("staff.demoteSelf.label"),
+		};
+	return null;
 }
 
 export default function StaffDialog({ member, onClose }) {
 	const { t } = useTranslation();
 	const { staff } = useVenue();
 
-	const askAbout = (loss) =>
-		askFirst({
-			title: t(`staff.${loss}.title`),
-			message: t(`staff.${loss}.message`),
-			label: t(`staff.${loss}.label`),
-		});
-
 	async function saveMember(changes) {
-		const loss = member.id === staff.id && lossIn(changes);
-		if (loss && !(await askAbout(loss))) return;
+		const question = member.id === staff.id && questionBefore(changes, t);
+		if (question && !(await askFirst(question))) return;
 		await editStaffMember(member.id, changes);
 		onClose();
 	}
