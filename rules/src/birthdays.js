@@ -1,10 +1,11 @@
 // A birthday is "YYYY-MM-DD", or "--MM-DD" when the year is not known.
-import { Info } from "luxon";
 import { addDays, calendarDay, WEEKDAYS, weekdayOf } from "./time.js";
 
 const A_LEAP_YEAR = "2000";
 const NEAR_DAYS = 3;
-const MONTHS = Info.months("long", { locale: "en" }).map((name) => name.toLowerCase());
+const MONTHS = Array.from({ length: 12 }, (_, months) =>
+	calendarDay("2000-01-01").plus({ months }).toFormat("LLLL").toLowerCase(),
+);
 const NO_BIRTHDAY = { problem: "Enter a day that exists, like 14 March or 14 March 1990." };
 
 export const hasYear = (birthday) => !birthday.startsWith("--");
