@@ -11,7 +11,7 @@ test("a guest with scripts off books by keyboard, and staff see and confirm it",
 	await toggle(page, "Take online bookings").click();
 	await button(page, "Save").click();
 	await expect(text(page, /^Saved$/)).toBeVisible();
-	const link = await text(page, /\/book\//).innerText();
+	const link = await text(page, /^http.*\/book\//).innerText();
 
 	const outside = await browser.newContext({ javaScriptEnabled: false });
 	const guest = await outside.newPage();

@@ -104,14 +104,14 @@ test("a repeat's wish reaches staff, and its sender gets no link and learns noth
 	await ok(askOnline({ note: "WINDOW" }));
 	assert.notEqual((await stored()).seenAt, null);
 	const repeat = await newForm();
-	const answer = await repeat({ guestName: "ada  EXAMPLE", note: "Severe nut allergy" });
+	const answer = await repeat({ guestName: ADA.guestName.toUpperCase(), note: "Severe nut allergy" });
 	assert.equal(answer.path, `${url}/received`);
 	assert.doesNotMatch(answer.body, /Window|confirmed|\/booking\//);
 	assertHas(await ok(askOnline({ note: "nut" })), { status: "pending", manageUrl: null });
 	await invalid(askOnline({ note: "x".repeat(2000) }), "note");
 	assertHas(await stored(), { wishes: "Window\nSevere nut allergy\nnut", status: "confirmed", seenAt: null });
 	await move("cancelled");
-	await repeat({ guestName: "ada  EXAMPLE", note: "Severe nut allergy" });
+	await repeat({ guestName: ADA.guestName.toUpperCase(), note: "Severe nut allergy" });
 	assert.equal((await day()).length, 1);
 });
 
