@@ -13,7 +13,7 @@ import * as searchKeys from "./migrations/010-search-keys.js";
 import * as deletion from "./migrations/011-deletion.js";
 import * as privatePages from "./migrations/012-private-pages.js";
 import * as onlineRules from "./migrations/013-online-rules.js";
-import * as activityNames from "./migrations/015-activity-names.js";
+import * as activityNames from "./migrations/014-activity-names.js";
 import * as inbox from "./migrations/015-inbox.js";
 
 export const MIGRATIONS = {
@@ -30,7 +30,7 @@ export const MIGRATIONS = {
 	"011-deletion": deletion,
 	"012-private-pages": privatePages,
 	"013-online-rules": onlineRules,
-	"015-activity-names": activityNames,
+	"014-activity-names": activityNames,
 	"015-inbox": inbox,
 };
 
