@@ -3,7 +3,7 @@ const PAGE = "#0C0F17";
 module.exports = {
 	name: "Reservation Book",
 	slug: "reservation-book",
-	version: "1.0.0",
+	version: "2.0.0",
 	platforms: ["ios", "android", "web"],
 	icon: "./assets/icon.png",
 	backgroundColor: PAGE,
