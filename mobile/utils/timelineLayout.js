@@ -18,7 +18,7 @@ const SHORTEST_VISIT = 15 * MINUTE;
 
 export const xOf = (instant, { startAt, hourWidth }) => ((instant - startAt) / HOUR) * hourWidth;
 
-export const spanOf = ({ startAt, hours }) => ({ startAt, endAt: startAt + hours * HOUR });
+const spanOf = ({ startAt, hours }) => ({ startAt, endAt: startAt + hours * HOUR });
 
 /** The part of `span` that is on the grid. */
 export function placeOf(span, axis) {

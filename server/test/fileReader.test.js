@@ -70,15 +70,23 @@ test("a short file in a Windows code page keeps its letters", async () => {
 
 test("dates are read in the usual spellings", async () => {
 	const spellings = [
-		...["2027-03-04", "2027/3/4", "20270304", "4.3.2027", "04.03.27", "4 March 2027", "4-Mar-27", "46450"],
-		...[
-			"Thursday, March 4th, 2027",
-			"4. März 2027",
-			"jeu. 4 mars 2027",
-			"4 de marzo de 2027",
-			"4 марта 2027",
-		],
-		...["2027-03-04 19:00:00", "2027-03-03T23:30:00Z", "Mar 4, 2027 7:30 PM", "２０２７-０３-０４"],
+		"2027-03-04",
+		"2027/3/4",
+		"20270304",
+		"4.3.2027",
+		"04.03.27",
+		"4 March 2027",
+		"4-Mar-27",
+		"46450",
+		"Thursday, March 4th, 2027",
+		"4. März 2027",
+		"jeu. 4 mars 2027",
+		"4 de marzo de 2027",
+		"4 марта 2027",
+		"2027-03-04 19:00:00",
+		"2027-03-03T23:30:00Z",
+		"Mar 4, 2027 7:30 PM",
+		"２０２７-０３-０４",
 	];
 	assert.deepEqual(
 		await column("date", spellings),
@@ -92,7 +100,11 @@ test("dates are read in the usual spellings", async () => {
 		null,
 	]);
 	assert.deepEqual(await column("birthday", ["--03-14", "14.03.", "14 March", "14.03.29", "0/0/00"]), [
-		...["--03-14", "--03-14", "--03-14", "1929-03-14", null],
+		"--03-14",
+		"--03-14",
+		"--03-14",
+		"1929-03-14",
+		null,
 	]);
 });
 

@@ -19,7 +19,7 @@ export const NOTE_KINDS = ["allergy", "preference", "wish", "other"];
 
 const NO_BIRTHDAY = "Enter a day that exists, as YYYY-MM-DD from 1900 on, or as --MM-DD without a year.";
 
-export const birthdayField = z
+const birthdayField = z
 	.string(NO_BIRTHDAY)
 	.refine((text) => dateField.safeParse(birthdayAsDate(text)).success, NO_BIRTHDAY);
 
