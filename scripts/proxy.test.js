@@ -4,25 +4,17 @@ import { spawn } from "node:child_process";
 import { once } from "node:events";
 import fs from "node:fs";
 import https from "node:https";
-import net from "node:net";
 import os from "node:os";
 import path from "node:path";
 import { buffer } from "node:stream/consumers";
 import { test } from "node:test";
 import { setTimeout as sleep } from "node:timers/promises";
 import { clientOf, ok, openVenue } from "../server/test/support/client.js";
+import { freePort } from "../server/test/support/postgresCluster.js";
 import { startServer } from "../server/test/support/serverProcess.js";
 
 const HOST = "book.example.com";
 const MANUAL = fs.readFileSync(new URL("../docs/running.md", import.meta.url), "utf8");
-
-async function freePort() {
-	const probe = net.createServer().listen(0, "127.0.0.1");
-	await once(probe, "listening");
-	const { port } = probe.address();
-	await once(probe.close(), "close");
-	return port;
-}
 
 /** Resolves to a function that gives a sender for each source address. */
 async function startCaddy(t, folder, upstream) {

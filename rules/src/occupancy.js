@@ -20,7 +20,7 @@ export const clashesWith = (wanted, bookings) =>
 export const occupies = (booking, { now, today }) =>
 	booking.status === "seated" && (booking.serviceDate >= today || now < booking.endAt + FORGOTTEN_AFTER);
 
-export const isOverstaying = (booking, moment) => occupies(booking, moment) && booking.endAt <= moment.now;
+const isOverstaying = (booking, moment) => occupies(booking, moment) && booking.endAt <= moment.now;
 
 /** A visit's end, which moves on with the clock while the party overstays. */
 export const heldUntil = (booking, moment) => (isOverstaying(booking, moment) ? moment.now : booking.endAt);

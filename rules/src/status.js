@@ -28,8 +28,6 @@ const isOverdue = ({ startAt }, now) => now >= startAt + NO_SHOW_AFTER_MIN * MIN
 export const isLate = (booking, now) =>
 	isActive(booking) && !hasArrived(booking) && isOverdue(booking, now) && now < booking.endAt;
 
-export const OUTCOMES = ["came", "noshow", "cancelled", "open", "replaced"];
-
 /** What a booking counts as, everywhere. A status is final, but a head count of 0 or a replacement overrules it. */
 export function outcomeOf(booking) {
 	if (booking.replacedBy) return "replaced";

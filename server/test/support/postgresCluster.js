@@ -32,7 +32,7 @@ function clusterOwner() {
 	return { uid: idOf("-u"), gid: idOf("-g") };
 }
 
-async function freePort() {
+export async function freePort() {
 	const probe = net.createServer().listen(0, "127.0.0.1");
 	await once(probe, "listening");
 	const { port } = probe.address();
