@@ -2,10 +2,8 @@
 import compress from "@fastify/compress";
 import cors from "@fastify/cors";
 import formbody from "@fastify/formbody";
-import swagger from "@fastify/swagger";
 import { LIMITS } from "@reservation-book/rules";
 import Fastify from "fastify";
-import { jsonSchemaTransform } from "fastify-type-provider-zod";
 import { GATES } from "./auth/gates.js";
 import { createMailer } from "./auth/mailer.js";
 import { createBackups } from "./backups/automatic.js";
@@ -13,10 +11,10 @@ import { notFound } from "./base/refusals.js";
 import { bookingPage } from "./booking-page/page.js";
 import { assertHealthy } from "./db/connect.js";
 import { createFileReader } from "./files/reader.js";
-import { acceptUploads, UPLOAD_TYPE } from "./files/uploads.js";
+import { acceptUploads } from "./files/uploads.js";
 import { sendError } from "./http/errors.js";
 import { jsonBytes } from "./http/jsonBytes.js";
-import { describeAnswers, registerRoute, validatorCompiler } from "./http/router.js";
+import { registerRoute, validatorCompiler } from "./http/router.js";
 import { limitSlowSenders } from "./http/slowSenders.js";
 import { webApp } from "./http/webApp.js";
 import { createReportRunner } from "./reports/runner.js";
@@ -30,15 +28,18 @@ function acceptEmptyJson(app) {
 	);
 }
 
-function describeRoute(input) {
-	const { schema, url } = jsonSchemaTransform(input);
-	const declaration = input.route.config?.declaration;
-	if (!declaration) return { url, schema };
-	const upload = declaration.upload && {
-		consumes: [UPLOAD_TYPE],
-		body: { type: "string", format: "binary" },
-	};
-	return { url, schema: { ...schema, ...upload, response: describeAnswers(declaration) } };
+// Few ever ask for the document, so its libraries load only then.
+function serveOpenApi(app) {
+	const routes = [];
+	let document;
+	app.addHook(
+		"onRoute",
+		({ method, url, schema, config }) => void routes.push({ method, url, schema, config }),
+	);
+	app.get("/openapi.json", { schema: { hide: true } }, async () => {
+		const { openApiOf } = await import("./openApi.js");
+		return (document ??= await openApiOf(routes));
+	});
 }
 
 export async function buildApp({
@@ -56,6 +57,10 @@ export async function buildApp({
 		// A report's GET is logged as an export, which a HEAD must not be.
 		exposeHeadRoutes: false,
 		frameworkErrors: sendError,
+		// Without both, Fastify loads compilers of its own, which slows the start.
+		schemaController: {
+			compilersFactory: { buildValidator: () => validatorCompiler, buildSerializer: () => () => jsonBytes },
+		},
 	});
 	const reports = createReportRunner(db, settings.database);
 	const files = createFileReader();
@@ -75,7 +80,6 @@ export async function buildApp({
 		});
 		done();
 	});
-	app.setValidatorCompiler(validatorCompiler);
 	app.setReplySerializer(jsonBytes);
 	app.setErrorHandler(sendError);
 	app.setNotFoundHandler((request, reply) => sendError(notFound("address"), request, reply));
@@ -87,24 +91,12 @@ export async function buildApp({
 		exposedHeaders: ["etag", "date", "content-disposition", "x-file-size"],
 	});
 	await app.register(compress, { encodings: ["gzip"], globalDecompression: false });
-	await app.register(swagger, {
-		openapi: {
-			info: { title: "Reservation Book", version: "1" },
-			components: {
-				securitySchemes: {
-					bearer: { type: "http", scheme: "bearer" },
-					basic: { type: "http", scheme: "basic" },
-				},
-			},
-		},
-		transform: describeRoute,
-	});
 
+	serveOpenApi(app);
 	app.get("/health", { exposeHeadRoute: true }, async () => {
 		await assertHealthy(db);
 		return { status: "ok" };
 	});
-	app.get("/openapi.json", { schema: { hide: true } }, () => app.swagger());
 	for (const route of ROUTES.filter(({ upload }) => !upload)) registerRoute(app, GATES, route);
 	await app.register(async (scope) => {
 		acceptUploads(scope);
