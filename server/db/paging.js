@@ -30,7 +30,11 @@ export async function pageOf(query, { by, direction = "asc", size, cursor }) {
 		const columns = sql.join(by.map((column) => sql.ref(column)));
 		page = page.where(sql`(${columns}) ${beyond} (${sql.join(readCursor(cursor, by))})`);
 	}
-	const rows = await all(page);
+	return asPage(await all(page), { by, size });
+}
+
+/** `rows` holds one more than `size` when there is a next page. */
+export function asPage(rows, { by, size }) {
 	if (rows.length <= size) return { items: rows, next: null };
 	const items = rows.slice(0, size);
 	const position = by.map((column) => items.at(-1)[column]);

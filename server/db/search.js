@@ -1,7 +1,7 @@
 import { searchTerms } from "@reservation-book/rules";
 import { expressionBuilder, sql } from "kysely";
 import { isSqlite } from "./connect.js";
-import { inVenue, isAmong } from "./rows.js";
+import { inVenue, isAmong, preparedAll } from "./rows.js";
 
 const TRIGRAM = 3;
 const RARE_BELOW = 1000;
@@ -17,13 +17,19 @@ const lookedUp = (term) => (/^\d+$/.test(term) ? term.slice(-4) : term);
 
 const isSettledByIndex = (term) => isIndexed(term) && lookedUp(term) === term;
 
-function hitsIn(table, readings) {
-	const index = sql.table(`${table}_search`);
+function fullTextOf(readings) {
 	const each = readings.map(
 		(terms) => `(${terms.filter(isIndexed).map(lookedUp).map(phrase).join(" AND ")})`,
 	);
-	const wanted = [...new Set(each)].join(" OR ");
-	return sql`(select rowid as hit from ${index} where ${index} match ${wanted})`.as("hits");
+	return [...new Set(each)].join(" OR ");
+}
+
+function rowsMatching(db, table, fullText) {
+	const index = sql.table(`${table}_search`);
+	return db
+		.selectFrom(sql`(select rowid as hit from ${index} where ${index} match ${fullText})`.as("hits"))
+		.crossJoin(table)
+		.whereRef(`${table}.seq`, "=", "hit");
 }
 
 const holdsAny = (readings) => (eb) => eb.or(readings.map((terms) => eb.and(terms.map(contains))));
@@ -36,10 +42,7 @@ const ofVenue = ({ db, venue }, query) =>
 const hasFullText = (ctx, readings) => isSqlite(ctx.db) && readings.every((terms) => terms.some(isIndexed));
 
 function byFullText(ctx, table, readings) {
-	const hits = ctx.db
-		.selectFrom(hitsIn(table, readings))
-		.crossJoin(table)
-		.whereRef(`${table}.seq`, "=", "hit");
+	const hits = rowsMatching(ctx.db, table, fullTextOf(readings));
 	return ofVenue(ctx, readings.flat().every(isSettledByIndex) ? hits : hits.where(holdsAny(readings)));
 }
 
@@ -65,6 +68,21 @@ export function searchIn(ctx, table, typed) {
 	return hasFullText(ctx, readings)
 		? byFullText(ctx, table, readings)
 		: inVenue(ctx, table).where(holdsAny(readings));
+}
+
+const firstGuestKeys = preparedAll((db, { fullText, venueId, limit }) =>
+	ofVenue({ db, venue: { id: venueId } }, rowsMatching(db, "guests", fullText))
+		.select(["searchKey", "id"])
+		.orderBy("searchKey")
+		.orderBy("id")
+		.limit(limit),
+);
+
+/** The first matches by key, from a query that is built once. Null unless the index alone can answer. */
+export function firstGuestsByIndex(ctx, typed, limit) {
+	const readings = searchTerms(typed, ctx.venue.country);
+	if (!hasFullText(ctx, readings) || !readings.flat().every(isSettledByIndex)) return null;
+	return firstGuestKeys(ctx.db, { fullText: fullTextOf(readings), venueId: ctx.venue.id, limit });
 }
 
 /** The condition that a row's own key matches. It uses no index on SQLite. */

@@ -16,9 +16,9 @@ import { number, record } from "../base/shapes.js";
 import { cardsInOrder, LAST_VISIT_ON, VISITS } from "../cards/read.js";
 import { isSqlite } from "../db/connect.js";
 import { requireOwn } from "../db/ownership.js";
-import { pageOf } from "../db/paging.js";
+import { asPage, pageOf } from "../db/paging.js";
 import { all, inVenue } from "../db/rows.js";
-import { searchIn } from "../db/search.js";
+import { firstGuestsByIndex, searchIn } from "../db/search.js";
 
 export const guestFilters = z
 	.object({
@@ -78,7 +78,15 @@ function sorted({ db }, guests, sort) {
 	return { query: db.selectFrom(placed).selectAll(), by: ["place", ...BY_NAME] };
 }
 
-export async function listGuests(ctx, { phone, sort, limit, cursor, ...filters }) {
+// Every keystroke in the form asks for this.
+async function plainSearch(ctx, request) {
+	const { q, phone, cursor, limit } = request;
+	if (!q || phone || cursor || isSlowList(request)) return null;
+	const rows = await firstGuestsByIndex(ctx, q, limit + 1);
+	return rows && asPage(rows, { by: BY_NAME, size: limit });
+}
+
+async function anyList(ctx, { phone, sort, limit, cursor, ...filters }) {
 	let guests = await filteredGuests(ctx, filters, sort === "name" ? byName : asStored);
 	if (phone) {
 		const owner = inVenue(ctx, "guestPhones")
@@ -87,7 +95,11 @@ export async function listGuests(ctx, { phone, sort, limit, cursor, ...filters }
 		guests = guests.where("id", "=", owner);
 	}
 	const { query, by } = sorted(ctx, guests, sort);
-	const { items, next } = await pageOf(query, { by, size: limit, cursor });
+	return pageOf(query, { by, size: limit, cursor });
+}
+
+export async function listGuests(ctx, request) {
+	const { items, next } = (await plainSearch(ctx, request)) ?? (await anyList(ctx, request));
 	// Whole cards are worked out for the page alone, not for every match.
 	return { items: await cardsInOrder(ctx, items), next };
 }
