@@ -16,6 +16,7 @@ test("rain: a hall is blocked, its booking is opened from the list, and the bloc
 	await field(page, "Reason (optional)").fill("Rain");
 	await button(page, "Block").click();
 	await expect(text(page, "1 booking is affected")).toBeVisible();
+	await expect(text(page, "Guest card not loaded")).toBeHidden();
 	const [block] = await blocksOf(house);
 	expect(block).toMatchObject({ startAt: iso(friday("17:00")), reason: "Rain" });
 	expect(block.tableIds).toHaveLength(2);

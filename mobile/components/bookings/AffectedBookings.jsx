@@ -11,7 +11,9 @@ const PAGE = 20;
 // Follows what is then done to the booking in its detail, which loads it.
 function AffectedRow({ sent }) {
 	const { data } = useQuery({ ...bookingQuery(sent.id), enabled: false });
-	return <BookingRow showsDate booking={data?.version > sent.version ? data : readBooking(sent)} />;
+	// These lists come without the guests' facts, which is no failure to warn of.
+	const booking = data?.version > sent.version ? data : { guest: null, ...readBooking(sent) };
+	return <BookingRow showsDate booking={booking} />;
 }
 
 /** `bookings` are as the server sent them. */

@@ -9,6 +9,7 @@ const STROKE = 2;
 const LINE_HEIGHT = 14;
 const SMALL_BELOW = 72;
 const LARGE_FROM = 110;
+const LETTER_WIDTH = { small: 7, usual: 10, large: 13 };
 
 /** The style that puts a table's own view at its place on the plan. */
 export function placeOf(table, plan) {
@@ -28,7 +29,11 @@ export default function TableShape({ table, plan, color, wordColor, lines, isMar
 		strokeDasharray: isMarked ? [6, 4] : undefined,
 	};
 	const isLarge = height >= LARGE_FROM;
-	const linesThatFit = isSmall ? 2 : Math.floor((height - 30) / LINE_HEIGHT);
+	// Cut short, "Window 1" and "Window 2" would read alike. A long name is set small, on two lines.
+	const isLongName =
+		table.label.length * LETTER_WIDTH[isSmall ? "small" : isLarge ? "large" : "usual"] > width;
+	const linesOnSmall = isLongName ? 1 : 2;
+	const linesThatFit = isSmall ? linesOnSmall : Math.floor((height - 30) / LINE_HEIGHT);
 	return (
 		<>
 			<Svg width={width} height={height} aria-hidden>
@@ -48,9 +53,10 @@ export default function TableShape({ table, plan, color, wordColor, lines, isMar
 			<View style={[styles.words, isSmall && styles.tight]}>
 				<Text
 					variant="strong"
-					numberOfLines={1}
+					isCentred
+					numberOfLines={isLongName ? 2 : 1}
 					allowFontScaling={false}
-					style={[styles.line, isLarge && styles.large, isSmall && styles.smallName]}
+					style={[styles.line, isLarge && styles.large, (isSmall || isLongName) && styles.smallName]}
 				>
 					{table.label}
 				</Text>

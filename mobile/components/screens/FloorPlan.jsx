@@ -1,13 +1,15 @@
 // The halls right now. Colours follow the clock as well as the bookings.
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useHall } from "../../hooks/useHall";
+import { useIsInView } from "../../hooks/useIsInView";
 import { useMoment } from "../../hooks/useMoment";
 import { useBookingsAround } from "../../hooks/useBookingsAround";
 import { useScreenSize } from "../../hooks/useScreenSize";
 import { useVenue } from "../../hooks/useVenue";
 import { openBooking } from "../../src/stores/useOpenBookingStore";
+import { useOverlayStore } from "../../src/stores/useOverlayStore";
 import { formatTime } from "../../utils/format";
 import { tableLooks } from "../../utils/tableLook";
 import { roomForWalkIn } from "../../utils/walkIn";
@@ -26,6 +28,12 @@ export default function FloorPlan() {
 	const [dialog, setDialog] = useState({});
 	const handleClose = () => setDialog({});
 	const bookings = query.data;
+
+	const isInView = useIsInView();
+	useEffect(() => {
+		useOverlayStore.setState({ isPlanShown: isInView });
+		return () => useOverlayStore.setState({ isPlanShown: false });
+	}, [isInView]);
 
 	function handlePress(table, { look, state, booking, block }) {
 		if (look === "blocked") return setDialog({ block, blockedTable: table });

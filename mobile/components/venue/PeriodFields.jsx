@@ -2,12 +2,15 @@
 import { MINUTE, MOST_PERIODS, pairsOf } from "@reservation-book/rules";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { useStyles } from "../../hooks/useStyles";
 import { formatElapsed } from "../../utils/format";
 import { overnightMinutes, withPeriodAdded } from "../../utils/venueForm";
 import { Field, IconButton, Stack, Text, TextField } from "../ui";
+import { inputStylesFor } from "../ui/inputStyles";
 
 export default function PeriodFields({ day, leading, hours, problems, onChange }) {
 	const { t } = useTranslation();
+	const input = useStyles(inputStylesFor);
 	const periods = pairsOf(hours);
 
 	function renderPeriod([opens, closes], index) {
@@ -18,6 +21,7 @@ export default function PeriodFields({ day, leading, hours, problems, onChange }
 			<TextField
 				fills
 				kind="time"
+				style={[input.box, input.text, styles.time]}
 				spokenLabel={spokenLabel}
 				aria-invalid={Boolean(problems?.[position])}
 				value={hours[position]}
@@ -63,4 +67,8 @@ export default function PeriodFields({ day, leading, hours, problems, onChange }
 	);
 }
 
-const styles = StyleSheet.create({ day: { width: 104 } });
+const styles = StyleSheet.create({
+	day: { width: 104 },
+	// Two times share a phone's row with the day, so large text needs the padding's room.
+	time: { paddingHorizontal: 0, textAlign: "center" },
+});

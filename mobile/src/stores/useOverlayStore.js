@@ -12,6 +12,7 @@ export const useOverlayStore = create(() => ({
 	question: null,
 	areTapsPaused: false,
 	isFormShown: false,
+	isPlanShown: false,
 	isSystemSheetShown: false,
 	// Set by Calls. Only then does the call card show without a call.
 	isCallAskedFor: false,
