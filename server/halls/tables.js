@@ -12,7 +12,7 @@ import { createRecord, editRecord } from "../activity/records.js";
 import { write } from "../activity/write.js";
 import { conflict, duplicate, invalid } from "../base/refusals.js";
 import { claimId, requireOwn } from "../db/ownership.js";
-import { bookingsNotEnded } from "../reservations/active.js";
+import { upcomingWhere } from "../reservations/affected.js";
 import { inTheWay } from "../reservations/replies.js";
 import { listTables } from "../venue/tables.js";
 import { placeTables } from "./places.js";
@@ -60,9 +60,8 @@ function isStranded({ partySize, arrivedSize, tableIds }, before, after) {
 }
 
 async function assertNoBookingStranded(ctx, before, after) {
-	const stranded = (await bookingsNotEnded(ctx)).filter((booking) => isStranded(booking, before, after));
+	const stranded = await upcomingWhere(ctx, (booking) => isStranded(booking, before, after));
 	if (stranded.length === 0) return;
-	stranded.sort((a, b) => a.startAt - b.startAt);
 	const names = nameBookings(stranded, ctx.venue, [...before.values()], { withDates: true });
 	throw conflict("in_use", `Move these bookings first: ${names}.`, inTheWay(ctx, stranded));
 }

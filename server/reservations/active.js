@@ -1,7 +1,7 @@
 // Reads of the active bookings. Each is bounded in time, so that history never slows it.
 import { DAY, LIMITS, MINUTE, occupies, serviceDaySpan, takenSpansByTable } from "@reservation-book/rules";
 import { sql } from "kysely";
-import { preparedAll } from "../db/rows.js";
+import { isAmong, preparedAll } from "../db/rows.js";
 import { BOOKING_COLUMNS } from "./replies.js";
 
 const LONGEST_VISIT = LIMITS.maxDurationMin * MINUTE;
@@ -48,6 +48,7 @@ function readerOf(columns) {
 
 const whole = readerOf(BOOKING_COLUMNS);
 const spansOnly = readerOf(SPAN_COLUMNS);
+const spansAndSizes = readerOf([...SPAN_COLUMNS, "partySize", "arrivedSize"]);
 
 function reachOf(date, venue) {
 	const { startAt, endAt } = serviceDaySpan(date, venue);
@@ -56,7 +57,7 @@ function reachOf(date, venue) {
 
 export const occupyingBookings = whole.occupying;
 
-export const bookingsNotEnded = (ctx) => whole.holding(ctx, { startAt: ctx.now, endAt: FAR_FUTURE });
+export const visitsNotEnded = (ctx) => spansAndSizes.holding(ctx, { startAt: ctx.now, endAt: FAR_FUTURE });
 
 /** Every booking that could stand in the way of a visit on this service date. */
 export const bookingsAround = (ctx, date) => whole.holding(ctx, reachOf(date, ctx.venue));
@@ -89,3 +90,14 @@ export async function bookingsOnTables({ db }, { tableIds, startAt, endAt }) {
 	}
 	return [...bookings.values()];
 }
+
+const rowsByIds = preparedAll((db, { ids }) =>
+	db
+		.selectFrom("reservations")
+		.select(BOOKING_COLUMNS)
+		.where(isAmong(db, "id", ids)),
+);
+
+/** `ids` must come from the caller's own venue. */
+export const bookingsByIds = async ({ db }, ids) =>
+	ids.length === 0 ? [] : rowsByIds(db, { ids: JSON.stringify(ids) });

@@ -4,9 +4,10 @@ import { isManager } from "@reservation-book/rules";
 import { present } from "../base/shapes.js";
 import { withGuests } from "../cards/facts.js";
 import { keptPerDatabase } from "../db/kept.js";
-import { isAmong, preparedAll } from "../db/rows.js";
+import { preparedAll } from "../db/rows.js";
 import { jsonText } from "../http/router.js";
-import { BOOKING_COLUMNS, BOOKING_WITH_GUEST } from "./replies.js";
+import { bookingsByIds } from "./active.js";
+import { BOOKING_WITH_GUEST } from "./replies.js";
 
 const MOST_KEPT = 5000;
 const [OPENING, CLOSING] = ['{"items":[', '],"next":null}'].map((text) => Buffer.from(text));
@@ -24,19 +25,12 @@ const versionsOfDay = preparedAll((db, { venueId, date }) =>
 		.orderBy("reservations.id"),
 );
 
-const bookingsByIds = preparedAll((db, { ids }) =>
-	db
-		.selectFrom("reservations")
-		.select(BOOKING_COLUMNS)
-		.where(isAmong(db, "id", ids)),
-);
-
 // Being seen is the one change that leaves the version as it is.
 const isCurrent = (kept, { version, seenAt, factsVersion }) =>
 	kept?.version === version && kept.seenAt === seenAt && kept.factsVersion === factsVersion;
 
 async function readAnew(ctx, ids) {
-	const bookings = ids.length === 0 ? [] : await bookingsByIds(ctx.db, { ids: JSON.stringify(ids) });
+	const bookings = await bookingsByIds(ctx, ids);
 	return new Map((await withGuests(ctx, bookings)).map((booking) => [booking.id, booking]));
 }
 
