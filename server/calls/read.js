@@ -41,8 +41,8 @@ export const callsQuery = (ctx) =>
 const nameOf = async ({ db }, table, id) =>
 	id && (await first(db.selectFrom(table).select("name").where("id", "=", id)))?.name;
 
-export const onlyMissed = (query) =>
-	query.where("durationSec", "=", 0).where(sql`coalesce(direction, 'in')`, "=", "in");
+// Written as in the partial index, or the database would not use it.
+export const onlyMissed = (query) => query.where(sql`"durationSec" = 0 and coalesce(direction, 'in') = 'in'`);
 
 function stateOf({ direction, durationSec }) {
 	if (durationSec === null) return "ringing";
