@@ -58,10 +58,16 @@ export function readPhone(typed, country) {
 
 export const formatPhone = (phone) => parsePhoneNumberFromString(phone)?.formatInternational() ?? phone;
 
+// Formatting is slow, and a new guest's number is asked for twice: for the card and for the booking.
+let lastSpelled = {};
+
 /** A stored phone's digits as people know them: with the country code, and as dialled at home. */
 export function phoneSpellings(phone) {
 	const international = phone.slice(1);
-	const national = parseDigits(parsePhoneNumberFromString(phone)?.formatNational() ?? "");
+	if (lastSpelled.phone !== phone) {
+		lastSpelled = { phone, national: parseDigits(parsePhoneNumberFromString(phone)?.formatNational() ?? "") };
+	}
+	const { national } = lastSpelled;
 	return international.includes(national) ? [international] : [international, national];
 }
 
