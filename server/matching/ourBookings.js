@@ -7,8 +7,18 @@ import { keyed, personKey, referenceKey } from "./pairing.js";
 
 const NEARBY_DAYS = 62;
 const READ = [
-	...["id", "serviceDate", "startAt", "guestName", "guestDeleted", "partnerRef", "partnerId", "source"],
-	...["status", "partySize", "arrivedSize", "bookedAt"],
+	"id",
+	"serviceDate",
+	"startAt",
+	"guestName",
+	"guestDeleted",
+	"partnerRef",
+	"partnerId",
+	"source",
+	"status",
+	"partySize",
+	"arrivedSize",
+	"bookedAt",
 ];
 
 function asOurs(booking, { timezone }, partners) {

@@ -6,8 +6,19 @@ import { found } from "../../base/refusals.js";
 import { all, first, inVenue } from "../../db/rows.js";
 
 const FIELDS = [
-	...["id", "partnerId", "number", "from", "to", "currency", "amount", "adjustments", "total"],
-	...["totals", "closedAt", "sentOn", "paidOn"],
+	"id",
+	"partnerId",
+	"number",
+	"from",
+	"to",
+	"currency",
+	"amount",
+	"adjustments",
+	"total",
+	"totals",
+	"closedAt",
+	"sentOn",
+	"paidOn",
 ];
 
 // A withdrawn statement stays behind, so that its number is never given to other figures.
