@@ -33,6 +33,7 @@ test("a code has 6 digits and works once, and a newcomer has no venue", async ()
 		venue: null,
 		invites: [],
 		canCreateVenue: true,
+		obstacleToJoining: null,
 	});
 	await badCode(verify(email, code));
 });
