@@ -17,7 +17,7 @@ function AffectedRow({ sent }) {
 }
 
 /** `bookings` are as the server sent them. */
-export function AffectedBookings({ bookings }) {
+function AffectedBookings({ bookings }) {
 	const { t } = useTranslation();
 	const [shown, setShown] = useState(PAGE);
 	return (

@@ -1,5 +1,5 @@
 export { default as ActivityRow } from "./ActivityRow";
-export { AffectedBookings, AffectedDialog } from "./AffectedBookings";
+export { AffectedDialog } from "./AffectedBookings";
 export { default as BookingBadges } from "./BookingBadges";
 export { default as BookingRow } from "./BookingRow";
 export { default as PartySizeField } from "./PartySizeField";
