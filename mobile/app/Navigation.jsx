@@ -1,18 +1,24 @@
 // A stack of screens in the app's theme, with what floats above them.
 import { DarkTheme, DefaultTheme, NavigationContainer, useIsFocused } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { useDeferredValue } from "react";
 import { useTranslation } from "react-i18next";
 import { ErrorBoundary, FloatingLayer, Question } from "../components/ui";
-import { InViewContext } from "../hooks/useIsInView";
+import { InViewContext, SubscribedContext } from "../hooks/useIsInView";
 import { useTheme } from "../hooks/useTheme";
 import { useOverlayStore } from "../src/stores/useOverlayStore";
 
 export const Stack = createNativeStackNavigator();
 
 function ScreenScope({ navigation, children }) {
+	const isInView = useIsFocused();
+	// Resting draws a screen again, which waits until the one that covers it is up.
+	const wasInView = useDeferredValue(isInView);
 	return (
-		<InViewContext value={useIsFocused()}>
-			<ErrorBoundary onLeave={navigation.canGoBack() ? navigation.goBack : null}>{children}</ErrorBoundary>
+		<InViewContext value={isInView}>
+			<SubscribedContext value={isInView || wasInView}>
+				<ErrorBoundary onLeave={navigation.canGoBack() ? navigation.goBack : null}>{children}</ErrorBoundary>
+			</SubscribedContext>
 		</InViewContext>
 	);
 }

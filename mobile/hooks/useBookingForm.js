@@ -1,5 +1,5 @@
 import { isActive, nightOf, partySizeField, serviceDateOf } from "@reservation-book/rules";
-import { useEffect, useRef, useState } from "react";
+import { useEffect, useMemo, useRef, useState } from "react";
 import { useWatch } from "react-hook-form";
 import { ApiError } from "../services/http";
 import { createBooking, editBooking, readBooking } from "../services/reservations";
@@ -37,6 +37,17 @@ const mayDropDate = (date) =>
 		kind: "seated",
 	});
 
+// Typing in any other field leaves the rest of the form alone.
+const PLACING_FIELDS = ["date", "time", "durationMin", "partySize", "tableIds", "source", "seatNow"];
+
+function usePlacingValues(control) {
+	const watched = useWatch({ control, name: PLACING_FIELDS });
+	return useMemo(
+		() => Object.fromEntries(PLACING_FIELDS.map((field, at) => [field, watched[at]])),
+		[watched],
+	);
+}
+
 /** The reservation form's state. `booking` is the one being edited, if any. */
 export function useBookingForm({ booking, defaultValues, onSaved }) {
 	const venueData = useVenue();
@@ -48,13 +59,14 @@ export function useBookingForm({ booking, defaultValues, onSaved }) {
 	const [firstVersion] = useState(booking?.version);
 	const unansweredEdit = useRef(null);
 
+	const schema = useMemo(() => bookingFormSchema(venue, saved), [venue, saved]);
 	const saving = useSavingForm({
-		schema: bookingFormSchema(venue, saved),
+		schema,
 		defaultValues,
 		save: (checked) => save(checked),
 	});
 	const { form } = saving;
-	const values = useWatch({ control: form.control });
+	const values = usePlacingValues(form.control);
 	const isNow = isSeatingNow(values, saved);
 	const visit = visitOf(values, { saved, venue, now });
 	const serviceDate = visit.problem ? values.date : serviceDateOf(visit.startAt, venue);

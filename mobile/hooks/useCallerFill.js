@@ -1,6 +1,6 @@
 import { readPhone } from "@reservation-book/rules";
 import { useQuery } from "@tanstack/react-query";
-import { useEffect, useRef, useState } from "react";
+import { useEffect, useMemo, useRef, useState } from "react";
 import { useWatch } from "react-hook-form";
 import { guestByPhoneQuery } from "../services/guests";
 import { useDebounced } from "./useDebounced";
@@ -10,7 +10,7 @@ import { useVenue } from "./useVenue";
 /** Whose number is being typed: a `partner`'s, a `known` guest's, or nobody's yet. */
 function useCaller(typed) {
 	const { venue, partners } = useVenue();
-	const { phone = null } = readPhone(typed, venue.country);
+	const { phone = null } = useMemo(() => readPhone(typed, venue.country), [typed, venue.country]);
 	const partner = partners.find(({ phones }) => phones.includes(phone)) ?? null;
 	const isSettled = useDebounced(phone) === phone;
 	const card = useQuery({

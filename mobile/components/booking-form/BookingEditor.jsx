@@ -26,7 +26,7 @@ export default function BookingEditor({ booking, defaultValues, onSaved }) {
 	const { isWide } = useScreenSize();
 	const isInView = useIsInView();
 	const state = useBookingForm({ booking, defaultValues, onSaved: (...result) => handleSaved(...result) });
-	const { saving, saved, isNow, seating, serviceDate, id } = state;
+	const { saving, values, saved, isNow, seating, serviceDate, id } = state;
 	const { control, form } = saving;
 	const liftGuard = useLeaveGuard(saving);
 
@@ -64,7 +64,7 @@ export default function BookingEditor({ booking, defaultValues, onSaved }) {
 	);
 	const where = (
 		<>
-			<WhenFields state={state} />
+			<WhenFields form={form} values={values} saved={saved} isNow={isNow} seating={seating} />
 			{isDayClosed && (
 				<Banner message={saved?.status === "seated" ? t("booking.dayOverSeated") : t("booking.dayOver")} />
 			)}

@@ -1,10 +1,10 @@
 // The day's hours and starting times. Those with no room are struck through, but can be chosen.
 import { periodsOn, slotsWithRoom, specialDayOn, wallClock } from "@reservation-book/rules";
-import { useMemo, useState } from "react";
-import { useTranslation } from "react-i18next";
+import { memo, useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { RADIUS } from "../../constants/tokens";
 import { useVenue } from "../../hooks/useVenue";
+import { t } from "../../src/config/i18n";
 import { startsOn } from "../../utils/bookingForm";
 import { formatSpan, formatTime, joinFacts } from "../../utils/format";
 import { Chip, Stack, Text } from "../ui";
@@ -19,7 +19,6 @@ function partOf(startAt, date, venue) {
 }
 
 function OpeningHours({ date }) {
-	const { t } = useTranslation();
 	const { venue } = useVenue();
 	const special = specialDayOn(date, venue);
 	const periods = periodsOn(date, venue)
@@ -29,8 +28,20 @@ function OpeningHours({ date }) {
 	return <Text variant="small">{joinFacts(periods ? open : t("booking.closedDay"), special?.reason)}</Text>;
 }
 
+const Slot = memo(function Slot({ time, isFull, isChosen, onChange }) {
+	return (
+		<Chip
+			label={time}
+			aria-label={isFull ? t("booking.fullAt", { time }) : time}
+			isStruck={isFull}
+			isChosen={isChosen}
+			onPress={() => onChange(time)}
+			style={styles.chip}
+		/>
+	);
+});
+
 export default function TimeSlots({ date, durationMin, seating, onChange }) {
-	const { t } = useTranslation();
 	const { venue, activeTables: tables, blocks } = useVenue();
 	const { takenSpans, partySize, visit } = seating;
 	// A part that was tapped stays open until the time changes.
@@ -74,14 +85,12 @@ export default function TimeSlots({ date, durationMin, seating, onChange }) {
 			)}
 			<View style={styles.grid}>
 				{slots.map(({ startAt, time, isFull }) => (
-					<Chip
+					<Slot
 						key={startAt}
-						label={time}
-						aria-label={isFull ? t("booking.fullAt", { time }) : time}
-						isStruck={isFull}
+						time={time}
+						isFull={isFull}
 						isChosen={startAt === visit.startAt}
-						onPress={() => onChange(time)}
-						style={styles.chip}
+						onChange={onChange}
 					/>
 				))}
 			</View>

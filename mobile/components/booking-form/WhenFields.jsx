@@ -1,4 +1,5 @@
 import { LIMITS, MINUTE } from "@reservation-book/rules";
+import { memo, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { useMoment } from "../../hooks/useMoment";
@@ -7,23 +8,25 @@ import { DayStepper } from "../calendar";
 import { Bound, Field, Stack, Stepper, TextField, Toggle } from "../ui";
 import TimeSlots from "./TimeSlots";
 
-export default function WhenFields({ state: { saving, values, saved, isNow, seating } }) {
+const setterOf = (form, field) => (value) => {
+	form.setValue(field, value, { shouldDirty: true, shouldValidate: form.formState.isSubmitted });
+	form.clearErrors("time");
+};
+
+function WhenFields({ form, values, saved, isNow, seating }) {
 	const { t } = useTranslation();
 	const { venue } = useVenue();
 	const { today } = useMoment();
-	const { control, form } = saving;
-	const set = (field) => (value) => {
-		form.setValue(field, value, { shouldDirty: true, shouldValidate: form.formState.isSubmitted });
-		form.clearErrors("time");
-	};
+	const { control } = form;
+	const [setDate, setTime] = useMemo(() => [setterOf(form, "date"), setterOf(form, "time")], [form]);
 	const durationMin = (seating.visit.endAt - seating.visit.startAt) / MINUTE || venue.defaultDurationMin;
 	const maySeatNow = !saved && values.source !== "walkin" && (values.date === today || values.seatNow);
 	return (
 		<>
 			{!isNow && saved?.status !== "seated" && (
 				<Field label={t("booking.when")}>
-					<DayStepper date={values.date} onChange={set("date")} />
-					<TimeSlots date={values.date} durationMin={durationMin} seating={seating} onChange={set("time")} />
+					<DayStepper date={values.date} onChange={setDate} />
+					<TimeSlots date={values.date} durationMin={durationMin} seating={seating} onChange={setTime} />
 				</Field>
 			)}
 			<Stack isRow style={styles.pair}>
@@ -45,5 +48,7 @@ export default function WhenFields({ state: { saving, values, saved, isNow, seat
 		</>
 	);
 }
+
+export default memo(WhenFields);
 
 const styles = StyleSheet.create({ pair: { alignItems: "flex-start" } });

@@ -1,10 +1,11 @@
 // A form's `phone`, with what is known about its owner beneath it.
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { useCallerFill } from "../../hooks/useCallerFill";
 import { GuestWarnings, KnownGuest } from "../guests";
 import { Banner, Bound, TextField } from "../ui";
 
-export default function PhoneField({ form, bookingId, label, autoFocus }) {
+function PhoneField({ form, bookingId, label, autoFocus }) {
 	const { t } = useTranslation();
 	const { known, partner } = useCallerFill(form);
 	return (
@@ -30,3 +31,5 @@ export default function PhoneField({ form, bookingId, label, autoFocus }) {
 		</>
 	);
 }
+
+export default memo(PhoneField);

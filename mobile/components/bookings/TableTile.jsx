@@ -1,14 +1,13 @@
-import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { RADIUS } from "../../constants/tokens";
 import { useStyles } from "../../hooks/useStyles";
 import { useTheme } from "../../hooks/useTheme";
+import { t } from "../../src/config/i18n";
 import { joinFacts } from "../../utils/format";
 import { Text, Touch } from "../ui";
 
 /** `caution` says why a table that is not taken should still be thought twice about. */
 export default function TableTile({ table, hallName, isChosen, isTaken, caution, onPress }) {
-	const { t } = useTranslation();
 	const theme = useTheme();
 	const styles = useStyles(stylesFor);
 	const caption = isTaken ? t("table.taken") : (caution ?? t("table.seats", table));

@@ -1,6 +1,6 @@
 // Where a booking came from: a form's `source`, `partnerId` and `partnerRef`.
 import { SOURCES } from "@reservation-book/rules";
-import { useEffect, useRef } from "react";
+import { memo, useEffect, useMemo, useRef } from "react";
 import { useController, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Bound, ChoiceField } from "../ui";
@@ -23,28 +23,20 @@ function useReferenceOfPartner(control, { partnerId, partnerRef, savedPartnerId 
 	}, [onChange, partnerId, partnerRef, savedPartnerId]);
 }
 
-export default function SourceFields({
-	control,
-	sources = SOURCES,
-	bookingId,
-	savedPartnerId,
-	offersArchived,
-}) {
+function SourceFields({ control, sources = SOURCES, bookingId, savedPartnerId, offersArchived }) {
 	const { t } = useTranslation();
 	const [source, partnerId, partnerRef, againOf] = useWatch({
 		control,
 		name: ["source", "partnerId", "partnerRef", "againOf"],
 	});
 	useReferenceOfPartner(control, { partnerId, partnerRef, savedPartnerId });
+	const options = useMemo(
+		() => sources.map((value) => ({ value, label: t(`source.${value}`) })),
+		[sources, t],
+	);
 	return (
 		<>
-			<Bound
-				control={control}
-				name="source"
-				as={ChoiceField}
-				label={t("booking.source")}
-				options={sources.map((value) => ({ value, label: t(`source.${value}`) }))}
-			/>
+			<Bound control={control} name="source" as={ChoiceField} label={t("booking.source")} options={options} />
 			{source === "partner" && (
 				<Bound control={control} name="partnerId" as={PartnerField} offersArchived={offersArchived} />
 			)}
@@ -60,3 +52,5 @@ export default function SourceFields({
 		</>
 	);
 }
+
+export default memo(SourceFields);

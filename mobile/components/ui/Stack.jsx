@@ -1,10 +1,19 @@
 // Lays children out in a column, or a row, with a gap between them.
 import { StyleSheet, View } from "react-native";
+import { sharedStyle } from "./sharedStyle";
+
+const gapOf = sharedStyle("gap");
 
 export default function Stack({ isRow, wraps, fills, gap = 12, style, ...props }) {
 	return (
 		<View
-			style={[{ gap }, (isRow || wraps) && styles.row, wraps && styles.wraps, fills && styles.fills, style]}
+			style={[
+				gapOf(gap),
+				(isRow || wraps) && styles.row,
+				wraps && styles.wraps,
+				fills && styles.fills,
+				style,
+			]}
 			{...props}
 		/>
 	);

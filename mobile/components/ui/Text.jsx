@@ -2,8 +2,10 @@
 import { Text as NativeText, StyleSheet } from "react-native";
 import { DISPLAY_FONT } from "../../constants/tokens";
 import { useTheme } from "../../hooks/useTheme";
+import { sharedStyle } from "./sharedStyle";
 
 const HEADINGS = ["title", "heading"];
+const inkOf = sharedStyle("color");
 
 export default function Text({ variant = "body", tone, color, isCentred, style, ...props }) {
 	const theme = useTheme();
@@ -11,12 +13,7 @@ export default function Text({ variant = "body", tone, color, isCentred, style, 
 	return (
 		<NativeText
 			role={HEADINGS.includes(variant) ? "heading" : undefined}
-			style={[
-				styles[variant],
-				{ color: color ?? theme[tone ?? usualTone] },
-				isCentred && styles.centred,
-				style,
-			]}
+			style={[styles[variant], inkOf(color ?? theme[tone ?? usualTone]), isCentred && styles.centred, style]}
 			{...props}
 		/>
 	);
