@@ -35,7 +35,7 @@ export default function Dialog({ title, subtitle, footer, isTall, width = 440, o
 				<View style={[styles.panel, placement, isTall && styles.tall]}>
 					<Stack isRow style={styles.header}>
 						<Stack fills gap={2}>
-							<Text variant="title" numberOfLines={3}>
+							<Text variant="title" numberOfLines={5}>
 								{title}
 							</Text>
 							{Boolean(subtitle) && <Text variant="small">{subtitle}</Text>}

@@ -44,7 +44,7 @@ export default function Screen({
 					{handleBack && <IconButton icon="chevron-back" label={t("common.back")} onPress={handleBack} />}
 					<Stack fills gap={0}>
 						{heading ?? (
-							<Text variant="title" numberOfLines={1}>
+							<Text variant="title" numberOfLines={2}>
 								{title}
 							</Text>
 						)}

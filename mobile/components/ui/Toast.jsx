@@ -14,6 +14,7 @@ export default function Toast() {
 	const toast = useOverlayStore((overlays) => overlays.toast);
 	const { isPhone } = useScreenSize();
 	const isOverDialog = useOverlayStore(({ dialogIds }) => dialogIds.length > 0);
+	const isOverPlan = useOverlayStore((overlays) => overlays.isPlanShown);
 	const isBusyElsewhere = useOverlayStore(
 		({ dialogIds, isFormShown }) => dialogIds.length > 0 || isFormShown,
 	);
@@ -23,6 +24,7 @@ export default function Toast() {
 
 	// A phone's sheet has its buttons at the bottom, and a tablet's plan its tables.
 	function placeOf() {
+		if (action && isPhone && isOverPlan) return styles.overHeader;
 		if (action) return isPhone ? styles.aboveFilters : styles.overTitle;
 		return isPhone && isOverDialog ? styles.aboveSheet : styles.aboveTabs;
 	}
@@ -54,6 +56,7 @@ const stylesFor = (theme) =>
 		aboveTabs: { bottom: 92 },
 		aboveSheet: { top: 6 },
 		overTitle: { top: 64, flexDirection: "row", alignItems: "center" },
+		overHeader: { top: 6, maxWidth: "90%", flexDirection: "row", alignItems: "center" },
 		aboveFilters: { bottom: 132 },
 		notice: { flexShrink: 1, pointerEvents: "none" },
 	});
