@@ -2,7 +2,7 @@
 import AxeBuilder from "@axe-core/playwright";
 import { v7 as newId } from "uuid";
 import { clientOf, ok } from "../server/test/support/client.js";
-import { button, checkbox, heading, tab, text } from "./support/actions.js";
+import { button, checkbox, dialog, heading, tab, text } from "./support/actions.js";
 import { SIZES } from "./support/chromium.js";
 import { ADA, expect, friday, test } from "./support/fixtures.js";
 
@@ -131,6 +131,17 @@ test("the Undo notice is clear of the tablet's plan", async ({ page, house }, in
 	await page.setViewportSize(SIZES.tablet);
 	await house.open({ path: "floor" });
 	await button(page, "Seat Ada Example").click();
+	const notice = await page.getByTestId("toast").boundingBox();
+	await page.screenshot({ path: info.outputPath("undo.png") });
+	expect(notice.y + notice.height).toBeLessThanOrEqual((await page.getByTestId("plan").boundingBox()).y);
+});
+
+test("the Undo notice is clear of the phone's plan", async ({ page, house }, info) => {
+	await house.book({ startAt: friday("17:00") });
+	await house.open({ path: "floor" });
+	await button(page, /^T1 · /).click();
+	await button(dialog(page), "Seat").click();
+	await expect(button(page, "Undo")).toBeVisible();
 	const notice = await page.getByTestId("toast").boundingBox();
 	await page.screenshot({ path: info.outputPath("undo.png") });
 	expect(notice.y + notice.height).toBeLessThanOrEqual((await page.getByTestId("plan").boundingBox()).y);
