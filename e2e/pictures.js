@@ -9,9 +9,10 @@ import { startLiveServer } from "./support/liveServer.js";
 import { openDemo, tour, TOUR_TIME } from "./support/tour.js";
 
 const IMAGES = fileURLToPath(new URL("../docs/images/", import.meta.url));
+// In the tour's order.
 const FROM_TOUR = {
 	tablet: ["day-book"],
-	phone: ["form", "floor-plan", "guest-card", "incoming-call", "reports"],
+	phone: ["form", "floor-plan", "guest-card", "reports", "incoming-call"],
 };
 
 const capture = (page, name) => page.screenshot({ path: `${IMAGES}${name}.png` });
@@ -46,19 +47,25 @@ async function monthEnd(page, server, manager) {
 		input: pdf.bytes,
 	});
 	await button(page, /^Came/).click();
-	await button(page, /^Changed/).waitFor();
+	await button(page, /^Changed/).evaluate((row) => row.scrollIntoView({ block: "center" }));
 	await capture(page, "partner-differences");
 }
 
+// The tour is left at the last picture, and ends when its page is closed.
+const fromTour = (names) => (page, server, manager) =>
+	new Promise((resolve, reject) => {
+		async function onScreen(name) {
+			if (!names.includes(name)) return;
+			await page.waitForTimeout(500);
+			await capture(page, name);
+			if (name === names.at(-1)) resolve();
+		}
+		tour(page, server, { manager, theme: "dark", onScreen }).then(resolve, reject);
+	});
+
 const browser = await chromium.launch(launchOptions());
-for (const [size, names] of Object.entries(FROM_TOUR)) {
-	await withDemo(browser, size, (page, server, manager) =>
-		tour(page, server, {
-			manager,
-			theme: "dark",
-			onScreen: (name) => names.includes(name) && page.waitForTimeout(500).then(() => capture(page, name)),
-		}),
-	);
-}
-await withDemo(browser, "phone", monthEnd);
+await Promise.all([
+	...Object.entries(FROM_TOUR).map(([size, names]) => withDemo(browser, size, fromTour(names))),
+	withDemo(browser, "phone", monthEnd),
+]);
 await browser.close();
