@@ -5,6 +5,9 @@ import { useMoment } from "./useMoment";
 const GROUP = { toCome: 0, seated: 1, leftOpen: 2, closed: 3 };
 const STAYS_FOR = MINUTE;
 
+// Imported bookings share one instant of creation.
+const byCreation = (a, b) => a.createdAt - b.createdAt || (a.id < b.id ? -1 : 1);
+
 function groupOf(booking, now) {
 	if (!isActive(booking)) return GROUP.closed;
 	if (hasArrived(booking)) return GROUP.seated;
@@ -29,7 +32,7 @@ export function useArrivalOrder(bookings) {
 	if (places.some(hasMoved)) setShown(new Map(places.map((place) => [place.booking.id, place])));
 
 	const ordered = [...places]
-		.sort((a, b) => a.group - b.group || a.startAt - b.startAt || a.booking.createdAt - b.booking.createdAt)
+		.sort((a, b) => a.group - b.group || a.startAt - b.startAt || byCreation(a.booking, b.booking))
 		.map(({ booking }) => booking);
 	const count = places.filter(({ group }) => group === GROUP.toCome).length;
 	return { toCome: ordered.slice(0, count), others: ordered.slice(count) };

@@ -1,9 +1,10 @@
 // Keeps the lists on this device in step with what it has last heard of each booking,
 // so that they are right even if the connection drops before they reload.
 import { addDays, byStart, isActive } from "@reservation-book/rules";
+import { replaceEqualDeep } from "@tanstack/react-query";
 import { queryClient } from "../src/config/queryClient";
 
-export const LOADED_LISTS = { queryKey: ["bookings"], predicate: ({ state }) => Boolean(state.data) };
+const LOADED_LISTS = { queryKey: ["bookings"], predicate: ({ state }) => Boolean(state.data) };
 
 // By kind of list. Only the server knows what belongs in the other kinds.
 const BELONGS = {
@@ -11,6 +12,16 @@ const BELONGS = {
 	around: (booking, date) =>
 		isActive(booking) && booking.serviceDate >= addDays(date, -1) && booking.serviceDate <= addDays(date, 1),
 };
+
+/** Keeps the object of each unchanged booking wherever it has moved to, so that its row is not drawn again. */
+export function keepUnchanged(before, list) {
+	if (!before) return list;
+	const known = new Map(before.map((booking) => [booking.id, booking]));
+	const shared = list.map((booking) => replaceEqualDeep(known.get(booking.id), booking));
+	return shared.length === before.length && shared.every((booking, at) => booking === before[at])
+		? before
+		: shared;
+}
 
 /** `change(list, belongs)` gives each list anew, or nothing to leave it. A list keeps its age. */
 function changeLists(change) {

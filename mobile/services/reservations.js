@@ -1,5 +1,5 @@
 import { bookingFieldsWhere, isUnanswered } from "@reservation-book/rules";
-import { replaceOlder, showSaved } from "./bookingLists";
+import { keepUnchanged, replaceOlder, showSaved } from "./bookingLists";
 import { get, getItems, pagedQuery, send } from "./http";
 
 const INSTANTS = bookingFieldsWhere(({ type, shown }) => shown && type === "instant");
@@ -20,6 +20,7 @@ function readList({ items }) {
 const listQuery = (key, path, query, isKept = false) => ({
 	queryKey: ["bookings", ...key],
 	queryFn: () => get(path, query, { read: readList }),
+	structuralSharing: keepUnchanged,
 	meta: { isKept },
 });
 

@@ -1,17 +1,16 @@
 // A booking's status, whether it is overdue, and where it came from.
 import { isLate, isUnresolved, occupies } from "@reservation-book/rules";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { SOURCE_ICONS } from "../../constants/icons";
 import { useMoment } from "../../hooks/useMoment";
 import { useTheme } from "../../hooks/useTheme";
 import { useVenue } from "../../hooks/useVenue";
+import { t } from "../../src/config/i18n";
 import { formatElapsed } from "../../utils/format";
 import { Badge, Stack } from "../ui";
 import StatusBadge from "./StatusBadge";
 
 export default function BookingBadges({ booking, namesEverySource, isOneLine }) {
-	const { t } = useTranslation();
 	const theme = useTheme();
 	const { partnerName } = useVenue();
 	const moment = useMoment();

@@ -1,17 +1,17 @@
 // One day of the week strip or the calendar, with how many bookings it has.
 // A closed day is struck through, and a special day has a dot.
 import { hoursOn, specialDayOn } from "@reservation-book/rules";
-import { useTranslation } from "react-i18next";
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { RADIUS } from "../../constants/tokens";
 import { useStyles } from "../../hooks/useStyles";
 import { useTheme } from "../../hooks/useTheme";
 import { useVenue } from "../../hooks/useVenue";
+import { t } from "../../src/config/i18n";
 import { formatDay } from "../../utils/format";
 import { Text, Touch } from "../ui";
 
-export default function DayCell({ date, bookings, isChosen, isToday, showsWeekday, onPress }) {
-	const { t } = useTranslation();
+function DayCell({ date, bookings, isChosen, isToday, showsWeekday, onPress }) {
 	const theme = useTheme();
 	const styles = useStyles(stylesFor);
 	const accent = isChosen || isToday ? theme.toneOf(theme.accent).text : undefined;
@@ -52,6 +52,8 @@ export default function DayCell({ date, bookings, isChosen, isToday, showsWeekda
 		</Touch>
 	);
 }
+
+export default memo(DayCell);
 
 const stylesFor = (theme) =>
 	StyleSheet.create({

@@ -1,13 +1,13 @@
 // A booking in the day's list, with its next step one tap away. Only its marks wrap, so that many rows fit.
 import { isLeftOpen } from "@reservation-book/rules";
 import { memo } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { RADIUS } from "../../constants/tokens";
 import { useMoment } from "../../hooks/useMoment";
 import { useSettle, useStatusMove } from "../../hooks/useStatusMove";
 import { useStyles } from "../../hooks/useStyles";
 import { useVenue } from "../../hooks/useVenue";
+import { t } from "../../src/config/i18n";
 import { openBooking } from "../../src/stores/useOpenBookingStore";
 import { headCountOf } from "../../utils/dayLoad";
 import { formatDay, formatPeople, formatTime, joinFacts, partyName } from "../../utils/format";
@@ -19,7 +19,6 @@ import { Button, Icon, Stack, Text, Touch } from "../ui";
 const NEXT_STEP = { pending: "seated", confirmed: "seated", seated: "finished" };
 
 function NextStep({ booking }) {
-	const { t } = useTranslation();
 	const move = useStatusMove();
 	const settle = useSettle();
 	const isToSettle = isLeftOpen(booking, useMoment().now);

@@ -1,7 +1,7 @@
 // The day as a list, with those still to come first. A past day is in time order.
 // The sources stand below it in the add button's strip, so that the button covers no row.
 import { SOURCES } from "@reservation-book/rules";
-import { useState } from "react";
+import { memo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { SOURCE_ICONS } from "../../constants/icons";
@@ -15,6 +15,12 @@ import { FAB_DOCK } from "../ui/Fab";
 import ArrivalRow from "./ArrivalRow";
 
 const isFrom = (origin) => (booking) => booking.source === origin || booking.partnerId === origin;
+
+const isSame = (before, after) =>
+	before.value === after.value && JSON.stringify(before.options) === JSON.stringify(after.options);
+
+// Most changes to a booking leave the chips as they are.
+const OriginChips = memo(Choices, isSame);
 
 export default function Arrivals({ date, bookings }) {
 	const { t } = useTranslation();
@@ -50,7 +56,7 @@ export default function Arrivals({ date, bookings }) {
 				windowSize={3}
 			/>
 			<View style={styles.dock}>
-				<Choices
+				<OriginChips
 					scrolls
 					label={t("booking.source")}
 					options={[{ value: null, label: t("common.all") }, ...origins]}

@@ -1,4 +1,5 @@
 // Which day is shown, and whether as a timeline or a list.
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { useScreenSize } from "../../hooks/useScreenSize";
@@ -6,7 +7,7 @@ import { setPreferences } from "../../src/stores/usePreferencesStore";
 import { DayStepper, WeekStrip } from "../calendar";
 import { Segmented, Stack } from "../ui";
 
-export default function DayToolbar({ date, view, onChangeDate }) {
+function DayToolbar({ date, view, onChangeDate }) {
 	const { t } = useTranslation();
 	const { isPhone, isWide, isShort } = useScreenSize();
 	const views = [
@@ -33,5 +34,7 @@ export default function DayToolbar({ date, view, onChangeDate }) {
 		</Stack>
 	);
 }
+
+export default memo(DayToolbar);
 
 const styles = StyleSheet.create({ toolbar: { paddingHorizontal: 12, paddingBottom: 8 } });

@@ -1,9 +1,9 @@
 // The grid's fixed parts: hours and covers above, halls and tables at the left, rules and closed times behind.
 import { memo } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useStyles } from "../../hooks/useStyles";
 import { useVenue } from "../../hooks/useVenue";
+import { t } from "../../src/config/i18n";
 import { tint } from "../../src/styles/themes";
 import { coversByHalfHour, HALF_HOUR } from "../../utils/dayLoad";
 import { formatPeople, formatTime } from "../../utils/format";
@@ -17,7 +17,6 @@ const TIGHT_LINE = { ...LINE, maxFontSizeMultiplier: 1 };
 
 /** Names the hall of the topmost row. */
 export const Corner = memo(function Corner({ hallName }) {
-	const { t } = useTranslation();
 	const styles = useStyles(stylesFor);
 	return (
 		<View style={styles.corner}>
@@ -30,7 +29,6 @@ export const Corner = memo(function Corner({ hallName }) {
 });
 
 export const HourLabels = memo(function HourLabels({ axis, bookings }) {
-	const { t } = useTranslation();
 	const styles = useStyles(stylesFor);
 	const { venue } = useVenue();
 	return coversByHalfHour(bookings, axis).map((covers, half) => {
@@ -54,7 +52,6 @@ export const HourLabels = memo(function HourLabels({ axis, bookings }) {
 });
 
 export const HourRules = memo(function HourRules({ axis, closed }) {
-	const { t } = useTranslation();
 	const styles = useStyles(stylesFor);
 	return (
 		<>
@@ -77,7 +74,6 @@ export const HourRules = memo(function HourRules({ axis, closed }) {
 
 /** A hall's first table carries `hallName`, so that halls take no rows of their own. */
 export const TableName = memo(function TableName({ table, hallName, index }) {
-	const { t } = useTranslation();
 	const styles = useStyles(stylesFor);
 	const line = hallName ? TIGHT_LINE : LINE;
 	return (

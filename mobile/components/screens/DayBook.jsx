@@ -37,8 +37,10 @@ export default function DayBook({ navigation, route }) {
 	const expected = day.data?.filter(isExpectedOrCame);
 
 	// Today is stored as no date, so that the book turns over by itself.
-	const handleChangeDate = (chosen) =>
-		navigation.setParams({ date: chosen === today ? undefined : chosen, focusAt: undefined });
+	const handleChangeDate = useCallback(
+		(chosen) => navigation.setParams({ date: chosen === today ? undefined : chosen, focusAt: undefined }),
+		[navigation, today],
+	);
 	const handleAdd = () => navigation.navigate("ReservationForm", { date });
 	const bookSlot = useCallback(
 		(table, startAt) =>

@@ -19,5 +19,12 @@ i18n.use(initReactI18next).init({
 	},
 });
 
-/** For code outside components. */
-export const t = (...args) => i18n.t(...args);
+const remembered = new Map();
+
+/** For code outside components, and rows drawn by the hundred. Texts that hold nobody's words are remembered. */
+export function t(key, values) {
+	if (values && !Object.values(values).every(Number.isFinite)) return i18n.t(key, values);
+	const id = values ? key + JSON.stringify(values) : key;
+	if (!remembered.has(id)) remembered.set(id, i18n.t(key, values));
+	return remembered.get(id);
+}

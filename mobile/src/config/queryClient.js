@@ -11,3 +11,6 @@ export const queryClient = new QueryClient({
 
 /** Reloads what is on screen, and marks the rest as old. */
 export const refreshAll = () => void queryClient.invalidateQueries();
+
+/** Calls `work` once what has just changed in the queries is on screen. */
+export const afterDrawing = (work) => void setTimeout(() => requestAnimationFrame(() => setTimeout(work)));

@@ -3,7 +3,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { DAY } from "@reservation-book/rules";
 import { experimental_createQueryPersister as createQueryPersister } from "@tanstack/react-query-persist-client";
-import { queryClient } from "../config/queryClient";
+import { afterDrawing, queryClient } from "../config/queryClient";
 import { addMissingLists, upgradeKept } from "./upgradeKept";
 
 const REWRITE_UNCHANGED_MS = 30_000;
@@ -25,14 +25,22 @@ const persister = createQueryPersister({
 
 const lastKept = new WeakMap();
 
-queryClient.getQueryCache().subscribe(({ type, action, query }) => {
-	if (type !== "updated" || action.type !== "success" || !query.meta?.isKept) return;
+function keep(query) {
+	// A sign-out may have wiped it meanwhile.
+	if (queryClient.getQueryCache().get(query.queryHash) !== query) return;
 	const { data, dataUpdatedAt } = query.state;
 	const last = lastKept.get(query);
 	if (last?.data === data && dataUpdatedAt - last.dataUpdatedAt < REWRITE_UNCHANGED_MS) return;
 	lastKept.set(query, { data, dataUpdatedAt });
 	// A full device loses only its offline copy.
 	persister.persistQuery(query).catch(() => {});
+}
+
+queryClient.getQueryCache().subscribe(({ type, action, query }) => {
+	if (type !== "updated" || action.type !== "success" || !query.meta?.isKept) return;
+	// Someone is waiting to see what they have just saved, and a busy day takes a while to write.
+	if (action.manual) afterDrawing(() => keep(query));
+	else keep(query);
 });
 
 export async function restoreKeptData() {
