@@ -91,7 +91,7 @@ const stylesFor = (theme) =>
 		},
 		body: { flex: 1, justifyContent: "center", gap: 2, paddingLeft: 12, paddingVertical: 4 },
 		yields: { flexShrink: 1 },
-		facts: { flexShrink: 0, maxWidth: "50%" },
+		facts: { flexShrink: 0, maxWidth: "40%" },
 		badges: { maxWidth: "55%" },
 		step: { minWidth: 78, alignItems: "flex-end", justifyContent: "center", paddingLeft: 6, paddingRight: 4 },
 	});

@@ -12,9 +12,12 @@ import { marksOf, sayMarks } from "../../utils/guestMarks";
 import { GRID } from "../../utils/timelineLayout";
 import { detailsIn, MarkIcons } from "../guests";
 import { Text, Touch } from "../ui";
+import { sharedStyle } from "../ui/sharedStyle";
 import { LINE } from "./TimelineAxes";
 
 const ROOM_FOR_NAME = 84;
+
+const [groundOf, edgeOf] = [sharedStyle("backgroundColor"), sharedStyle("borderLeftColor")];
 
 /** `indent` keeps the text in sight when the block's start has scrolled away. `overdue` says how late or over it is. */
 function TimelineBlock({ booking, tableLabel, left, width, indent, overdue }) {
@@ -39,7 +42,9 @@ function TimelineBlock({ booking, tableLabel, left, width, indent, overdue }) {
 			<View
 				style={[
 					styles.block,
-					{ paddingLeft: 6 + indent, backgroundColor: tone.ground, borderLeftColor: tone.solid },
+					groundOf(tone.ground),
+					edgeOf(tone.solid),
+					indent > 0 && { paddingLeft: 6 + indent },
 				]}
 			>
 				<View style={styles.title}>
@@ -72,6 +77,7 @@ const styles = StyleSheet.create({
 	block: {
 		flex: 1,
 		justifyContent: "center",
+		paddingLeft: 6,
 		paddingRight: 4,
 		overflow: "hidden",
 		borderLeftWidth: 3,

@@ -1,14 +1,28 @@
 // Icons are decoration: whatever they mean is also said in words or a label.
 import Ionicons from "@expo/vector-icons/Ionicons";
-import { StyleSheet } from "react-native";
+import { StyleSheet, Text } from "react-native";
 import ICON_NAMES from "../../constants/iconNames.json";
 import { useTheme } from "../../hooks/useTheme";
+import { sharedStyle } from "./sharedStyle";
+
+const [sizeOf, inkOf] = [sharedStyle("fontSize"), sharedStyle("color")];
 
 export default function Icon({ name, size = 18, tone = "secondary", color }) {
 	const theme = useTheme();
 	// The web build has no other icons. The error fails any test that meets it.
 	if (!ICON_NAMES.includes(name)) console.error(`Missing icon: ${name}`);
-	return <Ionicons name={name} size={size} color={color ?? theme[tone]} style={styles.icon} aria-hidden />;
+	// The font is loaded before any screen, and the library's own component is slow by the hundred.
+	return (
+		<Text
+			aria-hidden
+			allowFontScaling={false}
+			style={[styles.icon, sizeOf(size), inkOf(color ?? theme[tone])]}
+		>
+			{String.fromCodePoint(Ionicons.glyphMap[name] ?? Ionicons.glyphMap.warning)}
+		</Text>
+	);
 }
 
-const styles = StyleSheet.create({ icon: { flexShrink: 0 } });
+const styles = StyleSheet.create({
+	icon: { flexShrink: 0, fontFamily: Ionicons.getFontFamily(), fontWeight: "normal", userSelect: "none" },
+});
