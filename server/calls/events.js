@@ -61,9 +61,15 @@ function merge(stored, event, venue) {
 	};
 }
 
+function withoutUnknownDuration({ before, after, ...entry }) {
+	const known = (call) => (call?.durationSec === UNKNOWN_DURATION ? { ...call, durationSec: null } : call);
+	return { ...entry, before: known(before), after: known(after) };
+}
+
 export async function receiveCallEvent(ctx, { externalId, ...fields }) {
 	const event = readEvent(ctx, fields);
-	await write(ctx, async (ctx) => {
+	await write(ctx, async (writing) => {
+		const ctx = { ...writing, log: (entry) => writing.log(withoutUnknownDuration(entry)) };
 		const stored = await first(inVenue(ctx, "calls").selectAll().where("externalId", "=", externalId));
 		if (stored) return editRecord(ctx, "calls", stored, merge(stored, event, ctx.venue));
 		const call = {

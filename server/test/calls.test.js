@@ -211,7 +211,7 @@ test("a hang-up ends the call whichever optional field is unreadable", async () 
 });
 
 test("an unreadable duration ends the call, and never replaces a readable one", async () => {
-	const { report, archive } = await openWithLine();
+	const { report, archive, list } = await openWithLine();
 	const after = async (durationSec) => {
 		await ok(report({ ...RING, durationSec }));
 		return (await archive())[0];
@@ -222,6 +222,8 @@ test("an unreadable duration ends the call, and never replaces a readable one", 
 	assertHas(await after(0), { state: "missed" });
 	await after(65);
 	assertHas(await after("1m 5s"), { state: "ended", durationSec: 65 });
+	const logged = (await list("/activity")).flatMap(({ changes }) => changes.durationSec?.to ?? []);
+	assert.deepEqual(logged, [65, 0]);
 });
 
 test("a direction with a suffix is read, so an outgoing call does not ring", async () => {
