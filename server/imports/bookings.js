@@ -29,8 +29,7 @@ import {
 	tablesNamed,
 } from "./bookingsFile.js";
 import { everyBookingOn, fingerprintOf, idFor, isOwnBooking, isSameParty } from "./bookingsKnown.js";
-
-const ROWS_A_BATCH = 5;
+import { movedRowCheck } from "./bookingsMoved.js";
 
 function oncePerDate(load) {
 	const loaded = new Map();
@@ -69,9 +68,12 @@ class BookingImport {
 	}
 
 	/** Rows that name a table go first, so that no table chosen here is one that they need. */
-	arrange({ reading, rows }) {
-		this.hasTimeColumn = reading.columns.some(({ field }) => field === "time");
-		return { reading, rows: [...rows].sort((a, b) => !a.values.tables - !b.values.tables) };
+	arrange({ reading, rows }, venue) {
+		const hasTimeColumn = reading.columns.some(({ field }) => field === "time");
+		this.read = (values) => readBooking(values, venue, hasTimeColumn);
+		const arranged = [...rows].sort((a, b) => !a.values.tables - !b.values.tables);
+		this.assertNotMoved = movedRowCheck(arranged, this.read);
+		return { reading, rows: arranged };
 	}
 
 	addedDuring(visit) {
@@ -125,6 +127,7 @@ class BookingImport {
 		if (isSaved) this.claimed.add(id);
 		if (isSaved || (await this.isTypedIn(book, wanted))) return "unchanged";
 		if (wanted.startAt < ctx.now) throw refusal("This time has passed. Only upcoming bookings are imported.");
+		await this.assertNotMoved(ctx, values, wanted, fingerprint);
 		const attribution = attributionOf(values, wanted, book.partners);
 		const tableIds = (await this.tablesFor(ctx, book, wanted, values.tables)).map((table) => table.id);
 		await this.add(ctx, { ...wanted, ...attribution, id, row, tableIds, status: "confirmed" }, fingerprint);
@@ -135,7 +138,7 @@ class BookingImport {
 	async takeRow(ctx, book, { row, values }) {
 		if (isNoBooking(values)) return null;
 		if (await isOwnBooking(ctx, values.id)) return "unchanged";
-		const wanted = readBooking(values, ctx.venue, this.hasTimeColumn);
+		const wanted = this.read(values);
 		const fingerprint = fingerprintOf(wanted, values.id);
 		const first = this.firstRows.get(fingerprint);
 		if (first) {
@@ -160,8 +163,8 @@ export async function importBookings(ctx, input) {
 	const { dryRun } = input.query;
 	const job = new BookingImport(dryRun);
 	const take = (rows) => (dryRun ? job.take(ctx, rows) : write(ctx, (ctx) => job.take(ctx, rows)));
-	const files = { read: async (...request) => job.arrange(await ctx.files.read(...request)) };
-	const result = await importRows({ ...ctx, files }, input, BOOKINGS_FILE, take, ROWS_A_BATCH);
+	const files = { read: async (...request) => job.arrange(await ctx.files.read(...request), ctx.venue) };
+	const result = await importRows({ ...ctx, files }, input, BOOKINGS_FILE, take);
 	return {
 		...result,
 		rejected: result.rejected.sort((a, b) => a.row - b.row),

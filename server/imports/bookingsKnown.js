@@ -4,7 +4,7 @@ import { v5 as derivedId } from "uuid";
 import { hashOf } from "../base/secrets.js";
 import { preparedAll, preparedFirst } from "../db/rows.js";
 
-const IMPORTED = "import:";
+export const IMPORTED = "import:";
 
 const COLUMNS = [
 	"id",
@@ -29,7 +29,12 @@ export const isOwnBooking = async ({ db, venue }, id) =>
 
 /** Who comes when. It is saved as the booking's `requestHash`, which no edit changes. */
 export const fingerprintOf = ({ startAt, guestName, phone, partnerRef }, oldId) =>
-	IMPORTED + hashOf(JSON.stringify([startAt, nameKey(guestName ?? ""), phone, partnerRef, oldId]));
+	`${IMPORTED}${hashOf(JSON.stringify([nameKey(guestName ?? ""), phone, partnerRef, oldId]))} ${startAt}`;
+
+export function readFingerprint(fingerprint) {
+	const [party, startAt] = fingerprint.split(" ");
+	return { party, startAt: Number(startAt) };
+}
 
 /**
  * The id of a row's booking, which finds it again wherever staff have moved it. An id outlives its guest's

@@ -116,6 +116,23 @@ test("nothing is added twice, though staff have moved, cancelled or deleted sinc
 	assert.deepEqual(counts(await bring(...lines.toReversed())), [0, 4, 0]);
 });
 
+test("a booking that has moved in the old system is not added again", async () => {
+	const { bring, bringFile, day, edit, seating } = await open();
+	const lunch = `${DAY};12:00;2;Cem`;
+	await bring(`${DAY};13:00;2;Ada;030 23125001`, `${DAY};15:00;2;Ben;;;;R-7`, lunch);
+	await bringFile(`Id;Date;Time;Pax;Name\n81;${DAY};15:00;2;Dan`);
+
+	const ada = `${DAY};18:00;2;Ada;030 23125001`;
+	const later = await bring(ada, "2027-03-21;15:00;2;Ben;;;;R-7", `${DAY};20:00;2;Cem`, lunch);
+	assert.deepEqual(counts(later), [1, 1, 2]);
+	assert.match(later.rejected[0].message, /on 2027-03-20 at 13:00/);
+	assert.deepEqual(counts(await bringFile("Id;Date;Time;Pax;Name\n81;2027-03-21;15:00;2;Dan")), [0, 0, 1]);
+	assert.deepEqual(await seating("2027-03-21"), []);
+
+	await ok(edit((await day(DAY))[1], { startAt: berlin(`${DAY} 18:00`), endAt: berlin(`${DAY} 20:00`) }));
+	assert.deepEqual(counts(await bring(ada, "2027-03-27;13:00;2;Ada;030 23125001")), [1, 1, 0]);
+});
+
 test("the same file sent twice at once is imported once", async () => {
 	const { send, day } = await open();
 	const lines = Array.from({ length: 36 }, (_, at) => `${DAY};${10 + 4 * (at % 3)}:00;2;Guest ${at}`);
