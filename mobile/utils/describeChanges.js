@@ -29,6 +29,7 @@ const UNSAID = [
 ];
 // Nothing else names these once they are gone.
 const SAID_WHEN_REMOVED = ["terms", "block"];
+const TOO_LONG_TO_SAY = ["hours", "specialDays"];
 const PHONES = ["phone", "phones"];
 const DATES = ["from", "to", "sentOn", "paidOn"];
 const IN_STATEMENT_NAME = ["partnerId", "number"];
@@ -61,7 +62,7 @@ export function describeChanges({ action, entity, changes }, venueData) {
 	const isRemoval = ["delete", "removeNote"].includes(action);
 	const isOneValue = isRemoval || ["create", "export"].includes(action);
 	const lines = Object.entries(changes).flatMap(([field, change]) => {
-		const hasValues = "to" in change && field !== "hours";
+		const hasValues = "to" in change && !TOO_LONG_TO_SAY.includes(field);
 		const value = isRemoval ? change.from : change.to;
 		if (UNSAID.includes(field) || (isOneValue && !hasValues)) return [];
 		if (entity === "statement" && IN_STATEMENT_NAME.includes(field)) return [];

@@ -13,7 +13,7 @@ export const PERSONAL_VALUES = {
 const VALUES_KEPT = {
 	reservation: bookingFieldsWhere(({ personal, logged }) => !personal && logged === "value"),
 	waitEntry: ["partySize", "wantedAt", "source", "partnerId", "partnerRef", "state", "reservationId"],
-	venue: Object.keys(venueEditSchema.shape),
+	venue: [...Object.keys(venueEditSchema.shape), "specialDays"],
 	staff: ["name", "role", "active"],
 	invite: ["name", "role"],
 	hall: ["name", "sortOrder"],

@@ -1,5 +1,5 @@
 // The tables and hours that a venue had on past days, found by undoing its logged changes.
-import { hoursOn } from "@reservation-book/rules";
+import { hoursOn, specialDayOn } from "@reservation-book/rules";
 import { HAS_OUTCOME } from "../cards/read.js";
 import { all, inVenue } from "../db/rows.js";
 import { bookingsIn } from "./bookingRows.js";
@@ -51,14 +51,23 @@ async function tableHistory(ctx) {
 	return { tablesOn, firstDay: [...added.keys()].sort().find((day) => tablesOn(day) > 0) };
 }
 
+/** The special day that a date had when it ended, if that has left the list since. */
+function formerSpecialDay(date, changes) {
+	const among = (specialDays) => specialDayOn(date, { specialDays });
+	const next = changes.find((change) => change.date > date && (among(change.from) || among(change.to)));
+	return among(next?.from);
+}
+
 /** Gives a function from a date to its { tables, isOpen }. Days before the first table are like that first day. */
 export async function venueHistory(ctx) {
 	const { venue } = ctx;
 	const { tablesOn, firstDay = ctx.today } = await tableHistory(ctx);
 	const hourChanges = await changesOf(ctx, [venue.id], "hours");
+	const specialChanges = await changesOf(ctx, [venue.id], "specialDays");
 	return (date) => {
 		const day = date < firstDay ? firstDay : date;
 		const hours = hourChanges.find((change) => change.date > day)?.from ?? venue.hours;
-		return { tables: tablesOn(day), isOpen: Boolean(hoursOn(date, { ...venue, hours })) };
+		const special = specialDayOn(date, venue) ?? formerSpecialDay(date, specialChanges);
+		return { tables: tablesOn(day), isOpen: Boolean(special ? special.hours : hoursOn(date, { hours })) };
 	};
 }

@@ -1,9 +1,10 @@
 // Dates with hours of their own. They are part of the venue, so that every rule and device has them.
+import { isDeepStrictEqual } from "node:util";
 import { specialDaySchema } from "@reservation-book/rules";
 import { v7 as newId } from "uuid";
-import { editRecord } from "../activity/records.js";
 import { write } from "../activity/write.js";
 import { found, invalid } from "../base/refusals.js";
+import { update } from "../db/rows.js";
 import { upcomingWhere } from "../reservations/affected.js";
 import { venueWhere } from "../venue/venues.js";
 import { isLeftOutside } from "./outsideHours.js";
@@ -35,13 +36,37 @@ const specialDayOf = (venue, id) =>
 		"special day",
 	);
 
+const missingFrom = (others, days) =>
+	days.filter(
+		(day) =>
+			!isDeepStrictEqual(
+				day,
+				others.find(({ id }) => id === day.id),
+			),
+	);
+
+/** The log gets the days that leave the list and those that join it, since turnover needs past ones. */
+async function saveList(ctx, current, specialDays) {
+	const [left, joined] = [
+		missingFrom(specialDays, current.specialDays),
+		missingFrom(current.specialDays, specialDays),
+	];
+	if (left.length + joined.length === 0) return current;
+	await update(ctx.db, "venues", current.id, { specialDays });
+	const [before, after] = [left, joined].map((days) => ({
+		specialDays: days.map(({ from, to, hours }) => ({ from, to, hours })),
+	}));
+	ctx.log({ action: "edit", entity: "venue", id: current.id, before, after });
+	return { ...current, specialDays };
+}
+
 async function keepSpecialDay(ctx, current, { id = newId(), from, to, hours, reason = null }) {
 	const day = { id, from, to, hours, reason };
 	const usual = without(current, id);
 	assertAlone(day, usual.specialDays);
 	const specialDays = [...withRoom(usual.specialDays, ctx.today), day];
 	specialDays.sort((a, b) => (a.from < b.from ? -1 : 1));
-	const saved = await editRecord(ctx, "venues", current, { specialDays });
+	const saved = await saveList(ctx, current, specialDays);
 	// Comparing with the usual hours too gives a repeat the list that its lost reply had.
 	const affected = await upcomingWhere(ctx, (booking) =>
 		[current, usual].some((before) => isLeftOutside(booking, before, saved)),
@@ -65,6 +90,6 @@ export const removeSpecialDay = (ctx, id) =>
 	write(ctx, async (ctx) => {
 		const current = await venueWhere(ctx.db, "id", ctx.venue.id);
 		specialDayOf(current, id);
-		const saved = await editRecord(ctx, "venues", current, { specialDays: without(current, id).specialDays });
+		const saved = await saveList(ctx, current, without(current, id).specialDays);
 		return { affected: await upcomingWhere(ctx, (booking) => isLeftOutside(booking, current, saved)) };
 	});

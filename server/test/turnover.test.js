@@ -88,6 +88,32 @@ test("a closed day counts only with a finished booking, and later hours change n
 	assert.equal(await turnover(4, 9), 1 / 6);
 });
 
+test("a past special day counts after it is removed or moved on, unless it was never in force", async () => {
+	const { turnover, goTo, changeVenue, manager } = await openPlace();
+	const days = (from, to = from) => ({ from: `2027-03-${from}`, to: `2027-03-${to}` });
+	const special = (dates, hours = null) => ok(manager.post("/special-days", { ...dates, hours }));
+	const remove = ({ id }) => ok(manager.delete(`/special-days/${id}`));
+	await changeVenue({ weekdayHours: { sun: null } });
+	const [holiday, fair] = [await special(days("05")), await special(days("07"), ["12:00", "23:00"])];
+	const repairs = await special(days("09", "12"));
+	await remove(await special(days("06")));
+	await goTo(10);
+	await remove(await special(days("08")));
+	await ok(manager.patch(`/special-days/${holiday.id}`, days("30")));
+	await remove(fair);
+	await remove(repairs);
+	await goTo(11);
+	assert.deepEqual(await Promise.all([5, 6, 7, 8, 9, 10, 11].map((day) => turnover(day))), [
+		null,
+		0,
+		0,
+		0,
+		null,
+		0,
+		0,
+	]);
+});
+
 test("the days after today are told apart, and left out of the comparison", async () => {
 	const { stats, book, serve, manager } = await openPlace();
 	await serve(2);
