@@ -46,6 +46,13 @@ test("on plain HTTP a link is copied, used by a concierge, replaced and turned o
 	await button(desk, "Request the table").click();
 	await expect(heading(desk, "Request received")).toBeVisible();
 	expect(await house.day()).toMatchObject([{ source: "partner", partnerId, partnerRef: "00123" }]);
+	await button(desk, /^Close it/).click();
+	await expect(field(desk, "Guest’s name")).toBeEmpty();
+	await desk.goBack();
+	await expect(text(desk, /This page has closed/)).toBeVisible();
+	await desk.goBack();
+	await expect(field(desk, "Phone")).toBeEmpty();
+	await desk.goForward();
 
 	await button(page, "Replace link").click();
 	await button(dialog(page), "Replace link").click();

@@ -1,7 +1,7 @@
 // The request form. `ctx.partner` is set when a partner's link opened it.
 import { onlineRequestSchema, optionalLineField, phoneFieldFor } from "@reservation-book/rules";
 import { newSecret } from "../base/secrets.js";
-import { pagePath } from "./links.js";
+import { pagePath, receiptPath } from "./links.js";
 import { render, renderForm } from "./render.js";
 import { countRequest, requestTable } from "./requests.js";
 import { readForm, shownRefusal, typedValues, visitView } from "./visitForm.js";
@@ -47,9 +47,9 @@ export async function submitForm(ctx, request, reply) {
 	const partnerKey = ctx.partner?.linkKey;
 	try {
 		await countRequest(ctx);
-		const path = await requestTable(ctx, { ...data, partnerKey, formKey: typed.formKey });
-		if (!path) return reply.redirect(`${pagePath(ctx.venue, partnerKey)}/received`, 303);
-		return reply.redirect(partnerKey ? `${path}?via=${partnerKey}` : path, 303);
+		const page = await requestTable(ctx, { ...data, partnerKey, formKey: typed.formKey });
+		if (!page) return reply.redirect(`${pagePath(ctx.venue, partnerKey)}/received`, 303);
+		return reply.redirect(partnerKey ? receiptPath(ctx.venue, partnerKey, page.pass) : page.path, 303);
 	} catch (error) {
 		return showForm(ctx, reply, typed, shownRefusal(error, request, reply));
 	}

@@ -15,9 +15,13 @@ export const DEAD_LINK = "This booking link is no longer in use, so no table can
 export const LINK = record({}, { key: text, url: text, path: text });
 
 /** Where a venue's page is, or the same page under a partner's link. */
-export const pagePath = ({ slug }, key) => (key ? `/book/${slug}/via/${key}` : `/book/${slug}`);
+export const pagePath = ({ slug }, key) =>
+	key ? `/book/${slug}/via/${encodeURIComponent(key)}` : `/book/${slug}`;
 
 export const privatePath = (venue, key) => `${pagePath(venue)}/booking/${key}`;
+
+/** The private page for a few minutes only, since a partner's link may be open on a computer that guests share. */
+export const receiptPath = (venue, partnerKey, pass) => `${pagePath(venue, partnerKey)}/receipt/${pass}`;
 
 export const publicUrlOf = ({ settings, request }, path) =>
 	(settings.publicUrl ?? `${request.protocol}://${request.host}`) + path;

@@ -1,10 +1,9 @@
-// A request's own page. `ctx.booking` is the request, and `ctx.key` the key that opened it.
+// A request's own page. `ctx` has its `booking`, `key` and `path`, and a `partnerKey` where it is a receipt.
 import { formatPhone, isActive, onlineRequestSchema, toIso, wallClock } from "@reservation-book/rules";
 import { getOwn } from "../db/ownership.js";
 import { calendarOf } from "./calendar.js";
 import { cancelRequest, changeRequest, isChangeable, stampOf } from "./changes.js";
-import { anotherGuestLink } from "./form.js";
-import { wasTypedWith } from "./keys.js";
+import { endPass, PASS_MINUTES, passEndsAt, wasTypedWith } from "./keys.js";
 import { pagePath, privatePath, publicUrlOf } from "./links.js";
 import { render, renderForm } from "./render.js";
 import { countRequest } from "./requests.js";
@@ -22,7 +21,7 @@ const TIME_PASSED = ["This booking's time has come", "To change or cancel it now
 
 const CHANGE_SCHEMA = onlineRequestSchema.pick({ partySize: true, startAt: true, note: true });
 
-const pathOf = ({ venue, key }) => privatePath(venue, key);
+const lastingPath = ({ venue, key }) => privatePath(venue, key);
 
 function whenOf({ venue, booking }) {
 	const { date, time } = wallClock(booking.startAt, venue.timezone);
@@ -49,14 +48,10 @@ function factsOf(ctx, partner) {
 	].filter(([, value]) => value);
 }
 
-/** Only someone who came by the partner's link is shown the way back to it. */
-function nextStep(ctx, via) {
-	if (typeof via === "string" && via) return anotherGuestLink(ctx, encodeURIComponent(via));
-	return !isActive(ctx.booking) && { href: pagePath(ctx.venue), label: "Book a table" };
-}
-
 export async function showBooking(ctx, request, reply, { notice } = {}) {
-	const { venue, booking } = ctx;
+	const { venue, booking, partnerKey } = ctx;
+	// A receipt that is left on the screen closes too.
+	if (partnerKey) reply.header("refresh", Math.ceil((passEndsAt(booking) - ctx.now) / 1000));
 	const isLate = isActive(booking) && booking.status !== "seated" && !isChangeable(ctx, booking);
 	const [heading, explanation] = isLate ? TIME_PASSED : STATUS_WORDS[booking.status];
 	return render(reply, "booking", {
@@ -67,16 +62,21 @@ export async function showBooking(ctx, request, reply, { notice } = {}) {
 		facts: factsOf(ctx, booking.partnerId && (await getOwn(ctx, "partners", booking.partnerId))),
 		isActive: isActive(booking),
 		isChangeable: isChangeable(ctx, booking),
-		path: pathOf(ctx),
-		url: publicUrlOf(ctx, pathOf(ctx)),
-		next: nextStep(ctx, request.query.via),
+		path: ctx.path,
+		lasting: { path: lastingPath(ctx), url: publicUrlOf(ctx, lastingPath(ctx)) },
+		closesAfterMin: partnerKey && PASS_MINUTES,
+		next: !partnerKey && !isActive(booking) && { href: pagePath(venue), label: "Book a table" },
 	});
 }
 
-export async function submitCancel(ctx, request, reply) {
+export async function submitBooking(ctx, request, reply) {
 	try {
+		if (request.body?.intent === "close") {
+			await endPass(ctx, ctx.key, ctx.booking);
+			return reply.redirect(pagePath(ctx.venue, ctx.partnerKey), 303);
+		}
 		if (request.body?.intent === "cancel") await cancelRequest(ctx, ctx.key);
-		return reply.redirect(pathOf(ctx), 303);
+		return reply.redirect(ctx.path, 303);
 	} catch (error) {
 		return showBooking(ctx, request, reply, shownRefusal(error, request, reply));
 	}
@@ -86,7 +86,7 @@ export const sendCalendar = (ctx, request, reply) =>
 	reply
 		.type("text/calendar; charset=utf-8")
 		.header("content-disposition", 'attachment; filename="booking.ics"')
-		.send(calendarOf(ctx, ctx.booking, publicUrlOf(ctx, pathOf(ctx))));
+		.send(calendarOf(ctx, ctx.booking, publicUrlOf(ctx, lastingPath(ctx))));
 
 async function showChange(ctx, reply, typed, { isStale, ...options } = {}) {
 	const { booking } = ctx;
@@ -97,13 +97,13 @@ async function showChange(ctx, reply, typed, { isStale, ...options } = {}) {
 			notice: "Nothing is saved: the booking changed meanwhile. Check it, then save again.",
 		}),
 		booked: { ...whenOf(ctx), partySize: booking.partySize, wishes: booking.wishes },
-		path: pathOf(ctx),
+		path: ctx.path,
 	});
 }
 
 export function openChange(ctx, request, reply) {
 	const { booking } = ctx;
-	if (!isChangeable(ctx, booking)) return reply.redirect(pathOf(ctx), 303);
+	if (!isChangeable(ctx, booking)) return reply.redirect(ctx.path, 303);
 	return showChange(ctx, reply, {
 		date: booking.serviceDate,
 		partySize: String(booking.partySize),
@@ -122,7 +122,7 @@ export async function submitChange(ctx, request, reply) {
 		await countRequest(ctx);
 		const { startAt, partySize, note: wishes } = data;
 		await changeRequest(ctx, ctx.key, { startAt, partySize, wishes, stamp: typed.stamp });
-		return reply.redirect(pathOf(ctx), 303);
+		return reply.redirect(ctx.path, 303);
 	} catch (error) {
 		const shown = shownRefusal(error, request, reply);
 		if (error.code === "bad_transition") return showBooking(ctx, request, reply, shown);

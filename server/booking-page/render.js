@@ -12,6 +12,11 @@ export const render = (reply, view, data) =>
 		.type("text/html; charset=utf-8")
 		.send(eta.render(view, { ...data, contact: data.venue && contactOf(data.venue) }));
 
-/** Back must find a form as it was left, which a browser can do only if it may keep the page. */
-export const renderForm = (reply, view, data) =>
-	render(reply.header("cache-control", "private, no-cache"), view, data);
+/**
+ * Back must find a form as it was left, which a browser can do only if it may keep the page.
+ * Under a partner's link it may not, since the next guest could press Back.
+ */
+export function renderForm(reply, view, data) {
+	if (!reply.request.params.partnerKey) reply.header("cache-control", "private, no-cache");
+	return render(reply, view, data);
+}

@@ -8,7 +8,7 @@ import { cardWithPhone, linkCard, sortOutPhone } from "../cards/link.js";
 import { insertBooking, newBooking } from "../reservations/store.js";
 import { atVenue, venueWhere } from "../venue/venues.js";
 import { joinRepeat } from "./changes.js";
-import { bookingOfKey, keyFields, noteSent, pageKeyOf, wasSent } from "./keys.js";
+import { bookingOfKey, keyFields, keyOf, noteSent, passOf, wasSent } from "./keys.js";
 import { DEAD_LINK, partnerOfLink, privatePath } from "./links.js";
 import { networkMarkOrRefuse, upcomingRequestsOf, visitOrRefuse } from "./rules.js";
 
@@ -85,13 +85,14 @@ export const countRequest = (ctx) =>
 		{ who: networkOf(ctx), most: 30, minutes: 1, what: "booking requests from one network address" },
 	]);
 
-/** Resolves to the path of the request's private page, or to null for someone who only repeats its details. */
+/** Resolves to the private page's { path, pass }, or to null for someone who only repeats a request's details. */
 export async function requestTable(ctx, typed) {
 	const request = { ...typed, phone: phoneOrRefuse(typed.phone, ctx.venue) };
-	const key = pageKeyOf(ctx, request);
+	const pass = passOf(ctx, request);
+	const key = keyOf(ctx, pass);
 	if (!(await wasSent(ctx, key, request))) {
 		await write(ctx, (ctx) => placeRequest(ctx, key, request));
 		if (request.formKey) await noteSent(ctx, key, request);
 	}
-	return (await bookingOfKey(ctx, key)) && privatePath(ctx.venue, key);
+	return (await bookingOfKey(ctx, key)) && { path: privatePath(ctx.venue, key), pass };
 }

@@ -46,9 +46,14 @@ export default [
 		reply: record({ status: text, startAt: instant, partySize: number, manageUrl: text }),
 		async run(ctx, { body }) {
 			await countRequest(ctx);
-			const path = await requestTable(await atNamedVenue(ctx, body.venue), body);
+			const page = await requestTable(await atNamedVenue(ctx, body.venue), body);
 			const { startAt, partySize } = body;
-			return created({ status: "pending", startAt, partySize, manageUrl: path && publicUrlOf(ctx, path) });
+			return created({
+				status: "pending",
+				startAt,
+				partySize,
+				manageUrl: page && publicUrlOf(ctx, page.path),
+			});
 		},
 	},
 	{

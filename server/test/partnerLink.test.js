@@ -77,6 +77,37 @@ test("the page names the partner, keeps a reference through a mistake, and shows
 	assert.doesNotMatch((await server.anonymous.get(`/book/${venue.slug}`)).body, /partnerRef|Hotel/);
 });
 
+const LEAVINGS = {
+	"five minutes have passed": () => (server.now += 5 * 60_000),
+	"it is closed": (path) => postForm(server, path, { intent: "close" }),
+};
+for (const [when, leave] of Object.entries(LEAVINGS)) {
+	test(`a shared browser's history opens no booking once ${when}`, async () => {
+		const { submit, day, venue, link } = await openWithLink();
+		const { path, body, headers } = await submit({ formKey: "lobby" });
+		const [, kept] = /href="([^"]*)">This is my own device/.exec(body);
+		assert.equal(Number(headers.refresh), 300);
+		assert.ok(!body.includes(venue.id));
+		for (const form of [link.path, `${path}/change`])
+			assert.equal((await server.anonymous.get(form)).headers["cache-control"], "no-store");
+
+		await leave(path);
+		const tries = [
+			...["", "/change", "/calendar.ics"].map((page) => server.anonymous.get(path + page)),
+			postForm(server, path, { intent: "cancel" }),
+			submit({ formKey: "lobby" }),
+		];
+		for (const reply of await Promise.all(tries)) {
+			assert.match(reply.body, /This page has closed/);
+			assert.doesNotMatch(reply.body, /Ada|\/booking\//);
+		}
+		const passAsKey = kept.replace(/[^/]+$/, path.split("/").at(-1));
+		assert.equal((await server.anonymous.get(passAsKey)).status, 404);
+		assert.deepEqual(pluck(await day(), "status"), ["pending"]);
+		assert.match((await server.anonymous.get(kept)).body, /Ada/);
+	});
+}
+
 const DEATHS = {
 	replaced: ({ manager, route }) => ok(manager.put(route)),
 	"turned off": ({ manager, route }) => ok(manager.delete(route)),
