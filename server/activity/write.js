@@ -3,6 +3,7 @@ import { sql } from "kysely";
 import { activityRow } from "./changes.js";
 import { forgetDroppedCard, handOverRows } from "./forget.js";
 import { keepNameIfChanged } from "./names.js";
+import { conflict } from "../base/refusals.js";
 import { isSqlite } from "../db/connect.js";
 import { prepared } from "../db/prepared.js";
 import { insert } from "../db/rows.js";
@@ -13,11 +14,14 @@ const bumpRevision = prepared((db, { id }) =>
 	db
 		.updateTable("venues")
 		.set({ revision: sql`revision + 1` })
-		.where("id", "=", id),
+		.where("id", "=", id)
+		.returning("timezone"),
 );
 
 const inTransaction = ({ db, venue }, work) =>
 	isSqlite(db) ? inSharedCommit(db, work) : inVenueQueue(db, venue.id, work);
+
+const ZONE_CHANGED = "The venue's time zone has just changed, so this was not saved. Try again.";
 
 const NOTHING_CHANGED = Symbol("nothing changed");
 
@@ -58,7 +62,9 @@ export async function write(ctx, work) {
 	let result;
 	try {
 		await inTransaction(ctx, async (db) => {
-			await bumpRevision(db, { id: ctx.venue.id });
+			const [stored = ctx.venue] = await bumpRevision(db, { id: ctx.venue.id });
+			// What waited behind a change of zone was meant by the old zone's clock.
+			if (stored.timezone !== ctx.venue.timezone) throw conflict("zone_changed", ZONE_CHANGED);
 			const [entries, watch] = [[], new ChangeWatch()];
 			result = await work({ ...ctx, db: db.withPlugin(watch), log: (entry) => entries.push(entry) });
 			if (entries.length === 0) {

@@ -1,4 +1,5 @@
 import assert from "node:assert/strict";
+import { Readable } from "node:stream";
 import { test } from "node:test";
 import { addDays, wallClock } from "@reservation-book/rules";
 import { v7 as newId } from "uuid";
@@ -115,6 +116,30 @@ test("a new time zone keeps the local time of bookings, waiting parties and bloc
 	const undone = await ok(manager.post(`/reservations/${seated.id}/unseat`, {}));
 	assert.equal(clockOf(undone.startAt, "America/New_York").time, "19:00");
 	assert.equal((await house.tryBooking({ startAt: `${TOMORROW}T19:30:00-05:00` })).status, 409);
+});
+
+test("a booking that waited behind a change of zone is refused, not saved at another hour", async () => {
+	const { manager, hostess, tables, day } = await openRestaurant(server);
+	const booking = {
+		guestName: "Ada",
+		partySize: 2,
+		source: "phone",
+		startAt: berlin("19:00"),
+		tableIds: [tables.T1],
+	};
+	// The venue is read before the body.
+	async function* bodyAfterChange() {
+		await ok(manager.patch("/venue", { timezone: "America/New_York" }));
+		yield JSON.stringify(booking);
+	}
+	const reply = await server.send({
+		method: "POST",
+		url: "/reservations",
+		headers: { authorization: `Bearer ${hostess.token}`, "content-type": "application/json" },
+		payload: Readable.from(bodyAfterChange()),
+	});
+	assert.match(reply.body, /zone_changed/);
+	assert.deepEqual(await day(), []);
 });
 
 test("a time that the new zone skips moves on and is listed, and a clash changes nothing", async () => {
