@@ -2,6 +2,7 @@
 // A new fact must move the card's `factsVersion` on (see 009-guest-facts), or a day's list misses it.
 import { sql } from "kysely";
 import { number, record, text, texts } from "../base/shapes.js";
+import { isSqlite } from "../db/connect.js";
 import { isAmong, preparedAll } from "../db/rows.js";
 import { VISITS } from "./read.js";
 
@@ -13,38 +14,40 @@ export const GUEST_FACTS = record({
 	visits: number,
 });
 
-// A row for each of a card's allergies, and one for a card that has none.
-const factRows = (db) =>
+const ALLERGY_NOTES = sql`"guestNotes" note where note."guestId" = guests.id and kind = 'allergy'`;
+
+// Few cards have an allergy, and setting up the sort costs more than looking for one.
+const allergiesOn = (db) => sql`case when exists (select 1 from ${ALLERGY_NOTES}) then (
+	select cast(${sql.raw(isSqlite(db) ? "json_group_array" : "json_agg")}(note.text order by note."createdAt", note.id) as text)
+	from ${ALLERGY_NOTES}) end`;
+
+/** What `factsOf` needs. The query must read `guests` by that name. */
+export const factColumns = (db) => [
+	"listStatus",
+	"birthday",
+	sql`(select string_agg("tagId", ',') from "guestTags" where "guestId" = guests.id)`.as("tags"),
+	allergiesOn(db).as("allergies"),
+	VISITS.as("visits"),
+];
+
+export const factsOf = ({ listStatus, tags, allergies, birthday, visits }) => ({
+	listStatus,
+	tagIds: tags?.split(",").sort() ?? [],
+	allergies: allergies ? JSON.parse(allergies) : [],
+	birthday,
+	visits,
+});
+
+const rowsOfCards = preparedAll((db, { ids }) =>
 	db
 		.selectFrom("guests")
-		.leftJoin("guestNotes", (join) =>
-			join.onRef("guestNotes.guestId", "=", "guests.id").on(sql`kind = 'allergy'`),
-		)
-		.select([
-			"guests.id",
-			"listStatus",
-			"birthday",
-			"guestNotes.text as allergy",
-			sql`(select string_agg("tagId", ',' order by "tagId") from "guestTags" where "guestId" = guests.id)`.as(
-				"tags",
-			),
-			VISITS.as("visits"),
-		])
-		.orderBy("guestNotes.createdAt")
-		.orderBy("guestNotes.id");
-
-const rowsOfCards = preparedAll((db, { ids }) => factRows(db).where(isAmong(db, "guests.id", ids)));
+		.select(["id", ...factColumns(db)])
+		.where(isAmong(db, "id", ids)),
+);
 
 async function factsByCard({ db }, guestIds) {
-	const facts = new Map();
 	const rows = guestIds.length === 0 ? [] : await rowsOfCards(db, { ids: JSON.stringify(guestIds) });
-	for (const { id, listStatus, birthday, allergy, tags, visits } of rows) {
-		if (!facts.has(id)) {
-			facts.set(id, { listStatus, tagIds: tags?.split(",") ?? [], allergies: [], birthday, visits });
-		}
-		if (allergy !== null) facts.get(id).allergies.push(allergy);
-	}
-	return facts;
+	return new Map(rows.map((row) => [row.id, factsOf(row)]));
 }
 
 /** Gives each record the `guest` of its `guestId`, which is null where it has no card. */

@@ -38,16 +38,11 @@ function openFile(file, readonly) {
 	return database;
 }
 
-// Building rows here is about twice as fast as letting the native module do it.
+// An object literal builds rows several times faster than the native module or a loop over the names.
 function withFastRows(statement) {
 	if (!statement.reader) return statement;
-	const names = statement.columns().map(({ name }) => name);
-	const blank = Object.fromEntries(names.map((name) => [name, null]));
-	const toRow = (values) => {
-		const row = { ...blank };
-		for (let column = 0; column < names.length; column++) row[names[column]] = values[column];
-		return row;
-	};
+	const fields = statement.columns().map(({ name }, at) => `${JSON.stringify(name)}: values[${at}]`);
+	const toRow = new Function("values", `return { ${fields} };`);
 	statement.raw();
 	return { reader: true, all: (parameters) => statement.all(parameters).map(toRow) };
 }
