@@ -14,9 +14,10 @@ const bumpRevision = prepared((db, { id }) =>
 	db
 		.updateTable("venues")
 		.set({ revision: sql`revision + 1` })
-		.where("id", "=", id)
-		.returning("timezone"),
+		.where("id", "=", id),
 );
+
+const zoneOf = prepared((db, { id }) => db.selectFrom("venues").select("timezone").where("id", "=", id));
 
 const inTransaction = ({ db, venue }, work) =>
 	isSqlite(db) ? inSharedCommit(db, work) : inVenueQueue(db, venue.id, work);
@@ -62,7 +63,8 @@ export async function write(ctx, work) {
 	let result;
 	try {
 		await inTransaction(ctx, async (db) => {
-			const [stored = ctx.venue] = await bumpRevision(db, { id: ctx.venue.id });
+			await bumpRevision(db, ctx.venue);
+			const [stored = ctx.venue] = await zoneOf(db, ctx.venue);
 			// What waited behind a change of zone was meant by the old zone's clock.
 			if (stored.timezone !== ctx.venue.timezone) throw conflict("zone_changed", ZONE_CHANGED);
 			const [entries, watch] = [[], new ChangeWatch()];

@@ -3,7 +3,7 @@
 import { sql } from "kysely";
 import { number, record, text, texts } from "../base/shapes.js";
 import { isSqlite } from "../db/connect.js";
-import { isAmong, preparedAll } from "../db/rows.js";
+import { isAmong, preparedAll, preparedFirst } from "../db/rows.js";
 import { VISITS } from "./read.js";
 
 export const GUEST_FACTS = record({
@@ -38,12 +38,9 @@ export const factsOf = ({ listStatus, tags, allergies, birthday, visits }) => ({
 	visits,
 });
 
-const rowsOfCards = preparedAll((db, { ids }) =>
-	db
-		.selectFrom("guests")
-		.select(["id", ...factColumns(db)])
-		.where(isAmong(db, "id", ids)),
-);
+const factRows = (db) => db.selectFrom("guests").select(["id", ...factColumns(db)]);
+const rowsOfCards = preparedAll((db, { ids }) => factRows(db).where(isAmong(db, "id", ids)));
+const rowOfCard = preparedFirst((db, { guestId }) => factRows(db).where("id", "=", guestId));
 
 async function factsByCard({ db }, guestIds) {
 	const rows = guestIds.length === 0 ? [] : await rowsOfCards(db, { ids: JSON.stringify(guestIds) });
@@ -56,4 +53,7 @@ export async function withGuests(ctx, records) {
 	return records.map((record) => ({ ...record, guest: facts.get(record.guestId) ?? null }));
 }
 
-export const withGuest = async (ctx, record) => (await withGuests(ctx, [record]))[0];
+export async function withGuest({ db }, record) {
+	const row = record.guestId && (await rowOfCard(db, record));
+	return { ...record, guest: row ? factsOf(row) : null };
+}

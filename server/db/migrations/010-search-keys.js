@@ -32,6 +32,8 @@ async function withoutIndex(db, table, work) {
 	await run(db, `drop trigger ${index}_update`);
 	await work();
 	await run(db, `insert into ${index} (${index}) values ('rebuild')`);
+	// Otherwise the next thousands of bookings would merge its pieces.
+	await run(db, `insert into ${index} (${index}) values ('optimize')`);
 	return run(db, rows[0].sql);
 }
 
