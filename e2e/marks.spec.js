@@ -95,6 +95,23 @@ for (const [size, theme] of [
 	});
 }
 
+test("a narrow row keeps its name and table whole, and a night's booking says that it is one", async ({
+	page,
+	house,
+}) => {
+	const guestName = "Łucja Voorbeeld-Muster";
+	const { id: partnerId } = await house.addPartner({ name: "Grand Hotel Example and Spa Resort" });
+	await ok(house.manager.patch("/venue", { weekdayHours: { fri: ["12:00", "03:00"] } }));
+	await house.book({ guestName, source: "partner", partnerId, startAt: "2027-04-03T00:30:00+02:00" });
+	await page.setViewportSize(SIZES.tablet);
+	await house.open({ path: "floor" });
+	const row = page.getByTestId("arrival");
+	await expectInFull(text(row, guestName));
+	await expectInFull(text(row, "2 guests · T1"));
+	await text(row, guestName).click();
+	await expect(text(page, "Fri 2 Apr 2027 after midnight · 00:30–02:30")).toBeVisible();
+});
+
 test("a first visit is still one once the party is seated", async ({ page, house }) => {
 	await house.book();
 	await house.open(LIST);

@@ -24,6 +24,14 @@ export function namePeriod(period) {
 
 export const formatTime = (instant, { timezone }) => wallClock(instant, timezone).time;
 
+/** A booking's day in the book. "Fri 2 Apr, 00:30" alone would read as Friday morning. */
+export function formatBookedDay({ serviceDate, startAt }, { timezone }) {
+	const day = formatDay(serviceDate, "ccc d LLL yyyy");
+	return wallClock(new Date(startAt).getTime(), timezone).date > serviceDate
+		? t("time.nightOf", { day })
+		: day;
+}
+
 export const formatSpan = ({ startAt, endAt }, venue) =>
 	`${formatTime(startAt, venue)}–${formatTime(endAt, venue)}`;
 

@@ -85,7 +85,7 @@ for (const [when, leave] of Object.entries(LEAVINGS)) {
 	test(`a shared browser's history opens no booking once ${when}`, async () => {
 		const { submit, day, venue, link } = await openWithLink();
 		const { path, body, headers } = await submit({ formKey: "lobby" });
-		const [, kept] = /href="([^"]*)">This is my own device/.exec(body);
+		const [, kept] = /href="([^"]*)">Keep it on my own device/.exec(body);
 		assert.equal(Number(headers.refresh), 300);
 		assert.ok(!body.includes(venue.id));
 		for (const form of [link.path, `${path}/change`])

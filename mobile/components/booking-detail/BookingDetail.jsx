@@ -7,7 +7,7 @@ import { useMarkSeen } from "../../hooks/useMarkSeen";
 import { useVenue } from "../../hooks/useVenue";
 import { bookingQuery } from "../../services/reservations";
 import { closeBooking, showBookingStep, useOpenBookingStore } from "../../src/stores/useOpenBookingStore";
-import { formatDay, formatSpan, joinFacts, partyName } from "../../utils/format";
+import { formatBookedDay, formatSpan, joinFacts, partyName } from "../../utils/format";
 import { Dialog, NotLoaded } from "../ui";
 import BillDialog from "./BillDialog";
 import BookingActions from "./BookingActions";
@@ -52,7 +52,7 @@ function LoadedBooking({ booking, step }) {
 		<>
 			<Dialog
 				title={partyName(booking)}
-				subtitle={joinFacts(formatDay(booking.serviceDate, "ccc d LLL yyyy"), formatSpan(booking, venue))}
+				subtitle={joinFacts(formatBookedDay(booking, venue), formatSpan(booking, venue))}
 				onClose={closeBooking}
 			>
 				<RequestNotes booking={booking} onRead={handleRead} />

@@ -3,12 +3,12 @@ import { useTranslation } from "react-i18next";
 import { useVenue } from "../../hooks/useVenue";
 import { openBookingById } from "../../src/stores/useOpenBookingStore";
 import { describeAction, describeChanges } from "../../utils/describeChanges";
-import { formatDay, formatMoment, formatTime } from "../../utils/format";
+import { formatBookedDay, formatMoment, formatTime } from "../../utils/format";
 import { Card, Icon, Stack, Text, Touch } from "../ui";
 
 function WhichBooking({ booking, venue }) {
 	const { t } = useTranslation();
-	const day = formatDay(booking.serviceDate, "ccc d LLL yyyy");
+	const day = formatBookedDay(booking, venue);
 	const time = formatTime(Date.parse(booking.startAt), venue);
 	return (
 		<Stack isRow gap={4}>

@@ -2,7 +2,7 @@
 // On a guest's card the date stands for the name, and the card itself for the marks.
 import { useVenue } from "../../hooks/useVenue";
 import { openBooking } from "../../src/stores/useOpenBookingStore";
-import { formatDay, formatPeople, formatTime, joinFacts, partyName } from "../../utils/format";
+import { formatBookedDay, formatPeople, formatTime, joinFacts, partyName } from "../../utils/format";
 import { marksOf } from "../../utils/guestMarks";
 import { MarkLine } from "../guests";
 import { ListRow } from "../ui";
@@ -17,8 +17,8 @@ export default function BookingRow({
 	onOpen = openBooking,
 }) {
 	const { venue, tableLabels, tagsOf } = useVenue();
-	const { serviceDate, partySize, tableIds, partnerRef } = booking;
-	const [day, time] = [formatDay(serviceDate, "ccc d LLL yyyy"), formatTime(booking.startAt, venue)];
+	const { partySize, tableIds, partnerRef } = booking;
+	const [day, time] = [formatBookedDay(booking, venue), formatTime(booking.startAt, venue)];
 	return (
 		<ListRow
 			title={isOnCard ? `${day}, ${time}` : joinFacts(time, partyName(booking))}

@@ -1,4 +1,4 @@
-// A booking in the day's list, with its next step one tap away. Only its marks wrap, so that many rows fit.
+// A booking in the day's list, with its next step one tap away. The name and the table are never cut for a badge.
 import { isLeftOpen } from "@reservation-book/rules";
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
@@ -14,7 +14,7 @@ import { formatDay, formatPeople, formatTime, joinFacts, partyName } from "../..
 import { marksOf } from "../../utils/guestMarks";
 import { BookingBadges } from "../bookings";
 import { MarkLine } from "../guests";
-import { Button, Icon, Stack, Text, Touch } from "../ui";
+import { Button, Icon, Text, Touch } from "../ui";
 
 const NEXT_STEP = { pending: "seated", confirmed: "seated", seated: "finished" };
 
@@ -36,8 +36,8 @@ function NextStep({ booking }) {
 	);
 }
 
-/** An `isWide` row has its badges beside the name. `showsDay` marks a party from another day. */
-function ArrivalRow({ booking, isWide, showsDay }) {
+/** `showsDay` marks a party from another day. */
+function ArrivalRow({ booking, showsDay }) {
 	const styles = useStyles(stylesFor);
 	const { venue, tableLabels, tagsOf } = useVenue();
 	const { startAt, serviceDate, tableIds, partnerRef, status } = booking;
@@ -49,22 +49,20 @@ function ArrivalRow({ booking, isWide, showsDay }) {
 	return (
 		<View testID="arrival" style={styles.row}>
 			<Touch style={styles.body} onPress={() => openBooking(booking)}>
-				<Stack isRow={isWide} gap={isWide ? 8 : 2}>
-					<Stack isRow fills={isWide} gap={8}>
-						<Text variant="strong" numberOfLines={1} style={styles.yields}>
-							{joinFacts(formatTime(startAt, venue), partyName(booking))}
-						</Text>
-						<Text variant="small" numberOfLines={1} style={styles.facts}>
-							{facts}
-						</Text>
-					</Stack>
-					<View style={isWide && styles.badges}>
+				<View style={styles.head}>
+					<Text variant="strong" numberOfLines={1} style={styles.whole}>
+						{joinFacts(formatTime(startAt, venue), partyName(booking))}
+					</Text>
+					<Text variant="small" numberOfLines={1} style={styles.facts}>
+						{facts}
+					</Text>
+					<View style={styles.whole}>
 						<BookingBadges isOneLine booking={booking} />
 					</View>
-				</Stack>
+				</View>
 				<MarkLine {...marksOf(booking, { tagsOf })}>
 					{Boolean(partnerRef) && (
-						<Text variant="label" numberOfLines={1} style={styles.facts}>
+						<Text variant="label" numberOfLines={1} style={styles.whole}>
 							{partnerRef}
 						</Text>
 					)}
@@ -90,8 +88,8 @@ const stylesFor = (theme) =>
 			backgroundColor: theme.card,
 		},
 		body: { flex: 1, justifyContent: "center", gap: 2, paddingLeft: 12, paddingVertical: 4 },
-		yields: { flexShrink: 1 },
-		facts: { flexShrink: 0, maxWidth: "40%" },
-		badges: { maxWidth: "55%" },
+		head: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: 8, rowGap: 2 },
+		whole: { maxWidth: "100%" },
+		facts: { flexGrow: 1, maxWidth: "100%" },
 		step: { minWidth: 78, alignItems: "flex-end", justifyContent: "center", paddingLeft: 6, paddingRight: 4 },
 	});

@@ -41,9 +41,7 @@ export default function Arrivals({ date, bookings }) {
 	const shown = (date < today ? bookings : [...toCome, ...others]).filter(
 		(booking) => !origin || isFrom(origin)(booking),
 	);
-	const renderRow = (booking) => (
-		<ArrivalRow booking={booking} isWide={!isPhone} showsDay={booking.serviceDate !== date} />
-	);
+	const renderRow = (booking) => <ArrivalRow booking={booking} showsDay={booking.serviceDate !== date} />;
 
 	return (
 		<>

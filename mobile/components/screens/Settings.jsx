@@ -33,7 +33,7 @@ const SECTIONS = [
 	{ name: "staff", icon: "people-outline", Pane: StaffPane },
 	{ name: "online", icon: "globe-outline", Pane: OnlinePane },
 	{ name: "line", icon: "call-outline", Pane: LinePane },
-	{ name: "import", icon: "arrow-down-circle", screen: "Import" },
+	{ name: "import", icon: "archive-outline", screen: "Import" },
 	{ name: "activity", icon: "time-outline", Pane: ActivityPane },
 	{ name: "account", icon: "person-outline", Pane: AccountPane },
 ];
