@@ -11,13 +11,15 @@ import { SafeAreaProvider } from "react-native-safe-area-context";
 import { ErrorBoundary } from "../components/ui";
 import { DISPLAY_FONT } from "../constants/tokens";
 import { useDeviceWatch } from "../hooks/useDeviceWatch";
-import { useTheme } from "../hooks/useTheme";
+import { ThemeContext } from "../hooks/useTheme";
 import { queryClient } from "../src/config/queryClient";
+import { usePreferencesStore } from "../src/stores/usePreferencesStore";
 import { restoreSession, useSessionStore } from "../src/stores/useSessionStore";
+import { THEMES } from "../src/styles/themes";
 import SessionGate from "./SessionGate";
 
 export default function App() {
-	const theme = useTheme();
+	const theme = THEMES[usePreferencesStore((preferences) => preferences.theme)];
 	const isRestored = useSessionStore((session) => session.isRestored);
 	const [isFontLoaded, fontError] = useFonts({ [DISPLAY_FONT]: PlayfairDisplay_700Bold, ...Ionicons.font });
 	useDeviceWatch();
@@ -28,7 +30,9 @@ export default function App() {
 			<SafeAreaProvider>
 				<QueryClientProvider client={queryClient}>
 					<StatusBar style={theme.isDark ? "light" : "dark"} />
-					<ErrorBoundary>{isRestored && (isFontLoaded || fontError) && <SessionGate />}</ErrorBoundary>
+					<ThemeContext value={theme}>
+						<ErrorBoundary>{isRestored && (isFontLoaded || fontError) && <SessionGate />}</ErrorBoundary>
+					</ThemeContext>
 				</QueryClientProvider>
 			</SafeAreaProvider>
 		</View>

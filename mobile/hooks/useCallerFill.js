@@ -7,10 +7,17 @@ import { useDebounced } from "./useDebounced";
 import { useKnownGuest } from "./useKnownGuest";
 import { useVenue } from "./useVenue";
 
+const WARM_UP_AFTER_MS = 200;
+
 /** Whose number is being typed: a `partner`'s, a `known` guest's, or nobody's yet. */
 function useCaller(typed) {
 	const { venue, partners } = useVenue();
 	const { phone = null } = useMemo(() => readPhone(typed, venue.country), [typed, venue.country]);
+	// The first reading of a country's number compiles its patterns, which the first key should not wait for.
+	useEffect(() => {
+		const timer = setTimeout(readPhone, WARM_UP_AFTER_MS, "0123456789", venue.country);
+		return () => clearTimeout(timer);
+	}, [venue.country]);
 	const partner = partners.find(({ phones }) => phones.includes(phone)) ?? null;
 	const isSettled = useDebounced(phone) === phone;
 	const card = useQuery({

@@ -6,7 +6,7 @@ import { useIsInView } from "./useIsInView";
 // What is drawn changes in steps, so that most scroll events redraw nothing.
 const ROW_MARGIN = 2;
 const SIDE_STEP = 26;
-const SIDE_MARGIN = 144;
+const SIDE_MARGIN = 104;
 // The least that the header, toolbar and tab bar take of the window.
 const ABOVE_GRID = 220;
 

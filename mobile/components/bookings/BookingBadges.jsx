@@ -1,13 +1,13 @@
 // A booking's status, whether it is overdue, and where it came from.
 import { isLate, isUnresolved, occupies } from "@reservation-book/rules";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { SOURCE_ICONS } from "../../constants/icons";
 import { useMoment } from "../../hooks/useMoment";
 import { useTheme } from "../../hooks/useTheme";
 import { useVenue } from "../../hooks/useVenue";
 import { t } from "../../src/config/i18n";
 import { formatElapsed } from "../../utils/format";
-import { Badge, Stack } from "../ui";
+import { Badge, PlainView, Stack } from "../ui";
 import StatusBadge from "./StatusBadge";
 
 export default function BookingBadges({ booking, namesEverySource, isOneLine }) {
@@ -30,13 +30,13 @@ export default function BookingBadges({ booking, namesEverySource, isOneLine }) 
 			<StatusBadge status={status} outcome={booking.outcome} />
 			{overdue() && <Badge icon="time" label={overdue()} color={theme.error} />}
 			{(namesEverySource || source !== "phone") && (
-				<View style={styles.source}>
+				<PlainView style={styles.source}>
 					<Badge
 						icon={SOURCE_ICONS[source]}
 						label={partnerName(partnerId) ?? t(`source.${source}`)}
 						color={partnerId ? theme.accent : undefined}
 					/>
-				</View>
+				</PlainView>
 			)}
 		</Stack>
 	);

@@ -1,7 +1,7 @@
 // A booking in the day's list, with its next step one tap away. The name and the table are never cut for a badge.
 import { isLeftOpen } from "@reservation-book/rules";
 import { memo } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { RADIUS } from "../../constants/tokens";
 import { useMoment } from "../../hooks/useMoment";
 import { useSettle, useStatusMove } from "../../hooks/useStatusMove";
@@ -14,7 +14,7 @@ import { formatDay, formatPeople, formatTime, joinFacts, partyName } from "../..
 import { marksOf } from "../../utils/guestMarks";
 import { BookingBadges } from "../bookings";
 import { MarkLine } from "../guests";
-import { Button, Icon, Text, Touch } from "../ui";
+import { Button, Icon, PlainView, Text, Touch } from "../ui";
 
 const NEXT_STEP = { pending: "seated", confirmed: "seated", seated: "finished" };
 
@@ -47,19 +47,19 @@ function ArrivalRow({ booking, showsDay }) {
 		tableLabels(tableIds),
 	);
 	return (
-		<View testID="arrival" style={styles.row}>
+		<PlainView testID="arrival" style={styles.row}>
 			<Touch style={styles.body} onPress={() => openBooking(booking)}>
-				<View style={styles.head}>
+				<PlainView style={styles.head}>
 					<Text variant="strong" numberOfLines={1} style={styles.whole}>
 						{joinFacts(formatTime(startAt, venue), partyName(booking))}
 					</Text>
 					<Text variant="small" numberOfLines={1} style={styles.facts}>
 						{facts}
 					</Text>
-					<View style={styles.whole}>
+					<PlainView style={styles.badges}>
 						<BookingBadges isOneLine booking={booking} />
-					</View>
-				</View>
+					</PlainView>
+				</PlainView>
 				<MarkLine {...marksOf(booking, { tagsOf })}>
 					{Boolean(partnerRef) && (
 						<Text variant="label" numberOfLines={1} style={styles.whole}>
@@ -68,10 +68,10 @@ function ArrivalRow({ booking, showsDay }) {
 					)}
 				</MarkLine>
 			</Touch>
-			<View style={styles.step}>
+			<PlainView style={styles.step}>
 				{NEXT_STEP[status] ? <NextStep booking={booking} /> : <Icon name="chevron-forward" />}
-			</View>
-		</View>
+			</PlainView>
+		</PlainView>
 	);
 }
 
@@ -90,6 +90,8 @@ const stylesFor = (theme) =>
 		body: { flex: 1, justifyContent: "center", gap: 2, paddingLeft: 12, paddingVertical: 4 },
 		head: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: 8, rowGap: 2 },
 		whole: { maxWidth: "100%" },
+		// As wide for every status, so that Seat does not wrap the row anew and move the next.
+		badges: { minWidth: 96, maxWidth: "100%" },
 		facts: { flexGrow: 1, maxWidth: "100%" },
 		step: { minWidth: 78, alignItems: "flex-end", justifyContent: "center", paddingLeft: 6, paddingRight: 4 },
 	});

@@ -27,6 +27,7 @@ export default function NextArrivals({ bookings }) {
 				isDense
 				items={toCome}
 				renderRow={renderRow}
+				windowSize={3}
 				empty={<Text variant="small">{t("dayBook.nobodyToCome")}</Text>}
 			/>
 		</View>

@@ -1,6 +1,6 @@
 // The grid's fixed parts: hours and covers above, halls and tables at the left, rules and closed times behind.
 import { memo } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { useStyles } from "../../hooks/useStyles";
 import { useVenue } from "../../hooks/useVenue";
 import { t } from "../../src/config/i18n";
@@ -8,7 +8,7 @@ import { tint } from "../../src/styles/themes";
 import { coversByHalfHour, HALF_HOUR } from "../../utils/dayLoad";
 import { formatPeople, formatTime } from "../../utils/format";
 import { GRID, placeOf } from "../../utils/timelineLayout";
-import { Text } from "../ui";
+import { PlainView, Text } from "../ui";
 
 export const LINE = { variant: "caption", numberOfLines: 1, maxFontSizeMultiplier: 1.2 };
 
@@ -19,12 +19,12 @@ const TIGHT_LINE = { ...LINE, maxFontSizeMultiplier: 1 };
 export const Corner = memo(function Corner({ hallName }) {
 	const styles = useStyles(stylesFor);
 	return (
-		<View style={styles.corner}>
+		<PlainView style={styles.corner}>
 			<Text {...LINE}>{t("dayBook.arriving")}</Text>
 			<Text {...LINE} testID="top-hall" tone="accent" style={styles.bold}>
 				{hallName}
 			</Text>
-		</View>
+		</PlainView>
 	);
 });
 
@@ -39,16 +39,26 @@ export const HourLabels = memo(function HourLabels({ axis, bookings }) {
 			"aria-label": t("dayBook.arrivingAt", { people: formatPeople(covers), time }),
 		};
 		return (
-			<View key={half} {...spoken} style={[styles.half, { width: axis.hourWidth / 2 }]}>
+			<PlainView key={half} {...spoken} style={styles.half}>
 				<Text {...LINE} tone="text" style={styles.covers}>
 					{covers || "\u00A0"}
 				</Text>
 				<Text {...LINE} style={styles.bold}>
 					{half % 2 === 0 ? time : "·"}
 				</Text>
-			</View>
+			</PlainView>
 		);
 	});
+});
+
+const Rules = memo(function Rules({ hours, hourWidth }) {
+	const styles = useStyles(stylesFor);
+	return Array.from({ length: hours * 2 }, (_, half) => (
+		<PlainView
+			key={half}
+			style={[styles.rule, half % 2 === 0 && styles.hourRule, { left: (half * hourWidth) / 2 }]}
+		/>
+	));
 });
 
 export const HourRules = memo(function HourRules({ axis, closed }) {
@@ -56,18 +66,13 @@ export const HourRules = memo(function HourRules({ axis, closed }) {
 	return (
 		<>
 			{closed.map((span, at) => (
-				<View key={at} testID="closed-time" style={[styles.closed, placeOf(span, axis)]}>
+				<PlainView key={at} testID="closed-time" style={[styles.closed, placeOf(span, axis)]}>
 					<Text {...LINE} variant="section">
 						{t("dayBook.closed")}
 					</Text>
-				</View>
+				</PlainView>
 			))}
-			{Array.from({ length: axis.hours * 2 }, (_, half) => (
-				<View
-					key={half}
-					style={[styles.rule, half % 2 === 0 && styles.hourRule, { left: (half * axis.hourWidth) / 2 }]}
-				/>
-			))}
+			<Rules hours={axis.hours} hourWidth={axis.hourWidth} />
 		</>
 	);
 });
@@ -77,7 +82,7 @@ export const TableName = memo(function TableName({ table, hallName, index }) {
 	const styles = useStyles(stylesFor);
 	const line = hallName ? TIGHT_LINE : LINE;
 	return (
-		<View
+		<PlainView
 			testID="table-name"
 			style={[styles.name, hallName && styles.hallStart, { top: index * GRID.rowHeight }]}
 		>
@@ -92,14 +97,14 @@ export const TableName = memo(function TableName({ table, hallName, index }) {
 			<Text {...line} style={styles.tight}>
 				{table.active ? t("table.seats", table) : t("table.removed")}
 			</Text>
-		</View>
+		</PlainView>
 	);
 });
 
 const stylesFor = (theme) =>
 	StyleSheet.create({
 		corner: { width: GRID.nameWidth, justifyContent: "center", gap: 2, paddingLeft: 8 },
-		half: { paddingLeft: 6 },
+		half: { flex: 1, paddingLeft: 6 },
 		covers: { fontSize: 13, fontWeight: "700" },
 		bold: { fontWeight: "700" },
 		tight: { lineHeight: 14 },

@@ -1,6 +1,6 @@
 // One booking on one table's row. The target is as high as the row, and the tint lies inside it.
 import { memo } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { RADIUS } from "../../constants/tokens";
 import { useTheme } from "../../hooks/useTheme";
 import { useVenue } from "../../hooks/useVenue";
@@ -11,7 +11,7 @@ import { formatPeople, formatTime, joinFacts, partyName } from "../../utils/form
 import { marksOf, sayMarks } from "../../utils/guestMarks";
 import { GRID } from "../../utils/timelineLayout";
 import { detailsIn, MarkIcons } from "../guests";
-import { Text, Touch } from "../ui";
+import { PlainView, Text, Touch } from "../ui";
 import { sharedStyle } from "../ui/sharedStyle";
 import { LINE } from "./TimelineAxes";
 
@@ -39,7 +39,7 @@ function TimelineBlock({ booking, tableLabel, left, width, indent, overdue }) {
 			onPress={() => openBooking(booking)}
 			style={[styles.target, { left, width }]}
 		>
-			<View
+			<PlainView
 				style={[
 					styles.block,
 					groundOf(tone.ground),
@@ -47,18 +47,18 @@ function TimelineBlock({ booking, tableLabel, left, width, indent, overdue }) {
 					indent > 0 && { paddingLeft: 6 + indent },
 				]}
 			>
-				<View style={styles.title}>
+				<PlainView style={styles.title}>
 					<MarkIcons marks={marks.warnings} />
 					<Text {...LINE} tone="text" style={styles.name}>
 						{name}
 					</Text>
 					<MarkIcons marks={detailsIn(width - indent - ROOM_FOR_NAME, marks)} />
-				</View>
+				</PlainView>
 				<Text {...LINE} color={tone.text}>
 					{Boolean(overdue) && <Text {...LINE} tone="text" style={styles.overdue}>{`${overdue} · `}</Text>}
 					{facts}
 				</Text>
-			</View>
+			</PlainView>
 		</Touch>
 	);
 }

@@ -1,14 +1,14 @@
 // One table's day. The whole row is a single target, as a view per cell would be thousands.
 import { isLate, MINUTE, nextDueOn } from "@reservation-book/rules";
 import { memo } from "react";
-import { Pressable, StyleSheet, View } from "react-native";
+import { Pressable, StyleSheet } from "react-native";
 import { RADIUS, TOUCH_SIZE } from "../../constants/tokens";
 import { useStyles } from "../../hooks/useStyles";
 import { useVenue } from "../../hooks/useVenue";
 import { t } from "../../src/config/i18n";
 import { formatElapsed, formatTime, joinFacts, partyName } from "../../utils/format";
 import { GRID, placeOf } from "../../utils/timelineLayout";
-import { Icon, Text } from "../ui";
+import { Icon, PlainView, Text } from "../ui";
 import { LINE } from "./TimelineAxes";
 import TimelineBlock from "./TimelineBlock";
 
@@ -43,14 +43,14 @@ function TimelineRow({ row, index, axis, now, scrolledTo, nearFrom, nearTo, onPr
 	function renderBlocked(block) {
 		const place = placeOf(block, axis);
 		return (
-			<View key={block.id} testID={`blocked-${table.label}`} style={[styles.blocked, place]}>
-				<View style={{ marginLeft: 6 + indentOf(place) }}>
+			<PlainView key={block.id} testID={`blocked-${table.label}`} style={[styles.blocked, place]}>
+				<PlainView style={{ marginLeft: 6 + indentOf(place) }}>
 					<Icon name="ban" size={14} />
-				</View>
+				</PlainView>
 				<Text {...LINE} style={styles.reason}>
 					{joinFacts(t("blocks.blocked"), block.reason)}
 				</Text>
-			</View>
+			</PlainView>
 		);
 	}
 
@@ -73,11 +73,11 @@ function TimelineRow({ row, index, axis, now, scrolledTo, nearFrom, nearTo, onPr
 
 	// The time past the end is underlined on top, since the next booking may be drawn over it.
 	const renderOverstay = ({ booking, endAt }) => (
-		<View key={booking.id} style={[styles.overstay, placeOf({ startAt: booking.endAt, endAt }, axis)]} />
+		<PlainView key={booking.id} style={[styles.overstay, placeOf({ startAt: booking.endAt, endAt }, axis)]} />
 	);
 
 	return (
-		<View style={[styles.row, { top: index * GRID.rowHeight }]}>
+		<PlainView style={[styles.row, { top: index * GRID.rowHeight }]}>
 			<Pressable
 				testID={`cells-${table.label}`}
 				aria-hidden
@@ -89,7 +89,7 @@ function TimelineRow({ row, index, axis, now, scrolledTo, nearFrom, nearTo, onPr
 			{blocks.map(renderBlocked)}
 			{visits.map(renderVisit)}
 			{visits.filter(staysOn).map(renderOverstay)}
-		</View>
+		</PlainView>
 	);
 }
 

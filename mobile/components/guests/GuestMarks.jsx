@@ -1,8 +1,8 @@
 // Draws `marksOf` a party: in words on a row, and as icons where there is no room for words.
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { RADIUS } from "../../constants/tokens";
 import { useTheme } from "../../hooks/useTheme";
-import { Icon, Text } from "../ui";
+import { Icon, PlainView, Text } from "../ui";
 
 const ICON_SIZE = 12;
 const MARK_WIDTH = ICON_SIZE + 2;
@@ -20,7 +20,7 @@ export function MarkLine({ warnings = [], details = [], children }) {
 			? [styles.warning, { backgroundColor: fill }]
 			: mark.kind === "wishes" && styles.rest;
 		return (
-			<View key={mark.kind} style={[styles.mark, place]}>
+			<PlainView key={mark.kind} style={[styles.mark, place]}>
 				<Icon name={mark.icon} size={ICON_SIZE} color={text} />
 				<Text
 					variant={isWarning ? "label" : "small"}
@@ -30,16 +30,16 @@ export function MarkLine({ warnings = [], details = [], children }) {
 				>
 					{mark.label}
 				</Text>
-			</View>
+			</PlainView>
 		);
 	}
 
 	return (
-		<View style={styles.line}>
+		<PlainView style={styles.line}>
 			{warnings.map((mark) => renderMark(mark, true))}
 			{children}
 			{details.map((mark) => renderMark(mark, false))}
-		</View>
+		</PlainView>
 	);
 }
 

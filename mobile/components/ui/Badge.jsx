@@ -1,23 +1,27 @@
 // A small tinted pill. Its words carry the meaning, and the colour only helps.
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { useTheme } from "../../hooks/useTheme";
 import Icon from "./Icon";
+import { PlainView } from "./plainElements";
+import { sharedStyle } from "./sharedStyle";
 import Text from "./Text";
+
+const groundOf = sharedStyle("backgroundColor");
 
 export default function Badge({ label, color, icon }) {
 	const theme = useTheme();
 	const tone = theme.toneOf(color ?? theme.secondary);
 	return (
-		<View style={[styles.badge, { backgroundColor: tone.fill }]}>
+		<PlainView style={[styles.badge, groundOf(tone.fill)]}>
 			{icon ? (
 				<Icon name={icon} size={12} color={tone.text} />
 			) : (
-				<View style={[styles.dot, { backgroundColor: tone.solid }]} />
+				<PlainView style={[styles.dot, groundOf(tone.solid)]} />
 			)}
 			<Text variant="caption" color={tone.text} numberOfLines={1} style={styles.label}>
 				{label}
 			</Text>
-		</View>
+		</PlainView>
 	);
 }
 

@@ -1,12 +1,13 @@
 // Lays children out in a column, or a row, with a gap between them.
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
+import { PlainView } from "./plainElements";
 import { sharedStyle } from "./sharedStyle";
 
 const gapOf = sharedStyle("gap");
 
 export default function Stack({ isRow, wraps, fills, gap = 12, style, ...props }) {
 	return (
-		<View
+		<PlainView
 			style={[
 				gapOf(gap),
 				(isRow || wraps) && styles.row,

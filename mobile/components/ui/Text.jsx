@@ -1,23 +1,27 @@
 // All text, in the type scale. `tone` names a theme colour; `color` is for derived ones.
-import { Text as NativeText, StyleSheet } from "react-native";
+import { memo } from "react";
+import { StyleSheet } from "react-native";
 import { DISPLAY_FONT } from "../../constants/tokens";
 import { useTheme } from "../../hooks/useTheme";
+import { PlainText } from "./plainElements";
 import { sharedStyle } from "./sharedStyle";
 
 const HEADINGS = ["title", "heading"];
 const inkOf = sharedStyle("color");
 
-export default function Text({ variant = "body", tone, color, isCentred, style, ...props }) {
+function Text({ variant = "body", tone, color, isCentred, style, ...props }) {
 	const theme = useTheme();
 	const usualTone = ["small", "caption", "label", "section"].includes(variant) ? "secondary" : "text";
 	return (
-		<NativeText
+		<PlainText
 			role={HEADINGS.includes(variant) ? "heading" : undefined}
 			style={[styles[variant], inkOf(color ?? theme[tone ?? usualTone]), isCentred && styles.centred, style]}
 			{...props}
 		/>
 	);
 }
+
+export default memo(Text);
 
 const styles = StyleSheet.create({
 	display: { fontFamily: DISPLAY_FONT, fontSize: 22 },

@@ -46,3 +46,4 @@ export { default as Text } from "./Text";
 export { default as TextField } from "./TextField";
 export { default as Toggle } from "./Toggle";
 export { default as Touch } from "./Touch";
+export { PlainView } from "./plainElements";
