@@ -20,9 +20,10 @@ const ONLINE_DEFAULTS = {
 	onlineMaxCoversPerSlot: null,
 };
 
-async function freeSlug(db, name) {
-	const slug = slugOf(name, "venue");
-	return (await venueWhere(db, "slug", slug)) ? `${slug}-${randomBytes(3).toString("hex")}` : slug;
+async function freeSlug(db, name, suffix = "") {
+	const slug = slugOf(name, "venue") + suffix;
+	const isTaken = await venueWhere(db, "slug", slug);
+	return isTaken ? freeSlug(db, name, `-${randomBytes(3).toString("hex")}`) : slug;
 }
 
 export async function createVenue(ctx, { managerName, ...fields }) {

@@ -1,4 +1,6 @@
 import assert from "node:assert/strict";
+import crypto from "node:crypto";
+import { syncBuiltinESMExports } from "node:module";
 import { test } from "node:test";
 import { everyDay, hire, ok, signIn, TEST_VENUE } from "./support/client.js";
 import { assertHas, countStatuses, forbidden, invalid } from "./support/expect.js";
@@ -31,6 +33,24 @@ test("every venue gets an address of its own, whatever its name", async () => {
 		slugs.add(slug);
 	}
 	assert.equal(slugs.size, 6);
+});
+
+test("a namesake whose random ending is taken gets another", async (t) => {
+	const managers = [await newcomer(), await newcomer(), await newcomer()];
+	const endings = ["aaaaaa", "aaaaaa", "bbbbbb"];
+	const { randomBytes } = crypto;
+	t.mock.method(crypto, "randomBytes", (size) =>
+		size === 3 ? Buffer.from(endings.shift(), "hex") : randomBytes(size),
+	);
+	syncBuiltinESMExports();
+	t.after(() => {
+		t.mock.restoreAll();
+		syncBuiltinESMExports();
+	});
+	const slugs = [];
+	for (const manager of managers)
+		slugs.push((await ok(manager.post("/venue", { ...TEST_VENUE, name: "Trio" }))).slug);
+	assert.deepEqual(slugs, ["trio", "trio-aaaaaa", "trio-bbbbbb"]);
 });
 
 test("a setup sent twice at once makes one venue", async () => {
