@@ -1,6 +1,6 @@
 // Dates with hours of their own. They are part of the venue, so that every rule and device has them.
 import { isDeepStrictEqual } from "node:util";
-import { specialDaySchema } from "@reservation-book/rules";
+import { addDays, specialDaySchema } from "@reservation-book/rules";
 import { v7 as newId } from "uuid";
 import { write } from "../activity/write.js";
 import { found, invalid } from "../base/refusals.js";
@@ -60,6 +60,13 @@ async function saveList(ctx, current, specialDays) {
 	return { ...current, specialDays };
 }
 
+/** The bookings that pass `test`, of those on `days` or a day beside them, where a late close can reach. */
+function upcomingNear(ctx, days, test) {
+	const spans = days.map(({ from, to }) => ({ from: addDays(from, -1), to: addDays(to, 1) }));
+	const isNear = (date) => spans.some(({ from, to }) => from <= date && date <= to);
+	return upcomingWhere(ctx, (booking) => isNear(booking.serviceDate) && test(booking));
+}
+
 async function keepSpecialDay(ctx, current, { id = newId(), from, to, hours, reason = null }) {
 	const day = { id, from, to, hours, reason };
 	const usual = without(current, id);
@@ -67,8 +74,9 @@ async function keepSpecialDay(ctx, current, { id = newId(), from, to, hours, rea
 	const specialDays = [...withRoom(usual.specialDays, ctx.today), day];
 	specialDays.sort((a, b) => (a.from < b.from ? -1 : 1));
 	const saved = await saveList(ctx, current, specialDays);
+	const former = current.specialDays.filter((other) => other.id === id);
 	// Comparing with the usual hours too gives a repeat the list that its lost reply had.
-	const affected = await upcomingWhere(ctx, (booking) =>
+	const affected = await upcomingNear(ctx, [day, ...former], (booking) =>
 		[current, usual].some((before) => isLeftOutside(booking, before, saved)),
 	);
 	return { day: { ...day, affected }, isNew: usual.specialDays.length === current.specialDays.length };
@@ -89,7 +97,7 @@ export const editSpecialDay = (ctx, id, changes) =>
 export const removeSpecialDay = (ctx, id) =>
 	write(ctx, async (ctx) => {
 		const current = await venueWhere(ctx.db, "id", ctx.venue.id);
-		specialDayOf(current, id);
+		const day = specialDayOf(current, id);
 		const saved = await saveList(ctx, current, without(current, id).specialDays);
-		return { affected: await upcomingWhere(ctx, (booking) => isLeftOutside(booking, current, saved)) };
+		return { affected: await upcomingNear(ctx, [day], (booking) => isLeftOutside(booking, current, saved)) };
 	});
