@@ -1,12 +1,13 @@
-import { useEffect, useEffectEvent, useMemo, useRef, useState } from "react";
+import { startTransition, useEffect, useEffectEvent, useMemo, useRef, useState } from "react";
 import { Animated, Platform, useWindowDimensions } from "react-native";
 import { GRID } from "../utils/timelineLayout";
 import { useIsInView } from "./useIsInView";
 
 // What is drawn changes in steps, so that most scroll events redraw nothing.
-const ROW_MARGIN = 2;
 const SIDE_STEP = 26;
-const SIDE_MARGIN = 104;
+// Rows and points drawn out of sight. A day's first frame has only what rounding needs.
+const MARGIN = { above: 2, below: 2, left: 104, right: 104 };
+const FIRST_MARGIN = { above: 1, below: 0, left: SIDE_STEP, right: 0 };
 // The least that the header, toolbar and tab bar take of the window.
 const ABOVE_GRID = 220;
 
@@ -35,7 +36,7 @@ export function useTimelineScroll({ viewKey, startX, gridWidth }) {
 	// A hidden or unmeasured grid cannot scroll, so this waits for a frame in view.
 	const scrollToStart = useEffectEvent(() => {
 		sideways.current?.scrollTo({ x: firstX, animated: false });
-		setScrolled({ viewKey, x: steppedUp(firstX), openedX: firstX });
+		startTransition(() => setScrolled({ viewKey, x: steppedUp(firstX), openedX: firstX }));
 	});
 	useEffect(() => {
 		if (!isInView || hasOpened) return;
@@ -55,14 +56,15 @@ export function useTimelineScroll({ viewKey, startX, gridWidth }) {
 		[scrollX],
 	);
 
+	const margin = hasOpened ? MARGIN : FIRST_MARGIN;
 	return {
 		sideways,
 		topRow,
-		firstRow: Math.max(0, topRow - ROW_MARGIN),
-		lastRow: topRow + ROW_MARGIN + Math.ceil((window.height - ABOVE_GRID) / GRID.rowHeight),
+		firstRow: Math.max(0, topRow - margin.above),
+		lastRow: topRow + margin.below + Math.ceil((window.height - ABOVE_GRID) / GRID.rowHeight),
 		scrolledTo,
-		nearFrom: scrolledTo - SIDE_MARGIN,
-		nearTo: scrolledTo + visibleWidth + SIDE_MARGIN,
+		nearFrom: scrolledTo - margin.left,
+		nearTo: scrolledTo + visibleWidth + margin.right,
 		headerShift: useMemo(() => Animated.multiply(scrollX, -1), [scrollX]),
 		handleSideScroll,
 		handleDownScroll: ({ nativeEvent }) =>

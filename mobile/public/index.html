@@ -24,6 +24,9 @@
 				display: flex;
 				flex: 1;
 			}
+			button:enabled:active {
+				opacity: 0.65;
+			}
 			* {
 				scrollbar-width: thin;
 				scrollbar-color: #64748b80 transparent;

@@ -1,13 +1,13 @@
 // A table during service, in colour and in words. It shows one of `tableLooks`.
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { useTheme } from "../../hooks/useTheme";
 import { useVenue } from "../../hooks/useVenue";
 import { formatPeople, formatTime, joinFacts, partyName } from "../../utils/format";
 import { marksOf, sayMarks } from "../../utils/guestMarks";
 import { colorOfLook } from "../../utils/tableLook";
 import { detailsIn, MarkIcons } from "../guests";
-import { Text, Touch } from "../ui";
+import { PlainView, Text, Touch } from "../ui";
 import TableShape, { placeOf } from "./TableShape";
 
 const ROOM_FOR_LONG_WORDS = 84;
@@ -17,11 +17,11 @@ function PartySize({ size, color }) {
 	const theme = useTheme();
 	const tone = theme.toneOf(color);
 	return (
-		<View style={[styles.size, { backgroundColor: tone.text }]}>
+		<PlainView style={[styles.size, { backgroundColor: tone.text }]}>
 			<Text variant="caption" color={theme.card} allowFontScaling={false} style={styles.figure}>
 				{size}
 			</Text>
-		</View>
+		</PlainView>
 	);
 }
 
@@ -32,9 +32,11 @@ function Marks({ marks, room, isSmall }) {
 	if (shown.length === 0) return null;
 	const borderColor = marks.warnings.length > 0 ? theme.error : theme.border;
 	return (
-		<View style={[styles.marks, isSmall && styles.downTheSide, { backgroundColor: theme.card, borderColor }]}>
+		<PlainView
+			style={[styles.marks, isSmall && styles.downTheSide, { backgroundColor: theme.card, borderColor }]}
+		>
 			<MarkIcons marks={isSmall ? shown.map((mark) => ({ ...mark, short: null })) : shown} />
-		</View>
+		</PlainView>
 	);
 }
 

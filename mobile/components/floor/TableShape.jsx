@@ -1,9 +1,9 @@
 // A table's outline in one colour, with its name and up to three more lines inside.
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import Svg, { Ellipse, Rect } from "react-native-svg";
 import { useTheme } from "../../hooks/useTheme";
 import { frameOf } from "../../utils/planLayout";
-import { Text } from "../ui";
+import { PlainView, Text } from "../ui";
 
 const STROKE = 2;
 const LINE_HEIGHT = 14;
@@ -50,7 +50,7 @@ export default function TableShape({ table, plan, color, wordColor, lines, isMar
 					/>
 				)}
 			</Svg>
-			<View style={[styles.words, isSmall && styles.tight]}>
+			<PlainView style={[styles.words, isSmall && styles.tight]}>
 				<Text
 					variant="strong"
 					isCentred
@@ -76,7 +76,7 @@ export default function TableShape({ table, plan, color, wordColor, lines, isMar
 							{line}
 						</Text>
 					))}
-			</View>
+			</PlainView>
 		</>
 	);
 }

@@ -23,7 +23,7 @@ export function PlainText({ numberOfLines, selectable, style, ...props }) {
 	return element(props.role === "heading" ? "h1" : "div", look, { dir: "auto", ...props });
 }
 
-export const PlainView = ({ style, ...props }) => element("div", [styles.view$raw, style], props);
+export const PlainView = ({ tag = "div", style, ...props }) => element(tag, [styles.view$raw, style], props);
 
 // "$raw" makes a style one class, which any other overrides.
 const styles = StyleSheet.create({
@@ -34,6 +34,7 @@ const styles = StyleSheet.create({
 		margin: 0,
 		border: "0 solid black",
 		font: "14px System",
+		textAlign: "start",
 		whiteSpace: "pre-wrap",
 		wordWrap: "break-word",
 	},
@@ -42,11 +43,15 @@ const styles = StyleSheet.create({
 		flexDirection: "column",
 		flexShrink: 0,
 		alignContent: "flex-start",
+		alignItems: "stretch",
 		position: "relative",
 		boxSizing: "border-box",
 		minWidth: 0,
 		minHeight: 0,
 		zIndex: 0,
+		margin: 0,
+		padding: 0,
+		backgroundColor: "transparent",
 		border: "0 solid black",
 	},
 	oneLine: {
