@@ -2,6 +2,7 @@ import closeWithGrace from "close-with-grace";
 import { buildApp } from "./app.js";
 import { createBackups } from "./backups/automatic.js";
 import { openBook } from "./backups/openBook.js";
+import { finishPurges } from "./db/purge.js";
 
 const SHUTDOWN_GRACE_MS = 30_000;
 
@@ -29,6 +30,7 @@ function trackRequests(server) {
 /** Migrates, listens, and on a signal finishes the requests in flight. Returns the address. */
 export async function serve(settings, { prepare } = {}) {
 	const db = await openBook(settings);
+	await finishPurges(db);
 	await prepare?.(db);
 	const backups = createBackups({ db, settings });
 	// Requests are not logged: their addresses hold guests' names and phones.

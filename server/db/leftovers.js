@@ -69,6 +69,13 @@ export function leftoversIn(database, file) {
 
 		sync: () => sync(descriptor),
 
+		/** The file's `user_version` counts the deletions that it has been cleared of. */
+		clearedCount: () => setting("user_version"),
+
+		countCleared: database.transaction((deletions) =>
+			database.exec(`pragma user_version = ${setting("user_version") + deletions}`),
+		).immediate,
+
 		close: () => descriptor && fs.closeSync(descriptor),
 	};
 }
