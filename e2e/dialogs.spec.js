@@ -1,4 +1,4 @@
-// How dialogs take the keyboard, stack, and come and go with screens.
+// How controls and dialogs take the keyboard, and how dialogs stack, and come and go with screens.
 import { button, dialog, field, heading, tab } from "./support/actions.js";
 import { expect, test } from "./support/fixtures.js";
 
@@ -59,4 +59,18 @@ test("a past booking made again opens for its outcome, and stays open", async ({
 	await expect(heading(dialog(page), "Ada Example")).toBeVisible();
 	await button(dialog(page), "Came").click();
 	await expect.poll(house.guests).toMatchObject([{ visits: 1 }]);
+});
+
+test("a control takes Space and Enter, and dims while it is pressed", async ({ page, house }) => {
+	await house.open();
+	await tab(page, "Menu").press("Enter");
+	const darkTheme = page.getByRole("switch", { name: "Dark theme" });
+	await darkTheme.press("Space");
+	await expect(darkTheme).not.toBeChecked();
+	await darkTheme.hover();
+	await page.mouse.down();
+	await expect(darkTheme).toHaveCSS("opacity", "0.65");
+	await page.mouse.up();
+	await expect(darkTheme).toBeChecked();
+	await expect(darkTheme).toHaveCSS("opacity", "1");
 });
